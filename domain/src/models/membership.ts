@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { createTextSchema, idSchema } from './primitives';
+
+export const roleSchema = z.enum(['student', 'parent', 'teacher', 'admin']);
+export type Role = z.infer<typeof roleSchema>;
+
+/** The roles that a join code can grant. */
+export const joinRoleSchema = roleSchema.exclude(['admin']);
+export type JoinRole = z.infer<typeof joinRoleSchema>;
+
+export const rosterRoleSchema = roleSchema.extract(['student', 'teacher']);
+export type RosterRole = z.infer<typeof rosterRoleSchema>;
+
+export const audienceRolesSchema = z.array(roleSchema).min(1).max(roleSchema.options.length);
+
+/** -1 is pre-kindergarten and 0 is kindergarten. */
+export const MIN_GRADE = -1;
+export const MAX_GRADE = 13;
+export const gradeSchema = z.int().min(MIN_GRADE).max(MAX_GRADE);
+
+/** Text, so that `0012345` and `12345` are different students. */
+export const studentNumberSchema = createTextSchema(1, 64);
+
+export const membershipSchema = z.object({
+  id: idSchema,
+  schoolId: idSchema,
+  schoolName: z.string(),
+  roles: z.array(roleSchema),
+  grade: gradeSchema.nullable(),
+  studentNumber: z.string().nullable(),
+  /** Null until the user claims a roster entry. */
+  rosterEntryId: idSchema.nullable(),
+  isProfileComplete: z.boolean(),
+});
+export type Membership = z.infer<typeof membershipSchema>;
+
+export function hasAnyRole(roles: readonly Role[], expectedRoles: readonly Role[]): boolean {
+  return roles.some((role) => expectedRoles.includes(role));
+}

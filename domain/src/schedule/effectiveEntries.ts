@@ -1,0 +1,96 @@
+import type { Course, CourseMeeting } from '../models/course';
+import {
+  type EntryColor,
+  type EntryFields,
+  entryFieldsSchema,
+  type ScheduleEntry,
+} from '../models/scheduleEntry';
+import type { Term } from '../models/school';
+import type { DateRange } from '../time/calendarDate';
+import { selectColor } from './courseColors';
+import { doDateRangeListsOverlap, listCourseDateRanges, UNBOUNDED_DATE_RANGE } from './courseDateRanges';
+import type { PeriodReference } from './matchPeriods';
+
+export const DEFAULT_ENTRY_REMINDERS = { remindStart: true, remindEnd: false, leadMinutes: 5 };
+
+/** A course meeting with the user's override applied, or a personal entry. */
+export interface EffectiveEntry extends EntryFields {
+  /** The meeting's id, or the personal entry's id. */
+  id: string;
+  /** Null for a personal entry. */
+  courseId: string | null;
+  /** The period that the school assigned. Null for a personal entry. */
+  schoolPeriod: PeriodReference | null;
+  dateRanges: DateRange[];
+  isCustomized: boolean;
+}
+
+interface ColoredCourse {
+  course: Course;
+  dateRanges: DateRange[];
+  color: EntryColor;
+}
+
+/** Courses that run at the same time get different colors, as far as the palette allows. */
+function assignCourseColors(courses: readonly Course[], terms: readonly Term[]): ColoredCourse[] {
+  const coloredCourses: ColoredCourse[] = [];
+  for (const course of courses) {
+    const dateRanges = listCourseDateRanges(course, terms);
+    const usedColors = coloredCourses
+      .filter((other) => doDateRangeListsOverlap(dateRanges, other.dateRanges))
+      .map((other) => other.color);
+    coloredCourses.push({ course, dateRanges, color: selectColor(course.id, usedColors) });
+  }
+  return coloredCourses;
+}
+
+function generateEntry({ course, dateRanges, color }: ColoredCourse, meeting: CourseMeeting): EffectiveEntry {
+  const schoolPeriod = { periodLabel: meeting.periodLabel, periodGroup: course.periodGroup };
+  return {
+    id: meeting.id,
+    courseId: course.id,
+    schoolPeriod,
+    dateRanges,
+    isCustomized: false,
+    title: course.title,
+    room: course.room,
+    teacherName: course.teacherNames.join(', '),
+    color,
+    days:
+      meeting.dayType === null
+        ? { kind: 'everySchoolDay' }
+        : { kind: 'dayTypes', dayTypes: [meeting.dayType] },
+    timing: { kind: 'period', ...schoolPeriod, savedTimes: [] },
+    ...DEFAULT_ENTRY_REMINDERS,
+  };
+}
+
+/** Returns one entry for each meeting of `courses` that the user has not deleted, then the personal entries. */
+export function listEffectiveEntries(
+  courses: readonly Course[],
+  entries: readonly ScheduleEntry[],
+  terms: readonly Term[],
+): EffectiveEntry[] {
+  const overridesByMeetingId = new Map(entries.map((entry) => [entry.meetingId, entry]));
+  const generatedEntries = assignCourseColors(courses, terms).flatMap((coloredCourse) =>
+    coloredCourse.course.meetings.flatMap((meeting) => {
+      const generatedEntry = generateEntry(coloredCourse, meeting);
+      const override = overridesByMeetingId.get(meeting.id);
+      if (!override) return [generatedEntry];
+      return override.deleted
+        ? []
+        : [{ ...generatedEntry, ...override.fields, isCustomized: override.isCustomized }];
+    }),
+  );
+  const personalEntries = entries
+    .filter((entry) => entry.meetingId === null)
+    .map((entry) => ({
+      ...entryFieldsSchema.parse(entry.fields),
+      id: entry.id,
+      courseId: null,
+      schoolPeriod: null,
+      dateRanges: [UNBOUNDED_DATE_RANGE],
+      isCustomized: true,
+    }));
+  return [...generatedEntries, ...personalEntries];
+}
