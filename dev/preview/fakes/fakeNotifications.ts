@@ -1,0 +1,129 @@
+import type {
+  DevicePushToken,
+  LocalNotification,
+  NotificationPermission,
+  NotificationsAdapter,
+} from '@bellpack/client/src/adapters/notifications';
+import type { NotificationData } from '@bellpack/domain/links/notificationData';
+import { type NotificationKind, notificationKindSchema } from '@bellpack/domain/models/user';
+import type { Clock } from '@bellpack/domain/time/clock';
+
+/** The OS's side of the fake. Tests read and assign these fields. */
+export interface FakeNotificationsState {
+  permission: NotificationPermission;
+  /** The permission after the user answers the system prompt. */
+  promptResult: NotificationPermission;
+  promptCount: number;
+  hasExactAlarmSetting: boolean;
+  openedSettingsPages: ('system' | 'exactAlarm')[];
+  channelNames: Partial<Record<NotificationKind, string>>;
+  scheduleCallCount: number;
+  pushToken: DevicePushToken | null;
+}
+
+export interface FakeNotifications extends NotificationsAdapter {
+  state: FakeNotificationsState;
+  /** Returns the notifications whose `fireAt` is after the clock's time, nearest first. */
+  getPendingNotifications(): LocalNotification[];
+  /** Returns the notifications whose `fireAt` the clock has reached and that were not dismissed. */
+  getDeliveredNotifications(): LocalNotification[];
+  /** Without a tap listener, the tap is kept for the next one, as on a cold start. */
+  tapNotification(data: NotificationData): void;
+  receivePush(): void;
+  changePushToken(pushToken: DevicePushToken): void;
+}
+
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+export function createFakeNotifications(clock: Clock): FakeNotifications {
+  const state: FakeNotificationsState = {
+    permission: 'undetermined',
+    promptResult: 'granted',
+    promptCount: 0,
+    hasExactAlarmSetting: false,
+    openedSettingsPages: [],
+    channelNames: {},
+    scheduleCallCount: 0,
+    pushToken: null,
+  };
+  const tapListeners = new Set<(data: NotificationData) => void>();
+  const pushListeners = new Set<() => void>();
+  const pushTokenListeners = new Set<(pushToken: DevicePushToken) => void>();
+  let pendingNotifications: LocalNotification[] = [];
+  let deliveredNotifications: LocalNotification[] = [];
+  let launchTapData: NotificationData | null = null;
+
+  function deliverDueNotifications(): void {
+    const now = clock.getNow();
+    if (state.permission === 'granted') {
+      deliveredNotifications.push(...pendingNotifications.filter(({ fireAt }) => fireAt <= now));
+    }
+    pendingNotifications = pendingNotifications.filter(({ fireAt }) => fireAt > now);
+  }
+
+  function getPendingNotifications(): LocalNotification[] {
+    deliverDueNotifications();
+    return [...pendingNotifications];
+  }
+
+  function removePendingNotification(identifier: string): void {
+    pendingNotifications = getPendingNotifications().filter((pending) => pending.identifier !== identifier);
+  }
+
+  return {
+    state,
+    getPendingNotifications,
+    getDeliveredNotifications() {
+      deliverDueNotifications();
+      return [...deliveredNotifications];
+    },
+    tapNotification(data) {
+      if (tapListeners.size === 0) launchTapData = data;
+      tapListeners.forEach((listener) => listener(data));
+    },
+    receivePush: () => pushListeners.forEach((listener) => listener()),
+    changePushToken(pushToken) {
+      state.pushToken = pushToken;
+      pushTokenListeners.forEach((listener) => listener(pushToken));
+    },
+
+    getPermission: async () => state.permission,
+    async requestPermission() {
+      if (state.permission === 'undetermined') {
+        state.promptCount += 1;
+        state.permission = state.promptResult;
+      }
+      return state.permission;
+    },
+    openSystemSettings: async () => void state.openedSettingsPages.push('system'),
+    hasExactAlarmSetting: () => state.hasExactAlarmSetting,
+    openExactAlarmSettings: async () => void state.openedSettingsPages.push('exactAlarm'),
+    async configureChannels(getChannelName) {
+      for (const kind of notificationKindSchema.options) state.channelNames[kind] = getChannelName(kind);
+    },
+    enableForegroundDisplay: () => undefined,
+    listPendingNotifications: async () => getPendingNotifications(),
+    async scheduleNotification(notification) {
+      state.scheduleCallCount += 1;
+      removePendingNotification(notification.identifier);
+      pendingNotifications.push(notification);
+      pendingNotifications.sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime());
+    },
+    cancelNotification: async (identifier) => removePendingNotification(identifier),
+    async dismissDeliveredNotifications() {
+      deliverDueNotifications();
+      deliveredNotifications = [];
+    },
+    addTapListener(listener) {
+      if (launchTapData) listener(launchTapData);
+      launchTapData = null;
+      return addListener(tapListeners, listener);
+    },
+    addPushListener: (listener) => addListener(pushListeners, listener),
+    getPushToken: async () => state.pushToken,
+    addPushTokenListener: (listener) => addListener(pushTokenListeners, listener),
+  };
+}
