@@ -3,7 +3,7 @@ import type { EntryMutation, EntryTarget, EntryUpdate } from './entryMutations';
 
 const CUSTOMIZING_FIELD_NAMES: (keyof EntryFields)[] = ['title', 'room', 'teacherName', 'days', 'timing'];
 
-function hasCustomizingField(fields: Partial<EntryFields>): boolean {
+export function hasCustomizingField(fields: Partial<EntryFields>): boolean {
   return CUSTOMIZING_FIELD_NAMES.some((fieldName) => fields[fieldName] !== undefined);
 }
 

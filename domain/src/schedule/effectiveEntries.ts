@@ -65,6 +65,17 @@ function generateEntry({ course, dateRanges, color }: ColoredCourse, meeting: Co
   };
 }
 
+export function createPersonalEntry(id: string, fields: EntryFields): EffectiveEntry {
+  return {
+    ...fields,
+    id,
+    courseId: null,
+    schoolPeriod: null,
+    dateRanges: [UNBOUNDED_DATE_RANGE],
+    isCustomized: true,
+  };
+}
+
 /** Returns one entry for each meeting of `courses` that the user has not deleted, then the personal entries. */
 export function listEffectiveEntries(
   courses: readonly Course[],
@@ -84,13 +95,6 @@ export function listEffectiveEntries(
   );
   const personalEntries = entries
     .filter((entry) => entry.meetingId === null)
-    .map((entry) => ({
-      ...entryFieldsSchema.parse(entry.fields),
-      id: entry.id,
-      courseId: null,
-      schoolPeriod: null,
-      dateRanges: [UNBOUNDED_DATE_RANGE],
-      isCustomized: true,
-    }));
+    .map((entry) => createPersonalEntry(entry.id, entryFieldsSchema.parse(entry.fields)));
   return [...generatedEntries, ...personalEntries];
 }
