@@ -1,0 +1,25 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+export interface PickedDocument {
+  name: string;
+  sizeBytes: number;
+  /** Reading is separate, so that the caller can refuse a file by `sizeBytes` before it is in memory. */
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface DocumentPickerAdapter {
+  /** Resolves to an empty list if the user cancels. */
+  pickDocuments(options: { allowsMultiple: boolean }): Promise<PickedDocument[]>;
+}
+
+export const nativeDocumentPicker: DocumentPickerAdapter = {
+  async pickDocuments({ allowsMultiple }) {
+    // There is no MIME type filter, because Android providers report CSV files under many types.
+    const { assets } = await getDocumentAsync({ multiple: allowsMultiple, copyToCacheDirectory: true });
+    return (assets ?? []).map(({ name, uri }) => {
+      const file = new File(uri);
+      return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    });
+  },
+};

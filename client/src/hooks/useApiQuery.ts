@@ -1,0 +1,31 @@
+import type { Endpoint, EndpointResponse } from '@bellpack/domain/api/endpoint';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useServices } from '../providers/ServicesProvider';
+import { type ScopedRequest, useRequestScope } from './useRequestScope';
+
+interface ApiQueryOptions {
+  /** Polls at this interval, in milliseconds, while the app is in the foreground. */
+  refetchInterval?: number | false;
+}
+
+/** Loads online-only data. A null `request` disables the query. */
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  request: ScopedRequest<E> | null,
+  options?: ApiQueryOptions,
+): UseQueryResult<EndpointResponse<E>> {
+  const { api } = useServices();
+  const addSchoolId = useRequestScope<E>();
+  const completeRequest = request && addSchoolId(request);
+
+  return useQuery({
+    queryKey: [endpoint.method, endpoint.path, completeRequest],
+    queryFn: completeRequest
+      ? ({ signal }) => api.callEndpoint(endpoint, completeRequest, { signal })
+      : skipToken,
+    // A form takes its initial values and version from the first result, so that must not be an old one.
+    gcTime: 0,
+    ...options,
+  });
+}

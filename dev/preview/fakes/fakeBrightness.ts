@@ -1,0 +1,18 @@
+import type { BrightnessAdapter } from '@bellpack/client/src/adapters/brightness';
+
+export interface FakeBrightness extends BrightnessAdapter {
+  isRaised: boolean;
+}
+
+export function createFakeBrightness(): FakeBrightness {
+  const brightness: FakeBrightness = {
+    isRaised: false,
+    async raiseBrightness() {
+      brightness.isRaised = true;
+    },
+    async restoreBrightness() {
+      brightness.isRaised = false;
+    },
+  };
+  return brightness;
+}

@@ -1,0 +1,14 @@
+import type { ImagePickerAdapter } from '@bellpack/client/src/adapters/imagePicker';
+
+export interface FakeImagePicker extends ImagePickerAdapter {
+  /** The image that the user picks. Null cancels. */
+  selectedBytes: Uint8Array | null;
+}
+
+export function createFakeImagePicker(): FakeImagePicker {
+  const picker: FakeImagePicker = {
+    selectedBytes: null,
+    pickImage: async () => picker.selectedBytes && { bytes: picker.selectedBytes, uri: 'file:///picked.jpg' },
+  };
+  return picker;
+}
