@@ -3,8 +3,7 @@ export function buildReminderIdentifier(subject: string, fireAt: Date): string {
   return `${subject}@${fireAt.getTime()}`;
 }
 
-/** The inverse of `buildReminderIdentifier`. `fireAt` is an invalid date for any other identifier. */
-export function parseReminderIdentifier(identifier: string): { subject: string; fireAt: Date } {
-  const [subject = '', epochMilliseconds] = identifier.split('@');
-  return { subject, fireAt: new Date(Number(epochMilliseconds)) };
+/** Returns an invalid date unless `identifier` is a result of `buildReminderIdentifier`. */
+export function parseFireAt(identifier: string): Date {
+  return new Date(Number(identifier.split('@')[1]));
 }
