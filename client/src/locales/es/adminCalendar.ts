@@ -1,0 +1,3 @@
+import type { adminCalendar as english } from '../en/adminCalendar';
+
+export const adminCalendar: typeof english = {};

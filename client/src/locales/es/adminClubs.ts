@@ -1,0 +1,3 @@
+import type { adminClubs as english } from '../en/adminClubs';
+
+export const adminClubs: typeof english = {};

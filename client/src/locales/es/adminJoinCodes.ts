@@ -1,0 +1,3 @@
+import type { adminJoinCodes as english } from '../en/adminJoinCodes';
+
+export const adminJoinCodes: typeof english = {};

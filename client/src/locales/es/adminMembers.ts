@@ -1,0 +1,3 @@
+import type { adminMembers as english } from '../en/adminMembers';
+
+export const adminMembers: typeof english = {};

@@ -1,0 +1,3 @@
+import type { adminRoster as english } from '../en/adminRoster';
+
+export const adminRoster: typeof english = {};

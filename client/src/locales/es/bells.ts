@@ -1,0 +1,3 @@
+import type { bells as english } from '../en/bells';
+
+export const bells: typeof english = {};

@@ -1,0 +1,3 @@
+import type { clubs as english } from '../en/clubs';
+
+export const clubs: typeof english = {};

@@ -1,0 +1,2 @@
+/** Equals the `p-4` class. For style props that cannot take a class name. */
+export const SCREEN_MARGIN = 16;
