@@ -1,0 +1,16 @@
+import { roleSchema } from '@bellpack/domain/models/membership';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { useFormatters } from '../../formatting/useFormatters';
+import { ChipSelectField } from './ChipSelectField';
+import type { FieldProps } from './useField';
+
+/** Chooses the audience of an event or announcement. */
+export function RolesField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output>,
+): ReactElement {
+  const { formatAudience } = useFormatters();
+  const options = roleSchema.options.map((role) => ({ value: role, label: formatAudience([role]) }));
+  return <ChipSelectField {...props} options={options} isMultiple />;
+}

@@ -1,0 +1,77 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/fonts';
+import { Text } from '../text/Text';
+import { getBorderClass } from './borderClass';
+
+const CODE_LENGTH = 6;
+
+export interface CodeInputProps {
+  accessibilityLabel: string;
+  value: string;
+  onChangeText: (code: string) => void;
+  /** Accepts digits only and shows the number pad. */
+  isNumeric?: boolean;
+  autoFocus?: boolean;
+  hasError?: boolean;
+  inputRef?: Ref<TextInput>;
+}
+
+/** Six boxes under one transparent input, so that paste, autofill and screen readers see a single field. */
+export function CodeInput({
+  accessibilityLabel,
+  value,
+  onChangeText,
+  isNumeric = false,
+  autoFocus,
+  hasError = false,
+  inputRef,
+}: CodeInputProps): ReactElement {
+  const [hasFocus, setHasFocus] = useState(false);
+  const cursorIndex = Math.min(value.length, CODE_LENGTH - 1);
+
+  // `maxLength` would truncate a pasted code before its spaces and hyphens are removed.
+  function handleChangeText(text: string): void {
+    const code = text.toUpperCase().replace(isNumeric ? /\D/g : /[^A-Z\d]/g, '');
+    onChangeText(code.slice(0, CODE_LENGTH));
+  }
+
+  function renderBox(index: number): ReactElement {
+    const isFocused = hasFocus && index === cursorIndex;
+    return (
+      <View
+        key={index}
+        className={`h-14 flex-1 items-center justify-center rounded-xl bg-surface ${isFocused ? 'border-2' : 'border'} ${getBorderClass({ hasError, isFocused })}`}
+      >
+        <Text variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {value[index]}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <View>
+      <View aria-hidden className="flex-row gap-2">
+        {Array.from({ length: CODE_LENGTH }, (_, index) => renderBox(index))}
+      </View>
+      <TextInput
+        ref={inputRef}
+        accessibilityLabel={accessibilityLabel}
+        value={value}
+        onChangeText={handleChangeText}
+        onFocus={() => setHasFocus(true)}
+        onBlur={() => setHasFocus(false)}
+        autoFocus={autoFocus}
+        autoCapitalize="characters"
+        autoComplete="one-time-code"
+        autoCorrect={false}
+        caretHidden
+        keyboardType={isNumeric ? 'number-pad' : 'ascii-capable'}
+        // iOS delivers no touch to a view whose opacity is 0.01 or less.
+        className="absolute inset-0 text-transparent opacity-[0.02]"
+      />
+    </View>
+  );
+}
