@@ -1,0 +1,5 @@
+import type { RouteRegistry } from '../routeRegistry';
+
+export type AdminAnnouncementParamList = Record<never, undefined>;
+
+export const adminAnnouncementRoutes: RouteRegistry<AdminAnnouncementParamList> = {};

@@ -1,0 +1,10 @@
+import { ProfileSetupScreen } from '../../screens/onboarding/ProfileSetupScreen';
+import type { RouteRegistry } from '../routeRegistry';
+
+export type ProfileSetupParamList = {
+  ProfileSetup: undefined;
+};
+
+export const profileSetupRoutes: RouteRegistry<ProfileSetupParamList> = {
+  ProfileSetup: { component: ProfileSetupScreen, titleKey: 'common:actions.continue' },
+};

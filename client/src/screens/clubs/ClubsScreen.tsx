@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { SyncFooter } from '../../components/feedback/SyncFooter';
+import { Screen } from '../../components/layout/Screen';
+
+export function ClubsScreen(): ReactElement {
+  return (
+    <Screen>
+      <SyncFooter />
+    </Screen>
+  );
+}
