@@ -1,0 +1,34 @@
+import type { Course } from '@bellpack/domain/models/course';
+import { sql } from 'drizzle-orm';
+
+import type { ServiceContext } from '../../context';
+
+/** Returns the courses that an active roster entry is enrolled in or teaches, sorted by title. */
+export async function listAttendedCourses({ db }: ServiceContext, rosterEntryId: string): Promise<Course[]> {
+  const { rows } = await db.execute<Course>(sql`
+    with attendance as (
+      select course_id, starts_on, ends_on from enrollments where roster_entry_id = ${rosterEntryId}
+      union all
+      select course_id, null, null from course_teachers where roster_entry_id = ${rosterEntryId}
+    )
+    select
+      courses.id,
+      courses.title,
+      courses.room,
+      courses.period_group as "periodGroup",
+      attendance.starts_on as "enrollmentStartsOn",
+      attendance.ends_on as "enrollmentEndsOn",
+      array(select term_id from course_terms where course_id = courses.id order by term_id) as "termIds",
+      array(
+        select name from course_teachers join roster_entries on roster_entries.id = roster_entry_id
+        where course_id = courses.id and active order by name
+      ) as "teacherNames",
+      array(
+        select json_build_object('id', id, 'dayType', day_type, 'periodLabel', period_label)
+        from course_meetings where course_id = courses.id order by day_type, period_label
+      ) as meetings
+    from attendance join courses on courses.id = attendance.course_id
+    where (select active from roster_entries where id = ${rosterEntryId})
+    order by courses.title, courses.id`);
+  return rows;
+}

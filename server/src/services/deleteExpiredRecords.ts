@@ -1,0 +1,19 @@
+import { subYears } from 'date-fns/subYears';
+import { lt } from 'drizzle-orm';
+
+import type { ServiceContext } from '../context';
+import { appliedMutations, emailCodes, rateLimits, sessions } from '../db/schema/accounts';
+import { claimCodes, joinCodes, parentLinkCodes } from '../db/schema/memberships';
+
+export async function deleteExpiredRecords({ db, clock }: ServiceContext): Promise<void> {
+  const now = clock.getNow();
+  for (const table of [sessions, emailCodes, claimCodes, parentLinkCodes]) {
+    await db.delete(table).where(lt(table.expiresAt, now));
+  }
+  await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
+
+  // For a year, an expired join code still reports that it has expired, and a resent mutation is still recognized.
+  const oneYearAgo = subYears(now, 1);
+  await db.delete(joinCodes).where(lt(joinCodes.expiresAt, oneYearAgo));
+  await db.delete(appliedMutations).where(lt(appliedMutations.appliedAt, oneYearAgo));
+}

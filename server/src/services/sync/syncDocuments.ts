@@ -1,0 +1,62 @@
+import { personalDataSchema, schoolDataSchema } from '@bellpack/domain/models/syncData';
+import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
+import { getLocalDate } from '@bellpack/domain/time/timezone';
+import { LRUCache } from 'lru-cache';
+import type { z } from 'zod';
+
+import { type MemberContext, runInTransaction } from '../../context';
+import { compressJson, VersionedDocument } from '../../http/versionedDocument';
+import { buildPersonalData } from './buildPersonalData';
+import { buildSchoolData } from './buildSchoolData';
+
+const SCHOOL_DATA_CACHE_BYTES = 32 * 1024 * 1024;
+
+/** Compressed school data by version. Concurrent requests for a missing version share one build. */
+const schoolDataCache = new LRUCache<string, Buffer, () => Promise<Buffer>>({
+  maxSize: SCHOOL_DATA_CACHE_BYTES,
+  sizeCalculation: (compressedJson) => compressedJson.length,
+  ignoreFetchAbort: true,
+  fetchMethod: (_version, _staleValue, { context: buildDocument }) => buildDocument(),
+});
+
+/** Reads from one database snapshot, and keeps only the properties that `schema` declares. */
+async function buildCompressedJson<Data>(
+  context: MemberContext,
+  today: CalendarDate,
+  schema: z.ZodType<Data>,
+  buildData: (context: MemberContext, today: CalendarDate) => Promise<Data>,
+): Promise<Buffer> {
+  const data = await runInTransaction(context, (transaction) => buildData(transaction, today), {
+    isolationLevel: 'repeatable read',
+  });
+  return compressJson(schema.parse(data));
+}
+
+function getSchoolDataVersion(
+  { schoolId, schoolRevision, roles }: MemberContext,
+  today: CalendarDate,
+): string {
+  return [schoolId, schoolRevision, ...roles.toSorted(), today].join('.');
+}
+
+export function getSchoolDataDocument(context: MemberContext): VersionedDocument {
+  const today = getLocalDate(context.clock.getNow(), context.timezone);
+  const version = getSchoolDataVersion(context, today);
+  return new VersionedDocument(version, () =>
+    schoolDataCache.forceFetch(version, {
+      context: () => buildCompressedJson(context, today, schoolDataSchema, buildSchoolData),
+    }),
+  );
+}
+
+export function getPersonalDataDocument(context: MemberContext): VersionedDocument {
+  const today = getLocalDate(context.clock.getNow(), context.timezone);
+  const version = [
+    getSchoolDataVersion(context, today),
+    context.membershipId,
+    context.membershipRevision,
+  ].join('.');
+  return new VersionedDocument(version, () =>
+    buildCompressedJson(context, today, personalDataSchema, buildPersonalData),
+  );
+}
