@@ -8,6 +8,8 @@ import type { NotificationData } from '@bellpack/domain/links/notificationData';
 import { type NotificationKind, notificationKindSchema } from '@bellpack/domain/models/user';
 import type { Clock } from '@bellpack/domain/time/clock';
 
+import { createListenerSet } from './listenerSet';
+
 /** The OS's side of the fake. Tests read and assign these fields. */
 export interface FakeNotificationsState {
   permission: NotificationPermission;
@@ -33,11 +35,6 @@ export interface FakeNotifications extends NotificationsAdapter {
   changePushToken(pushToken: DevicePushToken): void;
 }
 
-function addListener<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
-
 export function createFakeNotifications(clock: Clock): FakeNotifications {
   const state: FakeNotificationsState = {
     permission: 'undetermined',
@@ -49,11 +46,11 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
     scheduleCallCount: 0,
     pushToken: null,
   };
-  const tapListeners = new Set<(data: NotificationData) => void>();
-  const pushListeners = new Set<() => void>();
-  const pushTokenListeners = new Set<(pushToken: DevicePushToken) => void>();
+  const pushListeners = createListenerSet<undefined>();
+  const pushTokenListeners = createListenerSet<DevicePushToken>();
   let pendingNotifications: LocalNotification[] = [];
   let deliveredNotifications: LocalNotification[] = [];
+  let tapListener: ((data: NotificationData) => void) | null = null;
   let launchTapData: NotificationData | null = null;
 
   function deliverDueNotifications(): void {
@@ -81,13 +78,13 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
       return [...deliveredNotifications];
     },
     tapNotification(data) {
-      if (tapListeners.size === 0) launchTapData = data;
-      tapListeners.forEach((listener) => listener(data));
+      if (tapListener) tapListener(data);
+      else launchTapData = data;
     },
-    receivePush: () => pushListeners.forEach((listener) => listener()),
+    receivePush: () => pushListeners.notifyListeners(undefined),
     changePushToken(pushToken) {
       state.pushToken = pushToken;
-      pushTokenListeners.forEach((listener) => listener(pushToken));
+      pushTokenListeners.notifyListeners(pushToken);
     },
 
     getPermission: async () => state.permission,
@@ -120,10 +117,13 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
     addTapListener(listener) {
       if (launchTapData) listener(launchTapData);
       launchTapData = null;
-      return addListener(tapListeners, listener);
+      tapListener = listener;
+      return () => {
+        tapListener = null;
+      };
     },
-    addPushListener: (listener) => addListener(pushListeners, listener),
+    addPushListener: pushListeners.subscribe,
     getPushToken: async () => state.pushToken,
-    addPushTokenListener: (listener) => addListener(pushTokenListeners, listener),
+    addPushTokenListener: pushTokenListeners.subscribe,
   };
 }
