@@ -2,8 +2,9 @@ import type { Endpoint, EndpointResponse } from '@bellpack/domain/api/endpoint';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../providers/ServicesProvider';
+import { useSessionData } from '../providers/SessionDataProvider';
+import { addSchoolId, type ScopedRequest } from '../services/api/scopedRequest';
 import type { CallOptions } from '../services/api/apiClient';
-import { type ScopedRequest, useRequestScope } from './useRequestScope';
 
 interface ApiMutationOptions extends Pick<CallOptions, 'onUploadProgress'> {
   /** Set to false for a call that changes nothing on screen, such as a preview or a download. */
@@ -17,10 +18,11 @@ export function useApiMutation<E extends Endpoint>(
 ): UseMutationResult<EndpointResponse<E>, Error, ScopedRequest<E>> {
   const { api, sync } = useServices();
   const queryClient = useQueryClient();
-  const addSchoolId = useRequestScope<E>();
+  const schoolId = useSessionData().membership?.schoolId;
 
   return useMutation({
-    mutationFn: (request) => api.callEndpoint(endpoint, addSchoolId(request), { onUploadProgress }),
+    mutationFn: (request) =>
+      api.callEndpoint(endpoint, addSchoolId<E>(request, schoolId), { onUploadProgress }),
     async onSuccess() {
       if (!shouldRefreshData) return;
       await sync.runSync();

@@ -2,7 +2,8 @@ import type { Endpoint, EndpointResponse } from '@bellpack/domain/api/endpoint';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '../providers/ServicesProvider';
-import { type ScopedRequest, useRequestScope } from './useRequestScope';
+import { useSessionData } from '../providers/SessionDataProvider';
+import { addSchoolId, type ScopedRequest } from '../services/api/scopedRequest';
 
 interface ApiQueryOptions {
   /** Polls at this interval, in milliseconds, while the app is in the foreground. */
@@ -16,8 +17,8 @@ export function useApiQuery<E extends Endpoint>(
   options?: ApiQueryOptions,
 ): UseQueryResult<EndpointResponse<E>> {
   const { api } = useServices();
-  const addSchoolId = useRequestScope<E>();
-  const completeRequest = request && addSchoolId(request);
+  const schoolId = useSessionData().membership?.schoolId;
+  const completeRequest = request && addSchoolId<E>(request, schoolId);
 
   return useQuery({
     queryKey: [endpoint.method, endpoint.path, completeRequest],

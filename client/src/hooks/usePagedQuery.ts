@@ -1,11 +1,12 @@
-import type { Endpoint, EndpointResponse } from '@bellpack/domain/api/endpoint';
-import type { Page } from '@bellpack/domain/api/paging';
+import type { Endpoint, EndpointRequest, EndpointResponse } from '@bellpack/domain/api/endpoint';
+import type { Page, PageQuery } from '@bellpack/domain/api/paging';
 import { hashKey, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import { useServices } from '../providers/ServicesProvider';
+import { useSessionData } from '../providers/SessionDataProvider';
+import { addSchoolId, type ScopedRequest } from '../services/api/scopedRequest';
 import { useDebouncedValue } from './useDebouncedValue';
-import { type ScopedRequest, useRequestScope } from './useRequestScope';
 
 const SEARCH_DEBOUNCE_MILLISECONDS = 250;
 
@@ -30,19 +31,18 @@ export function usePagedQuery<E extends PagedEndpoint>(
   { isEnabled = true }: { isEnabled?: boolean } = {},
 ): PagedQuery<PageItem<E>> {
   const { api } = useServices();
-  const addSchoolId = useRequestScope<E>();
+  const schoolId = useSessionData().membership?.schoolId;
   const search = useDebouncedValue(request.query?.search?.trim(), SEARCH_DEBOUNCE_MILLISECONDS);
-  const listKey = hashKey([
-    endpoint.path,
-    addSchoolId({ ...request, query: { ...request.query, search: '' } }),
-  ]);
+  const listKey = hashKey([endpoint.path, buildRequest({ search: undefined })]);
+
+  function buildRequest(pageQuery: Partial<PageQuery>): EndpointRequest<E> {
+    return addSchoolId<E>({ ...request, query: { ...request.query, ...pageQuery } }, schoolId);
+  }
 
   return useInfiniteQuery({
     queryKey: [listKey, search],
     queryFn: ({ pageParam: offset, signal }): Promise<Page<PageItem<E>>> =>
-      api.callEndpoint(endpoint, addSchoolId({ ...request, query: { ...request.query, search, offset } }), {
-        signal,
-      }),
+      api.callEndpoint(endpoint, buildRequest({ search, offset }), { signal }),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     select: ({ pages }) => pages.flatMap((page) => page.items),
