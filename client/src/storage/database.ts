@@ -42,11 +42,13 @@ export function createDatabase(
   const mutex = new Mutex();
   let openConnection: SqliteConnection | null = null;
   let isClosed = false;
+  let isFileDeleted = false;
 
   async function getConnection(): Promise<SqliteConnection> {
     if (isClosed) throw new Error(`Database "${fileName}" is closed`);
     if (openConnection) return openConnection;
     const connection = await sqlite.openDatabase(fileName);
+    isFileDeleted = false;
     try {
       await applyMigrations(connection, migrations);
     } catch (error) {
@@ -64,8 +66,10 @@ export function createDatabase(
   }
 
   async function deleteFile(): Promise<void> {
+    if (isFileDeleted) return;
     await closeConnection();
     await sqlite.deleteDatabase(fileName);
+    isFileDeleted = true;
   }
 
   function runOperation<Result>(
