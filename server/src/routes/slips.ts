@@ -1,3 +1,8 @@
-import type { Route } from '../http/route';
+import { slipEndpoints } from '@bellpack/domain/api/slips';
 
-export const slipRoutes: Route[] = [];
+import { defineRoute } from '../http/route';
+import { createSlipsPdf } from '../services/slips/createSlipsPdf';
+
+export const slipRoutes = [
+  defineRoute('admin', slipEndpoints.createSlips, (context, { body }) => createSlipsPdf(context, body)),
+];
