@@ -38,3 +38,9 @@ export type Membership = z.infer<typeof membershipSchema>;
 export function hasAnyRole(roles: readonly Role[], expectedRoles: readonly Role[]): boolean {
   return roles.some((role) => expectedRoles.includes(role));
 }
+
+/** Returns the role of the roster entry that a member with `roles` can claim, or null if there is none. */
+export function getRosterRole(roles: readonly Role[]): RosterRole | null {
+  if (roles.includes('student')) return 'student';
+  return hasAnyRole(roles, ['teacher', 'admin']) ? 'teacher' : null;
+}

@@ -1,5 +1,11 @@
 import type { AppContext } from '../context';
+import { sendEmailCode } from '../services/accounts/sendEmailCode';
+import { deliverAnnouncements } from '../services/announcements/deliverAnnouncements';
 import { deleteExpiredRecords } from '../services/deleteExpiredRecords';
+import { sendClubMessagePush } from '../services/push/sendClubMessagePush';
+import { sendSyncPush } from '../services/push/sendSyncPush';
+import { sendClaimCode } from '../services/memberships/sendClaimCode';
+import { sendAdminInvitation } from '../services/schools/addAdmin';
 import { refreshHolidays } from '../services/schools/refreshHolidays';
 import type { JobName, JobPayloads } from './jobPayloads';
 
@@ -8,10 +14,17 @@ type JobHandlers = { [Name in JobName]?: (context: AppContext, payload: JobPaylo
 export const jobHandlers: JobHandlers = {
   refreshHolidays,
   deleteExpiredRecords,
+  sendEmailCode,
+  sendAdminInvitation,
+  sendClaimCode,
+  deliverAnnouncements,
+  sendSyncPush,
+  sendClubMessagePush,
 };
 
 /** In graphile-worker's crontab format, in UTC. */
 export const CRONTAB = `
+* * * * * deliverAnnouncements ?max=1&jobKey=deliverAnnouncements
 20 8 * * * deleteExpiredRecords
 40 8 * * 0 refreshHolidays ?fill=1w
 `;

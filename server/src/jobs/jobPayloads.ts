@@ -8,11 +8,15 @@ export interface JobPayloads {
   deleteExpiredRecords: NoPayload;
   sendEmailCode: { email: string; purpose: 'password_reset' | 'email_verification'; language: Language };
   sendAdminInvitation: { membershipId: string };
-  sendClaimCode: { rosterEntryId: string; language: Language };
+  sendClaimCode: {
+    schoolId: string;
+    entry: { role: 'student'; studentNumber: string } | { role: 'teacher'; email: string };
+    language: Language;
+  };
   sendFeedback: { feedbackId: string };
   deliverAnnouncements: NoPayload;
   sendSyncPush: { schoolId: string };
-  sendClubMessagePush: { messageId: string };
+  sendClubMessagePush: { messageId: string; retry?: { deviceIds: string[]; attemptNumber: number } };
 }
 
 export type JobName = keyof JobPayloads;

@@ -1,0 +1,46 @@
+import { DEFAULT_LANGUAGE } from '@bellpack/domain/localization/localizedText';
+
+import { runInTransaction, type SchoolContext, type ServiceContext } from '../../context';
+import { requireRow } from '../../db/queries';
+import { schools } from '../../db/schema/schools';
+import { membershipMessages } from '../../messages/memberships';
+import { addAdmin } from './addAdmin';
+import { recordAuditLog } from './adminTransaction';
+import { assertKnownHolidayRegion, type HolidayRegion } from './holidayFeed';
+import { refreshSchoolHolidays } from './refreshHolidays';
+
+const DEFAULT_DAY_TYPE = 'Regular day';
+
+interface NewSchool extends HolidayRegion {
+  name: string;
+  timezone: string;
+}
+
+/** Creates the school, its holidays and its first admin in one transaction. */
+export async function createSchool(
+  context: ServiceContext,
+  newSchool: NewSchool,
+  adminEmail: string,
+): Promise<{ schoolId: string }> {
+  assertKnownHolidayRegion(newSchool);
+
+  return runInTransaction(context, async (transaction) => {
+    const school = requireRow(
+      await transaction.db
+        .insert(schools)
+        .values({ ...newSchool, defaultDayType: DEFAULT_DAY_TYPE, dayTypes: [DEFAULT_DAY_TYPE] })
+        .returning(),
+    );
+    const schoolContext: SchoolContext = {
+      ...transaction,
+      schoolId: school.id,
+      timezone: school.timezone,
+      language: DEFAULT_LANGUAGE,
+      membershipId: null,
+    };
+    await recordAuditLog(schoolContext, membershipMessages.schoolCreated(school.name));
+    await refreshSchoolHolidays(schoolContext, school.id);
+    await addAdmin(schoolContext, adminEmail);
+    return { schoolId: school.id };
+  });
+}
