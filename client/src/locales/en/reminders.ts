@@ -5,6 +5,7 @@ export const reminders = {
   turnOn: 'Turn on notifications',
   openSettings: 'Open Settings',
   notNow: 'Not now',
+  schoolUnavailable: 'This notification is from a school that isn’t available on this phone.',
   kinds: {
     class_start: 'Class starts',
     class_end: 'Class ends',

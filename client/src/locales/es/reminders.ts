@@ -7,6 +7,7 @@ export const reminders: typeof english = {
   turnOn: 'Activar notificaciones',
   openSettings: 'Abrir Ajustes',
   notNow: 'Ahora no',
+  schoolUnavailable: 'Esta notificación es de una escuela que no está disponible en este teléfono.',
   kinds: {
     class_start: 'Inicio de clase',
     class_end: 'Fin de clase',

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/feedback/Banner';
+import { useServices } from '../../providers/ServicesProvider';
+import { useNotificationPermission } from './useNotificationPermission';
+
+/** Explains a missing notification permission and offers the way to grant it. */
+export function PermissionBanner({ onDismiss }: { onDismiss?: () => unknown }): ReactElement | null {
+  const { t } = useTranslation('reminders');
+  const { notificationPermission } = useServices();
+  const { explanationKind, actionKey } = useNotificationPermission();
+  if (!explanationKind) return null;
+
+  return (
+    <Banner
+      icon={explanationKind === 'denied' ? 'bell-off-outline' : 'bell-ring-outline'}
+      title={t(`prompts.${explanationKind}.title`)}
+      message={t(`prompts.${explanationKind}.message`)}
+      action={{ label: t(actionKey), onPress: notificationPermission.enableNotifications }}
+      secondaryAction={onDismiss && { label: t('notNow'), onPress: onDismiss }}
+    />
+  );
+}
