@@ -1,3 +1,90 @@
 import type { entries as english } from '../en/entries';
 
-export const entries: typeof english = {};
+export const entries: typeof english = {
+  editTitle: 'Editar actividad',
+  newTitle: 'Nueva actividad',
+  missingTitle: 'Esto ya no está en tu horario',
+  missingMessage: 'Se eliminó o tus clases cambiaron.',
+  when: 'Cuándo',
+  fields: { title: 'Título', room: 'Salón', teacher: 'Docente', color: 'Color' },
+  colors: {
+    purple: 'Morado',
+    blue: 'Azul',
+    green: 'Verde',
+    orange: 'Naranja',
+    teal: 'Turquesa',
+    pink: 'Rosa',
+    red: 'Rojo',
+    gray: 'Gris',
+  },
+  scope: {
+    all: 'Cambiar todas las sesiones',
+    single: 'Cambiar solo esta sesión',
+    whenHint:
+      'Los días solo cambian en esta sesión ({{meeting}}). La hora también, si la clase se da dos veces al día.',
+  },
+  days: {
+    label: 'Días',
+    everySchoolDay: 'Cada día de clases',
+    dayTypes: 'Tipos de día',
+    weekdays: 'Días de la semana',
+    selection: 'Qué días',
+  },
+  timing: {
+    label: 'Hora',
+    period: 'Por período',
+    custom: 'Otra hora',
+    periodLabel: 'Período',
+    start: 'Inicio',
+    end: 'Fin',
+    personalHint: 'Sigue los timbres de cada día que tenga este período.',
+    generatedHint:
+      'Si cambias algo más que el color o los recordatorios, esta clase conserva sus horas aunque la escuela cambie los timbres.',
+  },
+  overlap: {
+    line: 'Coincide con {{title}} ({{date}}, {{times}}).',
+    canSave: 'Puedes guardar de todos modos.',
+    saved: 'Se guardó. Coincide con {{titles}}.',
+  },
+  reminders: {
+    title: 'Recordatorios',
+    start: 'Antes de empezar',
+    end: 'Antes de terminar',
+    lead: 'Anticipación',
+    noLead: 'Justo a la hora',
+    leadValue_one: '{{count}} minuto antes',
+    leadValue_other: '{{count}} minutos antes',
+    leadOption: '{{minutes}} min',
+  },
+  delete: {
+    action: 'Eliminar de mi horario',
+    title: '¿Eliminar {{title}}?',
+    generatedMessage:
+      'Se oculta de tu horario ({{meetings}}) sin cambiar los registros de la escuela. Puedes recuperarla con “Restablecer el horario”.',
+    personalMessage: 'También se eliminan sus recordatorios. No se puede deshacer.',
+  },
+  list: {
+    title: 'Editar horario',
+    add: 'Agregar clase o actividad',
+    classes: 'De tu escuela',
+    personal: 'Agregadas por ti',
+    edited: 'Editada',
+    startsOn: 'Desde el {{date}}',
+    emptyTitle: 'Arma tu horario',
+    emptyMessage: 'Agrega tus clases y actividades para verlas en Hoy y recibir recordatorios.',
+  },
+  reset: {
+    action: 'Restablecer el horario',
+    hint: 'Deshace todos tus cambios y recupera las clases eliminadas.',
+    noChanges: 'No has cambiado tu horario.',
+    title: '¿Restablecer tu horario?',
+    edited_one: 'Se perderán tus cambios en {{count}} clase, incluidos su color y sus recordatorios.',
+    edited_other: 'Se perderán tus cambios en {{count}} clases, incluidos sus colores y recordatorios.',
+    personal_one: 'Se eliminará {{count}} actividad que agregaste.',
+    personal_other: 'Se eliminarán {{count}} actividades que agregaste.',
+    hidden_one: 'Volverá {{count}} clase que eliminaste.',
+    hidden_other: 'Volverán {{count}} clases que eliminaste.',
+    confirm: 'Restablecer',
+    done: 'Se restableció tu horario',
+  },
+};

@@ -1,3 +1,6 @@
+import { EditEntryScreen } from '../../screens/entries/EditEntryScreen';
+import { EditScheduleScreen } from '../../screens/entries/EditScheduleScreen';
+import { NotificationSettingsScreen } from '../../screens/reminders/NotificationSettingsScreen';
 import type { RouteRegistry } from '../routeRegistry';
 
 export type ReminderParamList = {
@@ -6,4 +9,8 @@ export type ReminderParamList = {
   NotificationSettings: undefined;
 };
 
-export const reminderRoutes: Partial<RouteRegistry<ReminderParamList>> = {};
+export const reminderRoutes: RouteRegistry<ReminderParamList> = {
+  EditEntry: { component: EditEntryScreen, titleKey: 'entries:editTitle' },
+  EditSchedule: { component: EditScheduleScreen, titleKey: 'entries:list.title' },
+  NotificationSettings: { component: NotificationSettingsScreen, titleKey: 'reminders:title' },
+};
