@@ -8,7 +8,6 @@ import { nativeIds } from '@bellpack/client/src/adapters/ids';
 import { nativeImagePicker } from '@bellpack/client/src/adapters/imagePicker';
 import { nativeKeyValueStore } from '@bellpack/client/src/adapters/keyValueStore';
 import { nativeLocale } from '@bellpack/client/src/adapters/locale';
-import { nativeSqlite } from '@bellpack/client/src/adapters/sqlite';
 import { App } from '@bellpack/client/src/App';
 import { createServices } from '@bellpack/client/src/services/createServices';
 import { systemClock } from '@bellpack/domain/time/clock';
@@ -19,6 +18,7 @@ import { browserConnectivity } from './browser/browserConnectivity';
 import { browserDialogs } from './browser/browserDialogs';
 import { browserDocumentPicker } from './browser/browserDocumentPicker';
 import { browserSharing } from './browser/browserSharing';
+import { browserSqlite } from './browser/browserSqlite';
 import { createFakeBackgroundTasks } from './fakes/fakeBackgroundTasks';
 import { createFakeBrightness } from './fakes/fakeBrightness';
 import { createRunningClock } from './fakes/fakeClock';
@@ -56,7 +56,7 @@ const services = createServices({
   // In a browser, AsyncStorage is localStorage with the same keys.
   secureStore: nativeKeyValueStore,
   sharing: browserSharing,
-  sqlite: nativeSqlite,
+  sqlite: browserSqlite,
 });
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,33 +1,40 @@
 import type { SqliteAdapter, SqliteConnection } from '@bellpack/client/src/adapters/sqlite';
-import initSqlJs from 'sql.js';
+import initSqlJs, { type SqlJsConfig } from 'sql.js';
 
-/** Real SQLite, compiled to WebAssembly, over in-memory files. */
+/** The subset of Map that holds the database files. */
+export interface FileStore {
+  get(fileName: string): Uint8Array | undefined;
+  set(fileName: string, bytes: Uint8Array): void;
+  delete(fileName: string): void;
+}
+
+/** Real SQLite, compiled to WebAssembly. */
 export interface FakeSqlite extends SqliteAdapter {
-  /** Each file's bytes by name. A connection reads them when it opens and replaces them after each write. */
-  files: Map<string, Uint8Array>;
+  /** A connection reads its file when it opens and replaces it after each write. */
+  files: FileStore;
   isDiskFull: boolean;
 }
 
-export function createFakeSqlite(): FakeSqlite {
+export function createFakeSqlite(files: FileStore = new Map(), config?: SqlJsConfig): FakeSqlite {
   const openFileNames = new Set<string>();
-  const sqlite: FakeSqlite = { files: new Map(), isDiskFull: false, openDatabase, deleteDatabase };
+  const sqlite: FakeSqlite = { files, isDiskFull: false, openDatabase, deleteDatabase };
 
   function assertClosed(fileName: string): void {
     if (openFileNames.has(fileName)) throw new Error(`Database "${fileName}" is still open`);
   }
 
   async function openDatabase(fileName: string): Promise<SqliteConnection> {
-    const { Database } = await initSqlJs();
+    const { Database } = await initSqlJs(config);
     assertClosed(fileName);
     openFileNames.add(fileName);
-    const bytes = sqlite.files.get(fileName) ?? new Uint8Array();
-    sqlite.files.set(fileName, bytes);
+    const bytes = files.get(fileName) ?? new Uint8Array();
+    files.set(fileName, bytes);
     const database = new Database(bytes.slice());
 
     async function runWrite(writeRows: () => void): Promise<void> {
       if (sqlite.isDiskFull) throw new Error('database or disk is full');
       writeRows();
-      sqlite.files.set(fileName, database.export());
+      files.set(fileName, database.export());
     }
 
     return {
@@ -48,7 +55,8 @@ export function createFakeSqlite(): FakeSqlite {
 
   async function deleteDatabase(fileName: string): Promise<void> {
     assertClosed(fileName);
-    if (!sqlite.files.delete(fileName)) throw new Error(`Database "${fileName}" does not exist`);
+    if (!files.get(fileName)) throw new Error(`Database "${fileName}" does not exist`);
+    files.delete(fileName);
   }
 
   return sqlite;
