@@ -7,8 +7,9 @@ import { and, between, eq } from 'drizzle-orm';
 import type { SchoolContext } from '../../context';
 import { requireRow } from '../../db/queries';
 import { images } from '../../db/schema/images';
-import { bellSchedules, calendarDays, schools, terms } from '../../db/schema/schools';
+import { bellSchedules, calendarDays, schools } from '../../db/schema/schools';
 import { buildImageUrl } from '../images/getImage';
+import { listTerms } from './terms';
 
 export type SchoolCalendar = Pick<SchoolData, 'school' | 'terms' | 'bellSchedules' | 'calendarDays'>;
 
@@ -36,11 +37,7 @@ export async function loadSchoolCalendar(context: SchoolContext, range: DateRang
   const { db, schoolId } = context;
   return {
     school: await getSchool(context),
-    terms: await db
-      .select()
-      .from(terms)
-      .where(eq(terms.schoolId, schoolId))
-      .orderBy(terms.startsOn, terms.name),
+    terms: await listTerms(context),
     bellSchedules: await db
       .select()
       .from(bellSchedules)

@@ -1,0 +1,41 @@
+import type { CalendarDay } from '../models/calendar';
+import type { SchoolCalendarSource } from '../schedule/resolveSchoolDay';
+import { getWeekday } from '../time/calendarDate';
+import type { Fill, PatternStep } from './calendarInputs';
+import { findUsualBellScheduleId, listOpenDays } from './openDays';
+
+function hasOtherDayType({ dayType }: CalendarDay, fill: Fill): boolean {
+  return dayType !== null && !fill.steps.some((step) => step.dayType === dayType);
+}
+
+/** Bells that the pattern uses and that belong to the date's current day type come from an earlier fill. */
+function hasSpecialBells(day: CalendarDay, openDays: CalendarDay[], fill: Fill): boolean {
+  if (day.bellScheduleId === null) return false;
+  const isInPattern = fill.steps.some((step) => step.bellScheduleId === day.bellScheduleId);
+  return !isInPattern || day.bellScheduleId !== findUsualBellScheduleId(openDays, day.dayType);
+}
+
+/** Returns undefined for a weekend in a weekly pattern. */
+function selectStep(fill: Fill, day: CalendarDay, dayIndex: number): PatternStep | undefined {
+  if (fill.kind === 'weekly') return fill.steps[getWeekday(day.date) - 1];
+  return fill.steps[(fill.firstStepIndex + dayIndex) % fill.steps.length];
+}
+
+/** Returns the admin days that `fill` writes. Days off are skipped and use no step of a rotation. */
+export function planFill(source: SchoolCalendarSource, fill: Fill): CalendarDay[] {
+  const openDays = listOpenDays(source, fill);
+  return openDays
+    .filter((day) => fill.replacesOtherDayTypes || !hasOtherDayType(day, fill))
+    .flatMap((day, dayIndex) => {
+      const step = selectStep(fill, day, dayIndex);
+      if (!step) return [];
+      const keepsBells = !fill.replacesSpecialBells && hasSpecialBells(day, openDays, fill);
+      return [
+        {
+          ...day,
+          dayType: step.dayType,
+          bellScheduleId: keepsBells ? day.bellScheduleId : step.bellScheduleId,
+        },
+      ];
+    });
+}
