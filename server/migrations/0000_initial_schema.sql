@@ -3,7 +3,10 @@ CREATE TYPE "public"."language_preference" AS ENUM('system', 'en', 'es');--> sta
 CREATE TYPE "public"."notification_kind" AS ENUM('class_start', 'class_end', 'club', 'event', 'announcement', 'club_message');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark');--> statement-breakpoint
 CREATE TYPE "public"."announcement_state" AS ENUM('draft', 'scheduled', 'sent', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."delivery_status" AS ENUM('delivered', 'pending', 'rejected', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('student', 'parent', 'teacher', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."device_language" AS ENUM('en', 'es');--> statement-breakpoint
+CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."feedback_kind" AS ENUM('bug', 'feature');--> statement-breakpoint
 CREATE TYPE "public"."join_role" AS ENUM('student', 'parent', 'teacher');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('active', 'left');--> statement-breakpoint
@@ -82,6 +85,15 @@ CREATE TABLE "announcements" (
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "announcements_body_length_is_in_range" CHECK (char_length("announcements"."body") <= 500)
+);
+--> statement-breakpoint
+CREATE TABLE "push_deliveries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "push_deliveries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"announcement_id" uuid NOT NULL,
+	"device_id" uuid NOT NULL,
+	"status" "delivery_status" DEFAULT 'pending' NOT NULL,
+	"attempt_count" smallint DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "audit_logs" (
@@ -174,6 +186,18 @@ CREATE TABLE "enrollments" (
 	CONSTRAINT "enrollments_dates_are_ordered" CHECK ("enrollments"."starts_on" <= "enrollments"."ends_on")
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"push_token" text NOT NULL,
+	"platform" "device_platform" NOT NULL,
+	"language" "device_language" NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "devices_session_unique" UNIQUE("session_id"),
+	CONSTRAINT "devices_push_token_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
 CREATE TABLE "event_reminders" (
 	"membership_id" uuid NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -237,6 +261,7 @@ CREATE TABLE "join_codes" (
 	"max_uses" integer NOT NULL,
 	"uses" integer DEFAULT 0 NOT NULL,
 	"revoked_at" timestamp with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "join_codes_code_unique" UNIQUE("code"),
 	CONSTRAINT "join_codes_uses_are_in_range" CHECK ("join_codes"."uses" between 0 and "join_codes"."max_uses")
@@ -381,6 +406,7 @@ ALTER TABLE "announcement_reads" ADD CONSTRAINT "announcement_reads_announcement
 ALTER TABLE "announcement_reads" ADD CONSTRAINT "announcement_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_author_membership_id_memberships_id_fk" FOREIGN KEY ("author_membership_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_logs" ADD CONSTRAINT "audit_logs_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_logs" ADD CONSTRAINT "audit_logs_actor_membership_id_memberships_id_fk" FOREIGN KEY ("actor_membership_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_members" ADD CONSTRAINT "club_members_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -399,6 +425,8 @@ ALTER TABLE "course_terms" ADD CONSTRAINT "course_terms_term_id_terms_id_fk" FOR
 ALTER TABLE "courses" ADD CONSTRAINT "courses_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_roster_entry_id_roster_entries_id_fk" FOREIGN KEY ("roster_entry_id") REFERENCES "public"."roster_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_reminders" ADD CONSTRAINT "event_reminders_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_reminders" ADD CONSTRAINT "event_reminders_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -427,6 +455,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "announcement_reads_announcement_id_index" ON "announcement_reads" USING btree ("announcement_id");--> statement-breakpoint
 CREATE INDEX "announcements_school_id_published_at_index" ON "announcements" USING btree ("school_id","published_at");--> statement-breakpoint
 CREATE INDEX "announcements_author_membership_id_index" ON "announcements" USING btree ("author_membership_id");--> statement-breakpoint
+CREATE INDEX "announcements_scheduled_index" ON "announcements" USING btree ("send_at") WHERE "announcements"."state" = 'scheduled';--> statement-breakpoint
+CREATE INDEX "push_deliveries_announcement_id_index" ON "push_deliveries" USING btree ("announcement_id");--> statement-breakpoint
+CREATE INDEX "push_deliveries_pending_index" ON "push_deliveries" USING btree ("announcement_id","next_attempt_at") WHERE "push_deliveries"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "audit_logs_school_id_id_index" ON "audit_logs" USING btree ("school_id","id");--> statement-breakpoint
 CREATE INDEX "audit_logs_actor_membership_id_index" ON "audit_logs" USING btree ("actor_membership_id");--> statement-breakpoint
 CREATE INDEX "club_members_club_id_index" ON "club_members" USING btree ("club_id");--> statement-breakpoint
@@ -438,6 +469,7 @@ CREATE INDEX "course_meetings_course_id_index" ON "course_meetings" USING btree 
 CREATE INDEX "course_teachers_roster_entry_id_index" ON "course_teachers" USING btree ("roster_entry_id");--> statement-breakpoint
 CREATE INDEX "course_terms_term_id_index" ON "course_terms" USING btree ("term_id");--> statement-breakpoint
 CREATE INDEX "enrollments_roster_entry_id_index" ON "enrollments" USING btree ("roster_entry_id");--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "event_reminders_event_id_index" ON "event_reminders" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "claim_codes_roster_entry_id_index" ON "claim_codes" USING btree ("roster_entry_id");--> statement-breakpoint

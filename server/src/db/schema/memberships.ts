@@ -18,7 +18,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { userIdColumn } from './accounts';
-import { createdAtColumn, idColumn, roleEnum } from './columns';
+import { createdAtColumn, idColumn, roleEnum, versionColumn } from './columns';
 import { rosterEntries, rosterEntryIdColumn } from './roster';
 import { schoolIdColumn } from './schools';
 
@@ -91,6 +91,7 @@ export const joinCodes = pgTable(
     maxUses: integer().notNull(),
     uses: integer().notNull().default(0),
     revokedAt: timestamp({ withTimezone: true }),
+    ...versionColumn,
     ...createdAtColumn,
   },
   (table) => [
