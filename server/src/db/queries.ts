@@ -18,7 +18,7 @@ export function assertVersion(row: { version: number }, expectedVersion: number)
 }
 
 /** Like drizzle's `inArray`, but with one bind parameter however many `values` there are. */
-export function isAnyOf(column: Column, values: readonly string[]): SQL {
+export function isAnyOf(column: Column, values: readonly (string | number)[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 

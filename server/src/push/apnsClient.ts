@@ -1,7 +1,8 @@
 import type { OutgoingHttpHeaders } from 'node:http2';
 
 import type { Clock } from '@bellpack/domain/time/clock';
-import { addMinutes, getUnixTime } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 

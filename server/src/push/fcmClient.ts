@@ -1,5 +1,6 @@
 import type { Clock } from '@bellpack/domain/time/clock';
-import { addHours, addSeconds } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addSeconds } from 'date-fns/addSeconds';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 

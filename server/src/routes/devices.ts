@@ -1,3 +1,9 @@
-import type { Route } from '../http/route';
+import { deviceEndpoints } from '@bellpack/domain/api/devices';
 
-export const deviceRoutes: Route[] = [];
+import { defineRoute } from '../http/route';
+import { registerDevice, unregisterDevice } from '../services/devices/deviceRegistration';
+
+export const deviceRoutes = [
+  defineRoute('user', deviceEndpoints.registerDevice, (context, { body }) => registerDevice(context, body)),
+  defineRoute('user', deviceEndpoints.unregisterDevice, unregisterDevice),
+];

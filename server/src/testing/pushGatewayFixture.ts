@@ -1,7 +1,7 @@
 import { startMockApnsServer } from '@bellpack/dev/fakes/mockApnsServer';
 import { startMockFcmServer } from '@bellpack/dev/fakes/mockFcmServer';
 import type { DevicePlatform } from '@bellpack/domain/models/device';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { onTestFinished } from 'vitest';
 
 import { createPushGateway } from '../push/createPushGateway';

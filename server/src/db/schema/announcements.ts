@@ -1,6 +1,18 @@
+import { deliveryStatusSchema } from '@bellpack/domain/api/announcements';
 import { announcementStateSchema } from '@bellpack/domain/models/announcement';
 import { sql } from 'drizzle-orm';
-import { check, index, pgEnum, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  check,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { userIdColumn } from './accounts';
 import { createdAtColumn, idColumn, roleEnum, versionColumn } from './columns';
@@ -8,6 +20,7 @@ import { memberships } from './memberships';
 import { schoolIdColumn } from './schools';
 
 export const announcementStateEnum = pgEnum('announcement_state', announcementStateSchema.enum);
+export const deliveryStatusEnum = pgEnum('delivery_status', deliveryStatusSchema.enum);
 
 export const announcements = pgTable(
   'announcements',
@@ -28,9 +41,13 @@ export const announcements = pgTable(
   (table) => [
     index().on(table.schoolId, table.publishedAt),
     index().on(table.authorMembershipId),
+    index('announcements_scheduled_index')
+      .on(table.sendAt)
+      .where(sql`${table.state} = 'scheduled'`),
     check('announcements_body_length_is_in_range', sql`char_length(${table.body}) <= 500`),
   ],
 );
+export type AnnouncementRow = typeof announcements.$inferSelect;
 
 export const announcementReads = pgTable(
   'announcement_reads',
@@ -44,5 +61,28 @@ export const announcementReads = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.announcementId] }),
     index().on(table.announcementId),
+  ],
+);
+
+/** The push of one announcement to one device. */
+export const pushDeliveries = pgTable(
+  'push_deliveries',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    announcementId: uuid()
+      .notNull()
+      .references(() => announcements.id, { onDelete: 'cascade' }),
+    /** Not a foreign key, because the delivery counts outlive the device. */
+    deviceId: uuid().notNull(),
+    status: deliveryStatusEnum().notNull().default('pending'),
+    attemptCount: smallint().notNull().default(0),
+    /** When a `pending` row is next due. During an attempt, it is the end of the sender's lease. */
+    nextAttemptAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [
+    index().on(table.announcementId),
+    index('push_deliveries_pending_index')
+      .on(table.announcementId, table.nextAttemptAt)
+      .where(sql`${table.status} = 'pending'`),
   ],
 );

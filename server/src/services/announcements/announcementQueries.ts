@@ -1,0 +1,96 @@
+import type { AdminAnnouncement, AnnouncementReport } from '@bellpack/domain/api/announcements';
+import type { Page, PageQuery } from '@bellpack/domain/api/paging';
+import { and, count, desc, eq, inArray } from 'drizzle-orm';
+
+import type { SchoolContext } from '../../context';
+import { buildSearchCondition, fetchPage, requireRow } from '../../db/queries';
+import { users } from '../../db/schema/accounts';
+import {
+  announcementReads,
+  type AnnouncementRow,
+  announcements,
+  pushDeliveries,
+} from '../../db/schema/announcements';
+import { memberships } from '../../db/schema/memberships';
+import { buildAudienceCondition } from './audience';
+
+function convertRowToAnnouncement(row: AnnouncementRow): AdminAnnouncement {
+  return { ...row, sendAt: row.sendAt?.toISOString() ?? null };
+}
+
+export async function getAnnouncementRow(
+  { db, schoolId }: SchoolContext,
+  announcementId: string,
+): Promise<AnnouncementRow> {
+  return requireRow(
+    await db
+      .select()
+      .from(announcements)
+      .where(and(eq(announcements.id, announcementId), eq(announcements.schoolId, schoolId))),
+  );
+}
+
+export async function listAnnouncements(
+  { db, schoolId }: SchoolContext,
+  { offset, search }: PageQuery,
+): Promise<Page<AdminAnnouncement>> {
+  const searchCondition = buildSearchCondition(search, [announcements.title, announcements.body]);
+  // Nulls sort as the largest value: unpublished rows come first, and among them drafts come last.
+  const query = db
+    .select()
+    .from(announcements)
+    .where(and(eq(announcements.schoolId, schoolId), searchCondition))
+    .orderBy(
+      desc(announcements.publishedAt),
+      announcements.sendAt,
+      desc(announcements.createdAt),
+      announcements.id,
+    );
+  const page = await fetchPage(query, offset);
+  return { ...page, items: page.items.map(convertRowToAnnouncement) };
+}
+
+async function getAuthorName({ db }: SchoolContext, announcement: AnnouncementRow): Promise<string | null> {
+  if (!announcement.authorMembershipId) return null;
+  const [author] = await db
+    .select({ displayName: users.displayName })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(eq(memberships.id, announcement.authorMembershipId));
+  return author?.displayName || null;
+}
+
+async function countDevicesByStatus(
+  { db }: SchoolContext,
+  announcementId: string,
+): Promise<AnnouncementReport['deviceCounts']> {
+  const rows = await db
+    .select({ status: pushDeliveries.status, deviceCount: count() })
+    .from(pushDeliveries)
+    .where(eq(pushDeliveries.announcementId, announcementId))
+    .groupBy(pushDeliveries.status);
+  const deviceCounts = { delivered: 0, pending: 0, rejected: 0, failed: 0 };
+  for (const { status, deviceCount } of rows) deviceCounts[status] = deviceCount;
+  return deviceCounts;
+}
+
+export async function getAnnouncementReport(
+  context: SchoolContext,
+  announcementId: string,
+): Promise<AnnouncementReport> {
+  const { db } = context;
+  const announcement = await getAnnouncementRow(context, announcementId);
+  const audienceCondition = buildAudienceCondition(announcement);
+  const readerIds = db
+    .select({ userId: announcementReads.userId })
+    .from(announcementReads)
+    .where(eq(announcementReads.announcementId, announcementId));
+
+  return {
+    ...convertRowToAnnouncement(announcement),
+    authorName: await getAuthorName(context, announcement),
+    recipientCount: await db.$count(memberships, audienceCondition),
+    readCount: await db.$count(memberships, and(audienceCondition, inArray(memberships.userId, readerIds))),
+    deviceCounts: await countDevicesByStatus(context, announcementId),
+  };
+}
