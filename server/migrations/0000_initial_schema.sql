@@ -246,6 +246,19 @@ CREATE TABLE "images" (
 	CONSTRAINT "images_has_one_owner" CHECK (num_nonnulls("images"."logo_school_id", "images"."roster_entry_id", "images"."feedback_id") = 1)
 );
 --> statement-breakpoint
+CREATE TABLE "import_progress" (
+	"school_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"fraction" real NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "import_progress_school_id_import_id_pk" PRIMARY KEY("school_id","import_id")
+);
+--> statement-breakpoint
+CREATE TABLE "imported_courses" (
+	"course_id" uuid PRIMARY KEY NOT NULL,
+	"undated_term_name" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "claim_codes" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"roster_entry_id" uuid NOT NULL,
@@ -434,6 +447,8 @@ ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "images" ADD CONSTRAINT "images_logo_school_id_schools_id_fk" FOREIGN KEY ("logo_school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_roster_entry_id_roster_entries_id_fk" FOREIGN KEY ("roster_entry_id") REFERENCES "public"."roster_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_feedback_id_feedback_id_fk" FOREIGN KEY ("feedback_id") REFERENCES "public"."feedback"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_progress" ADD CONSTRAINT "import_progress_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_courses" ADD CONSTRAINT "imported_courses_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claim_codes" ADD CONSTRAINT "claim_codes_roster_entry_id_roster_entries_id_fk" FOREIGN KEY ("roster_entry_id") REFERENCES "public"."roster_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

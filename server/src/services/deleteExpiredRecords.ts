@@ -3,11 +3,12 @@ import { lt } from 'drizzle-orm';
 
 import type { ServiceContext } from '../context';
 import { appliedMutations, emailCodes, rateLimits, sessions } from '../db/schema/accounts';
+import { importProgress } from '../db/schema/imports';
 import { claimCodes, joinCodes, parentLinkCodes } from '../db/schema/memberships';
 
 export async function deleteExpiredRecords({ db, clock }: ServiceContext): Promise<void> {
   const now = clock.getNow();
-  for (const table of [sessions, emailCodes, claimCodes, parentLinkCodes]) {
+  for (const table of [sessions, emailCodes, claimCodes, parentLinkCodes, importProgress]) {
     await db.delete(table).where(lt(table.expiresAt, now));
   }
   await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { buildRefinementOptions } from '../localization/validationMessages';
+import { createTextSchema, nameSchema } from '../models/primitives';
+import { dateRangeSchema } from '../time/calendarDate';
+
+export const importKindSchema = z.enum(['roster', 'bells', 'calendar', 'photos']);
+export type ImportKind = z.infer<typeof importKindSchema>;
+
+export const sheetKindSchema = importKindSchema.exclude(['photos']);
+export type SheetKind = z.infer<typeof sheetKindSchema>;
+
+export const mappingKindSchema = z.enum([
+  'sourceSchool',
+  'studentNumberColumn',
+  'dateOrder',
+  'column',
+  'period',
+  'day',
+  'group',
+  'term',
+  'bellSchedule',
+  'allDayTitle',
+]);
+export type MappingKind = z.infer<typeof mappingKindSchema>;
+
+/** Maps a source to nothing: an ignored column, every day, all year, or an entry that stays an event. */
+export const NO_TARGET = '';
+
+export const importMappingSchema = z.object({
+  kind: mappingKindSchema,
+  /** The text in the file. Empty for the kinds that apply to the whole import. */
+  source: createTextSchema(0, 300),
+  target: createTextSchema(0, 300),
+});
+export type ImportMapping = z.infer<typeof importMappingSchema>;
+
+export const importTermSchema = dateRangeSchema
+  .extend({ name: nameSchema })
+  .refine((term) => term.startsOn <= term.endsOn, buildRefinementOptions('endNotBeforeStart', 'endsOn'));
+export type ImportTerm = z.infer<typeof importTermSchema>;
+
+export const importOptionsSchema = z.object({
+  mappings: z.array(importMappingSchema).max(2000),
+  /** Dates for the terms that a roster names without dates. */
+  terms: z.array(importTermSchema).max(100),
+  shouldDeactivateMissing: z.boolean(),
+});
+export type ImportOptions = z.infer<typeof importOptionsSchema>;
+
+export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
+  mappings: [],
+  terms: [],
+  shouldDeactivateMissing: false,
+};

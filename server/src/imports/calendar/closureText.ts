@@ -1,0 +1,17 @@
+export const NO_SCHOOL_OPTION = { target: 'No school', label: { en: 'No school', es: 'Sin clases' } };
+
+const CLOSURE_PATTERN =
+  /^(no[ _-]?school( day)?|no class(es)?|(school )?closed|holiday|sin clases?|no hay (clases?|escuela)|cerrad[oa]|feriado)[.!]?(?: ?[-–—:,(] ?(?<reason>.+?)\)?)?$/i;
+const CLOSURE_HINT_PATTERN =
+  /no[ -]school|no class|no students|non-student|closed|holiday|break|vacation|recess|in-?service|snow day|sin clase|vacaciones|feriado/i;
+
+/** Parses a Day type of "No school", or "No school - Labor Day". Returns null for any other day type. */
+export function parseClosure(text: string): { reason: string | undefined } | null {
+  const match = CLOSURE_PATTERN.exec(text);
+  return match && { reason: match.groups?.reason };
+}
+
+/** True for a day type such as "Winter break", which never closes school but deserves a warning. */
+export function suggestsClosure(text: string): boolean {
+  return CLOSURE_HINT_PATTERN.test(text);
+}

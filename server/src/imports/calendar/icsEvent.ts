@@ -1,0 +1,151 @@
+import { addCalendarDays, countDaysBetween, type DateRange } from '@bellpack/domain/time/calendarDate';
+import { convertToLocalDateTime, MILLISECONDS_PER_MINUTE } from '@bellpack/domain/time/timezone';
+
+import { FatalImportError, type ProblemLocation, type ProblemLog, quoteValue } from '../problemLog';
+import { MINUTES_PER_DAY } from '../values/times';
+import type { IcsEntry, IcsProperty } from './icsComponents';
+import { readMultilineText, readSingleLineText } from './icsText';
+import type { TimezoneResolver } from './icsTimezones';
+import {
+  getInstant,
+  type IcsDateTime,
+  parseDateTime,
+  parseDateTimeList,
+  parseDurationMinutes,
+} from './icsValues';
+
+const MAX_TITLE_LENGTH = 300;
+const MAX_DESCRIPTION_LENGTH = 10_000;
+const MAX_LOCATION_LENGTH = 500;
+
+export interface EventText {
+  title: string;
+  description: string;
+  location: string;
+}
+
+export type EventBounds = ({ allDay: true } & DateRange) | { allDay: false; startsAt: Date; endsAt: Date };
+
+/** One VEVENT: a single event, a series, or an override of one occurrence. */
+export interface IcsEvent {
+  uid: string;
+  sequence: number;
+  text: EventText;
+  isCancelled: boolean;
+  start: IcsDateTime;
+  durationMinutes: number;
+  recurrenceId: IcsDateTime | undefined;
+  rule: IcsProperty | undefined;
+  addedStarts: IcsDateTime[];
+  excludedStarts: IcsDateTime[];
+  sourceLocation: ProblemLocation;
+}
+
+function findProperty(entry: IcsEntry, name: string): IcsProperty | undefined {
+  return entry.properties.find((property) => property.name === name && property.value !== '');
+}
+
+function getValue(entry: IcsEntry, name: string): string {
+  return findProperty(entry, name)?.value ?? '';
+}
+
+function readDurationMinutes(entry: IcsEntry, start: IcsDateTime, resolveTimezone: TimezoneResolver): number {
+  const endProperty = findProperty(entry, 'DTEND');
+  const durationProperty = findProperty(entry, 'DURATION');
+  if (!endProperty) return durationProperty ? parseDurationMinutes(durationProperty) : 0;
+  const end = parseDateTime(endProperty, resolveTimezone);
+  if (start.time === null) return countDaysBetween(start.date, end.date) * MINUTES_PER_DAY;
+  return (getInstant(end).getTime() - getInstant(start).getTime()) / MILLISECONDS_PER_MINUTE;
+}
+
+function readText(entry: IcsEntry): EventText {
+  return {
+    title: readSingleLineText(getValue(entry, 'SUMMARY'), MAX_TITLE_LENGTH),
+    description: readMultilineText(
+      getValue(entry, 'DESCRIPTION') || getValue(entry, 'X-ALT-DESC'),
+      MAX_DESCRIPTION_LENGTH,
+    ),
+    location: readSingleLineText(getValue(entry, 'LOCATION'), MAX_LOCATION_LENGTH),
+  };
+}
+
+/** Outlook writes an all-day event as midnight to midnight with a flag, at times in UTC. */
+export function convertToAllDay(start: IcsDateTime, schoolTimezone: string): IcsDateTime {
+  const isMidnight = start.time === null || start.time === '00:00';
+  const date = isMidnight ? start.date : convertToLocalDateTime(getInstant(start), schoolTimezone).date;
+  return { date, time: null, timezone: isMidnight ? start.timezone : schoolTimezone };
+}
+
+export function readIcsEvent(
+  entry: IcsEntry,
+  resolveTimezone: TimezoneResolver,
+  schoolTimezone: string,
+  problems: ProblemLog,
+): IcsEvent {
+  const recurrenceProperty = findProperty(entry, 'RECURRENCE-ID');
+  const startProperty = findProperty(entry, 'DTSTART') ?? recurrenceProperty;
+  if (!startProperty) {
+    throw new FatalImportError(entry.location, {
+      en: 'This entry has no start (DTSTART).',
+      es: 'Esta entrada no tiene inicio (DTSTART).',
+    });
+  }
+  const start = parseDateTime(startProperty, resolveTimezone);
+  const resolveSeriesTimezone: TimezoneResolver = (property) =>
+    property.timezoneId ? resolveTimezone(property) : start.timezone;
+  const listStarts = (name: string): IcsDateTime[] =>
+    entry.properties
+      .filter((property) => property.name === name)
+      .flatMap((property) => parseDateTimeList(property, resolveSeriesTimezone));
+
+  const text = readText(entry);
+  const title = quoteValue(text.title);
+  const durationMinutes = readDurationMinutes(entry, start, resolveSeriesTimezone);
+  if (durationMinutes < 0) {
+    problems.addWarning(entry.location, {
+      en: `${title} ends before it starts, so only its start is imported.`,
+      es: `${title} termina antes de empezar, así que solo se importa su inicio.`,
+    });
+  }
+  if (/^(PRIVATE|CONFIDENTIAL)$/i.test(getValue(entry, 'CLASS'))) {
+    problems.addWarning(entry.location, {
+      en: `${title} is marked private, but everyone at the school will see it.`,
+      es: `${title} está marcado como privado, pero toda la escuela lo verá.`,
+    });
+  }
+  if (recurrenceProperty?.isRange) {
+    problems.addWarning(entry.location, {
+      en: `${title} changes this and all later repeats, but only this one is changed here. Check the later ones.`,
+      es: `${title} cambia esta repetición y las siguientes, pero aquí solo se cambia esta. Revisa las siguientes.`,
+    });
+  }
+
+  const isFlaggedAllDay = /^TRUE$/i.test(getValue(entry, 'X-MICROSOFT-CDO-ALLDAYEVENT'));
+  return {
+    uid: getValue(entry, 'UID') || `${text.title} ${start.date} ${start.time}`,
+    sequence: Number(getValue(entry, 'SEQUENCE')) || 0,
+    text,
+    isCancelled: /^CANCELL?ED$/i.test(getValue(entry, 'STATUS')),
+    start: isFlaggedAllDay ? convertToAllDay(start, schoolTimezone) : start,
+    durationMinutes: Math.max(0, durationMinutes),
+    recurrenceId: recurrenceProperty && parseDateTime(recurrenceProperty, resolveSeriesTimezone),
+    rule: findProperty(entry, 'RRULE'),
+    addedStarts: listStarts('RDATE'),
+    excludedStarts: listStarts('EXDATE'),
+    sourceLocation: entry.location,
+  };
+}
+
+/** An all-day DTEND is exclusive. An all-day event lasts at least one day. */
+export function getEventBounds(start: IcsDateTime, durationMinutes: number): EventBounds {
+  if (start.time === null) {
+    const dayCount = Math.max(1, Math.round(durationMinutes / MINUTES_PER_DAY));
+    return { allDay: true, startsOn: start.date, endsOn: addCalendarDays(start.date, dayCount - 1) };
+  }
+  const startsAt = getInstant(start);
+  return {
+    allDay: false,
+    startsAt,
+    endsAt: new Date(startsAt.getTime() + durationMinutes * MILLISECONDS_PER_MINUTE),
+  };
+}

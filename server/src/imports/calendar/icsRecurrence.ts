@@ -1,0 +1,84 @@
+import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
+import { convertToLocalDateTime, type LocalDateTime } from '@bellpack/domain/time/timezone';
+import ical from 'node-ical';
+
+import { assertWithinLimit, COUNT_LIMITS } from '../limits';
+import { FatalImportError } from '../problemLog';
+import type { IcsProperty } from './icsComponents';
+import { createInvalidValueError, getInstant, type IcsDateTime, parseDateTime } from './icsValues';
+
+const SUB_HOURLY_RULE_PATTERN = /FREQ=(SECONDLY|MINUTELY)|BY(SECOND|MINUTE)=\d+,/;
+const FREQUENCY_PATTERN = /^FREQ=(HOURLY|DAILY|WEEKLY|MONTHLY|YEARLY)$/;
+
+function formatAsUtc({ date, time }: LocalDateTime): string {
+  return `${date}T${time}00Z`.replace(/[-:]/g, '');
+}
+
+/** Returns the earlier of UNTIL and the end of `lastDate`, on the wall clock of `start`. */
+function getLastStart(
+  untilProperty: IcsProperty | undefined,
+  start: IcsDateTime,
+  lastDate: CalendarDate,
+): LocalDateTime {
+  const horizon = { date: lastDate, time: '23:59' };
+  if (!untilProperty || untilProperty.value.slice(0, 4) > lastDate.slice(0, 4)) return horizon;
+  const until = parseDateTime(untilProperty, () => start.timezone);
+  const localUntil =
+    until.time === null
+      ? { date: until.date, time: '23:59' }
+      : convertToLocalDateTime(getInstant(until), start.timezone);
+  // For an all-day series, writers mean the date itself by a UTC midnight.
+  const lastStart =
+    start.time === null && until.time === '00:00' ? { date: until.date, time: '23:59' } : localUntil;
+  return lastStart.date > lastDate ? horizon : lastStart;
+}
+
+/**
+ * Returns the starts that an RRULE produces up to `lastDate`. The rule is expanded on the wall clock, written as
+ * UTC, so neither DST nor the process's timezone can shift an occurrence.
+ */
+export function expandRecurrenceRule(
+  rule: IcsProperty,
+  start: IcsDateTime,
+  lastDate: CalendarDate,
+): IcsDateTime[] {
+  const ruleText = rule.value.toUpperCase().replaceAll(' ', '');
+  if (SUB_HOURLY_RULE_PATTERN.test(ruleText)) {
+    throw new FatalImportError(rule.location, {
+      en: 'This event repeats more often than the limit of once an hour.',
+      es: 'Este evento supera el límite de una repetición por hora.',
+    });
+  }
+  const parts = ruleText.split(';').filter((part) => part !== '');
+  const frequency = parts.find((part) => FREQUENCY_PATTERN.test(part));
+  if (!frequency) throw createInvalidValueError(rule);
+
+  const untilText = /UNTIL=([^;]+)/.exec(ruleText)?.[1];
+  const lastStart = getLastStart(untilText ? { ...rule, value: untilText } : undefined, start, lastDate);
+  const maxCount = Math.min(
+    Number(/COUNT=(\d+)/.exec(ruleText)?.[1] ?? Infinity),
+    COUNT_LIMITS.occurrences.maximum + 1,
+  );
+  const otherParts = parts.filter((part) => !/^(FREQ|UNTIL|COUNT)=/.test(part));
+  const lines = [
+    'BEGIN:VEVENT',
+    'UID:entry',
+    `DTSTART:${formatAsUtc({ date: start.date, time: start.time ?? '00:00' })}`,
+    `RRULE:${[frequency, ...otherParts, `UNTIL=${formatAsUtc(lastStart)}`].join(';')}`,
+    'END:VEVENT',
+  ];
+
+  let starts: Date[] | undefined;
+  try {
+    const { entry } = ical.sync.parseICS(lines.join('\n'));
+    if (entry?.type === 'VEVENT') starts = entry.rrule?.all((_, index) => index < maxCount);
+  } catch {
+    throw createInvalidValueError(rule);
+  }
+  if (!starts) throw createInvalidValueError(rule);
+  assertWithinLimit('occurrences', starts.length, rule.location);
+  return starts.map((wallClock) => {
+    const { date, time } = convertToLocalDateTime(wallClock, 'UTC');
+    return { date, time: start.time && time, timezone: start.timezone };
+  });
+}

@@ -1,0 +1,87 @@
+import { BYTES_PER_MEGABYTE, type ImportFile } from '@bellpack/domain/imports/importUpload';
+import { type UnzipFileInfo, type Unzipped, unzipSync } from 'fflate';
+
+import { assertWithinLimit, MAX_UNZIPPED_BYTES } from '../limits';
+import { FatalImportError } from '../problemLog';
+
+const SYSTEM_FILE_PATTERN = /(^|[/\\])(__MACOSX[/\\]|\.[^./\\]|~\$|thumbs\.db$|desktop\.ini$)/i;
+
+export function isZipArchive({ bytes }: ImportFile): boolean {
+  return bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 0x03 || bytes[2] === 0x05);
+}
+
+/** Returns the last segment of `path` without its extension. */
+export function getFileStem(path: string): string {
+  return path.replace(/^.*[/\\]/, '').replace(/\.[^.]*$/, '');
+}
+
+function unzipEntries(archive: ImportFile, filter: (entry: UnzipFileInfo) => boolean): Unzipped {
+  try {
+    return unzipSync(archive.bytes, { filter });
+  } catch {
+    throw new FatalImportError(
+      { file: archive.name },
+      {
+        en: 'This file is damaged or protected by a password. Save it again without a password.',
+        es: 'Este archivo está dañado o protegido con contraseña. Vuelve a guardarlo sin contraseña.',
+      },
+    );
+  }
+}
+
+/** Reads the central directory and inflates nothing. */
+function listEntries(archive: ImportFile): UnzipFileInfo[] {
+  const entries: UnzipFileInfo[] = [];
+  unzipEntries(archive, (entry) => {
+    entries.push(entry);
+    return false;
+  });
+  assertWithinLimit('archiveEntries', entries.length, { file: archive.name });
+  return entries;
+}
+
+export function isWorkbook(file: ImportFile): boolean {
+  return isZipArchive(file) && listEntries(file).some((entry) => entry.name === 'xl/workbook.xml');
+}
+
+/** Extracts the archives of one import. Their total declared size is checked before each is inflated. */
+export class ArchiveExtractor {
+  private unzippedByteCount = 0;
+
+  /** Returns the files whose path matches `pathPattern`, without directories and operating system files. */
+  extractFiles(archive: ImportFile, pathPattern: RegExp): ImportFile[] {
+    const isSelected = ({ name }: UnzipFileInfo): boolean =>
+      pathPattern.test(name) && !name.endsWith('/') && !SYSTEM_FILE_PATTERN.test(name);
+
+    for (const entry of listEntries(archive).filter(isSelected)) {
+      this.unzippedByteCount += Math.max(entry.originalSize, entry.size);
+    }
+    if (this.unzippedByteCount > MAX_UNZIPPED_BYTES) {
+      const megabytes = MAX_UNZIPPED_BYTES / BYTES_PER_MEGABYTE;
+      throw new FatalImportError(
+        { file: archive.name },
+        {
+          en: `Unzipped, this is over the limit of ${megabytes} MB. Import a smaller part.`,
+          es: `Al descomprimirlo se supera el límite de ${megabytes} MB. Importa una parte más pequeña.`,
+        },
+      );
+    }
+    return Object.entries(unzipEntries(archive, isSelected)).map(([name, bytes]) => ({ name, bytes }));
+  }
+
+  /** Replaces each zip in `files` with its files that match `pathPattern`. A workbook stays one file. */
+  expandArchives(files: readonly ImportFile[], pathPattern: RegExp): ImportFile[] {
+    return files.flatMap((file) => {
+      if (!isZipArchive(file) || isWorkbook(file)) return [file];
+      const extractedFiles = this.extractFiles(file, pathPattern);
+      if (extractedFiles.length > 0) return extractedFiles;
+      throw new FatalImportError(
+        { file: file.name },
+        {
+          en: 'This file holds nothing that can be imported here. Save sheets as CSV UTF-8 or XLSX, and photos as JPEG or PNG.',
+          es: 'Este archivo no contiene nada que se pueda importar aquí. Guarda las hojas como CSV UTF-8 o XLSX y las fotos como JPEG o PNG.',
+        },
+      );
+    });
+  }
+}

@@ -1,0 +1,59 @@
+import type { CourseMeeting } from '@bellpack/domain/models/course';
+import type { CalendarDate, DateRange } from '@bellpack/domain/time/calendarDate';
+
+import type { ProblemLocation } from '../problemLog';
+
+/** A null field is one that the file leaves empty. */
+export interface ImportedPerson {
+  externalId: string | null;
+  name: string;
+  studentNumber: string | null;
+  grade: number | null;
+  email: string | null;
+  location: ProblemLocation;
+}
+
+export interface ImportedTerm {
+  name: string;
+  dateRange: DateRange | null;
+  location: ProblemLocation;
+}
+
+export type ImportedMeeting = Omit<CourseMeeting, 'id'>;
+
+/** Null is unbounded. */
+export interface EnrollmentDates {
+  startsOn: CalendarDate | null;
+  endsOn: CalendarDate | null;
+}
+
+export const UNBOUNDED_ENROLLMENT: EnrollmentDates = { startsOn: null, endsOn: null };
+
+export interface ImportedCourse {
+  externalId: string | null;
+  title: string;
+  section: string;
+  room: string;
+  periodGroup: string | null;
+  terms: ImportedTerm[];
+  meetings: ImportedMeeting[];
+  teachers: ImportedPerson[];
+  enrollments: Map<ImportedPerson, EnrollmentDates>;
+}
+
+export interface ImportedRoster {
+  students: ImportedPerson[];
+  teachers: ImportedPerson[];
+  courses: ImportedCourse[];
+  /** True if the file has a column for days, so that an empty cell means every day. */
+  hasDaysColumn: boolean;
+  hasEnrollmentDates: boolean;
+}
+
+export function buildMeetingKey({ dayType, periodLabel }: ImportedMeeting): string {
+  return `${dayType ?? ''}\n${periodLabel}`;
+}
+
+export function listDistinctMeetings(meetings: readonly ImportedMeeting[]): ImportedMeeting[] {
+  return [...new Map(meetings.map((meeting) => [buildMeetingKey(meeting), meeting])).values()];
+}

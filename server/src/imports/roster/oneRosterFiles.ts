@@ -1,0 +1,39 @@
+import type { TableRow } from '../sheets/tableRow';
+import { defineExportFile } from './exportFiles';
+
+export const manifestFile = defineExportFile('manifest', [], ['propertyName', 'value']);
+export const orgsFile = defineExportFile('orgs', ['sourcedId', 'name', 'type'], ['status']);
+export const usersFile = defineExportFile(
+  'users',
+  ['sourcedId', 'givenName', 'familyName'],
+  ['status', 'role', 'orgSourcedIds', 'identifier', 'username', 'userMasterIdentifier', 'email', 'grades'],
+);
+export const rolesFile = defineExportFile('roles', ['userSourcedId', 'role', 'orgSourcedId'], ['status']);
+export const sessionsFile = defineExportFile(
+  'academicSessions',
+  ['sourcedId', 'title', 'startDate', 'endDate'],
+  ['status'],
+);
+export const classesFile = defineExportFile(
+  'classes',
+  ['sourcedId', 'title', 'schoolSourcedId'],
+  ['status', 'classCode', 'location', 'termSourcedIds', 'periods'],
+);
+export const enrollmentsFile = defineExportFile(
+  'enrollments',
+  ['classSourcedId', 'userSourcedId', 'role'],
+  ['status', 'beginDate', 'endDate'],
+);
+
+/** `inactive` is version 1.0's spelling, which some systems still write. */
+export function isMarkedDeleted<Field extends string>(row: TableRow<Field | 'status'>): boolean {
+  return /^(tobedeleted|inactive)$/i.test(row.getUncheckedText('status'));
+}
+
+export function readIdList<Field extends string>(row: TableRow<Field>, field: Field): string[] {
+  return row
+    .getUncheckedText(field)
+    .split(',')
+    .map((id) => id.trim())
+    .filter((id) => id !== '');
+}

@@ -1,0 +1,51 @@
+import type { LocalizedText } from '@bellpack/domain/localization/localizedText';
+
+import { buildCompactKey } from '../values/matchKeys';
+import type { HeaderScorer } from './delimitedSheet';
+
+export interface ColumnDefinition<Field extends string> {
+  field: Field;
+  title: LocalizedText;
+  /** The keys of the accepted headers. If a sheet has several of them, the earliest wins. */
+  headerKeys: string[];
+}
+
+/** Ignores case, accents, punctuation, a hint in parentheses and a table prefix such as `[1]`. */
+export function buildHeaderKey(header: string): string {
+  return buildCompactKey(
+    header
+      .replace(/\([^()]*\)|\[\d+\]/g, '')
+      .replace(/_/g, ' ')
+      .replace(/#|№|\bn\.?[º°]|\b(no|n[uú]m|nbr|nr)\b/gi, 'number'),
+  );
+}
+
+/** `synonyms` is a comma-separated list of headers, in order of preference. */
+export function defineColumn<Field extends string>(
+  field: Field,
+  title: LocalizedText,
+  synonyms: string,
+): ColumnDefinition<Field> {
+  return { field, title, headerKeys: [title.en, title.es, ...synonyms.split(',')].map(buildHeaderKey) };
+}
+
+/** Defines the columns of a standard format, whose headers are the field names. */
+export function defineStandardColumns<const Field extends string>(
+  fields: readonly Field[],
+): ColumnDefinition<Field>[] {
+  return fields.map((field) => ({
+    field,
+    title: { en: field, es: field },
+    headerKeys: [buildHeaderKey(field)],
+  }));
+}
+
+/** Scores a row by its known headers. Among rows without any, the one with the most values scores highest. */
+export function createHeaderScorer(columns: readonly ColumnDefinition<string>[]): HeaderScorer {
+  const knownKeys = new Set(columns.flatMap((column) => column.headerKeys));
+  return (cells) => {
+    const keys = cells.map(buildHeaderKey).filter((key) => key !== '');
+    const knownKeyCount = new Set(keys.filter((key) => knownKeys.has(key))).size;
+    return knownKeyCount + keys.length / (keys.length + 1);
+  };
+}

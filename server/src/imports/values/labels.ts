@@ -1,0 +1,77 @@
+import { getOrInsert, groupByKey, listDistinct } from '../collections';
+import { removeLeadingZeros, removeZeroFraction } from './cleanText';
+import { buildTextKey, splitWords } from './matchKeys';
+import { findWeekday } from './weekdays';
+
+const ORDINAL_PATTERNS = [
+  /^(first|one|primer[oa]?)$/,
+  /^(second|two|segund[oa])$/,
+  /^(third|three|tercer[oa]?)$/,
+  /^(fourth|four|cuart[oa])$/,
+  /^(fifth|five|quint[oa])$/,
+  /^(sixth|six|sext[oa])$/,
+  /^(seventh|seven|septim[oa])$/,
+  /^(eighth|eight|octav[oa])$/,
+  /^(ninth|nine|noven[oa])$/,
+  /^(tenth|ten|decim[oa])$/,
+  /^(eleventh|eleven|undecim[oa])$/,
+  /^(twelfth|twelve|duodecim[oa])$/,
+];
+
+/** The words that a label of each kind may omit: `2` is "Period 2" and `A` is "A day". */
+const OPTIONAL_WORD_PATTERNS = {
+  period: /^(periods?|periodos?|per|pd|p|block|blk|bloque|hour|hr|hora|mod)$/,
+  day: /^(days?|dias?)$/,
+  group: /^(lunch|almuerzo|group|grupo|wave|turno|grade|grado)$/,
+  term: /^(term|semester|semestre|sem|s)$/,
+  bellSchedule: /^(bells?|schedule|horario|day|dia)$/,
+  grade: /^(grade|grado|gr|g|year|yr)$/,
+};
+export type LabelKind = keyof typeof OPTIONAL_WORD_PATTERNS;
+
+function normalizeNumber(word: string): string {
+  const ordinalIndex = ORDINAL_PATTERNS.findIndex((pattern) => pattern.test(word));
+  return ordinalIndex >= 0 ? String(ordinalIndex + 1) : removeLeadingZeros(word);
+}
+
+function splitLabelWords(label: string): string[] {
+  const text = removeZeroFraction(label).replace(/(?<=\d)((st|nd|rd|th|er|[rdtmvn]o)\b|\.?[ºª°])/gi, '');
+  return splitWords(text).map(normalizeNumber);
+}
+
+export function buildLabelKey(kind: LabelKind, label: string): string {
+  const weekday = kind === 'day' ? findWeekday(label) : undefined;
+  if (weekday !== undefined) return `weekday ${weekday}`;
+  const words = splitLabelWords(label).filter((word) => !OPTIONAL_WORD_PATTERNS[kind].test(word));
+  return words.join(' ') || buildTextKey(label);
+}
+
+/** Returns the one label that `text` spells, or undefined if there is none or several. */
+export type LabelMatcher = (text: string) => string | undefined;
+
+export function createLabelMatcher(kind: LabelKind, labels: readonly string[]): LabelMatcher {
+  const keyBuilders = [
+    (label: string) => label,
+    buildTextKey,
+    (label: string) => splitLabelWords(label).join(' ') || label,
+    (label: string) => buildLabelKey(kind, label),
+  ];
+  const indexes = keyBuilders.map((buildKey) => ({
+    buildKey,
+    labelsByKey: groupByKey(listDistinct(labels), buildKey),
+  }));
+  return (text) =>
+    indexes
+      .map(({ buildKey, labelsByKey }) => labelsByKey.get(buildKey(text)))
+      .find((matches) => matches?.length === 1)?.[0];
+}
+
+/** Returns a function that gives each label the spelling of its match in `knownLabels`, else its first spelling. */
+export function createLabelNormalizer(
+  kind: LabelKind,
+  knownLabels: readonly string[],
+): (text: string) => string {
+  const matchLabel = createLabelMatcher(kind, knownLabels);
+  const labelsByKey = new Map<string, string>();
+  return (text) => getOrInsert(labelsByKey, buildTextKey(text), () => matchLabel(text) ?? text);
+}

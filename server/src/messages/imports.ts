@@ -1,0 +1,47 @@
+import type { ImportKind } from '@bellpack/domain/imports/importOptions';
+import type { ChangeType } from '@bellpack/domain/imports/importReport';
+import type { LocalizedText } from '@bellpack/domain/localization/localizedText';
+
+import type { MessageCatalog } from './messageCatalog';
+
+const IMPORT_SUBJECTS: Record<ImportKind, LocalizedText> = {
+  roster: { en: 'a roster', es: 'una lista de estudiantes' },
+  bells: { en: 'bell schedules', es: 'horarios de timbres' },
+  calendar: { en: 'a calendar', es: 'un calendario' },
+  photos: { en: 'ID photos', es: 'fotos de credenciales' },
+};
+
+export const importMessages = {
+  imported: (kind: ImportKind, { created, updated, removed }: Record<ChangeType, number>) => ({
+    en: `Imported ${IMPORT_SUBJECTS[kind].en}: ${created} added, ${updated} changed, ${removed} removed`,
+    es: `Importó ${IMPORT_SUBJECTS[kind].es}. Altas: ${created}, cambios: ${updated}, bajas: ${removed}`,
+  }),
+  undatedTerm: (name: string) => ({
+    en: `The school has no term “${name}”, and the file gives no dates for it. Its classes show all year unless you choose a term or set its dates.`,
+    es: `La escuela no tiene el periodo académico “${name}” y el archivo no indica sus fechas. Sus clases aparecerán todo el año, salvo que elijas otro o definas sus fechas.`,
+  }),
+  endedTerm: (name: string) => ({
+    en: `The school’s term “${name}” is over, so its classes don’t show. Set new dates if the file is for a later one.`,
+    es: `El periodo académico “${name}” ya terminó, así que sus clases no aparecen. Define fechas nuevas si el archivo es de uno posterior.`,
+  }),
+  droppedZeros: (name: string, fileNumber: string, rosterNumber: string) => ({
+    en: `“${fileNumber}” is read as ${name}’s number “${rosterNumber}”, which differs only in leading zeros.`,
+    es: `“${fileNumber}” se lee como el número “${rosterNumber}” de ${name}, que solo difiere en los ceros iniciales.`,
+  }),
+  replacedName: (rosterName: string, fileName: string) => ({
+    en: `This number belongs to ${rosterName}. That entry, with its account and card, is renamed ${fileName}.`,
+    es: `Este número pertenece a ${rosterName}. Ese registro, con su cuenta y credencial, pasa a llamarse ${fileName}.`,
+  }),
+  missingGroup: (title: string, periodLabel: string) => ({
+    en: `“${title}” has no group, and ${periodLabel} is split by group. It shows “Time not confirmed” until you choose one.`,
+    es: `“${title}” no tiene grupo y ${periodLabel} se divide por grupos. Mostrará “Hora sin confirmar” hasta que elijas uno.`,
+  }),
+  missingPeriods: (courseCount: number) => ({
+    en: `Courses without a period don’t show in schedules. The file has ${courseCount}.`,
+    es: `Los cursos sin periodo no aparecen en los horarios. El archivo tiene ${courseCount}.`,
+  }),
+  unknownPhotoNumber: (studentNumber: string) => ({
+    en: `No student has the number “${studentNumber}”, so this photo is skipped.`,
+    es: `Ningún estudiante tiene el número “${studentNumber}”, así que se omite esta foto.`,
+  }),
+} satisfies MessageCatalog;

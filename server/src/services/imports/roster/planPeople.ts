@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+
+import type { RosterRole } from '@bellpack/domain/models/membership';
+import { and, eq } from 'drizzle-orm';
+
+import type { SchoolContext } from '../../../context';
+import { rosterEntries } from '../../../db/schema/roster';
+import type { ImportContext } from '../../../imports/importContext';
+import type { ProblemLog } from '../../../imports/problemLog';
+import type { ImportedPerson } from '../../../imports/roster/importedRoster';
+import { removeLeadingZeros } from '../../../imports/values/cleanText';
+import { buildCompactKey, splitWords } from '../../../imports/values/matchKeys';
+import { importMessages } from '../../../messages/imports';
+import { deactivateRosterEntries } from '../../roster/deactivateRosterEntries';
+import { type ImportPlan, summarizeChanges, summarizePerson } from '../importPlan';
+import { RecordMatcher } from '../recordMatcher';
+import { hasChangedFields, planInserts, planUpdates } from '../writeSteps';
+
+export type PersonRow = Omit<typeof rosterEntries.$inferSelect, 'schoolId' | 'role' | 'version'>;
+
+type PersonMatcher = RecordMatcher<ImportedPerson, PersonRow>;
+
+export interface PeoplePlan extends ImportPlan {
+  rowsByPerson: Map<ImportedPerson, PersonRow>;
+  /** The active entries that the file does not list. */
+  missingRows: PersonRow[];
+}
+
+function hasSameName(person: ImportedPerson, row: PersonRow): boolean {
+  return buildCompactKey(person.name) === buildCompactKey(row.name);
+}
+
+function sharesNameWord(person: ImportedPerson, row: PersonRow): boolean {
+  return (
+    person.name === row.name || splitWords(person.name).some((word) => splitWords(row.name).includes(word))
+  );
+}
+
+// An externalId alone never matches a person: another system may use it for someone else, who would then
+// inherit the entry's account and card.
+const MATCH_PASSES: Record<RosterRole, (matcher: PersonMatcher) => void> = {
+  student(matcher) {
+    matcher.matchByKey(
+      ({ externalId }) => externalId,
+      (person, row) => person.studentNumber === row.studentNumber || hasSameName(person, row),
+    );
+    matcher.matchByKey(({ studentNumber }) => studentNumber);
+    matcher.matchByKey(
+      ({ studentNumber }) => studentNumber && removeLeadingZeros(studentNumber),
+      hasSameName,
+    );
+    matcher.matchByKey(
+      ({ name }) => buildCompactKey(name),
+      (_, row) => row.studentNumber === null,
+    );
+  },
+  teacher(matcher) {
+    matcher.matchByKey(({ externalId }) => externalId, sharesNameWord);
+    matcher.matchByKey(({ email }) => email, sharesNameWord);
+    matcher.matchByKey(({ name }) => buildCompactKey(name));
+  },
+};
+
+/** Keeps the roster's number if the file's is the same without its leading zeros, as a spreadsheet saves it. */
+function selectStudentNumber(
+  person: ImportedPerson,
+  existing: PersonRow,
+  problems: ProblemLog,
+): string | null {
+  const { studentNumber } = person;
+  if (!studentNumber || !existing.studentNumber) return studentNumber ?? existing.studentNumber;
+  if (
+    studentNumber === existing.studentNumber ||
+    studentNumber !== removeLeadingZeros(existing.studentNumber)
+  )
+    return studentNumber;
+  problems.addWarning(
+    person.location,
+    importMessages.droppedZeros(existing.name, studentNumber, existing.studentNumber),
+  );
+  return existing.studentNumber;
+}
+
+/** A field that the file leaves empty keeps its value. */
+function buildUpdatedRow(person: ImportedPerson, existing: PersonRow, problems: ProblemLog): PersonRow {
+  if (!sharesNameWord(person, existing) && !hasSameName(person, existing)) {
+    problems.addWarning(person.location, importMessages.replacedName(existing.name, person.name));
+  }
+  return {
+    id: existing.id,
+    name: person.name,
+    studentNumber: selectStudentNumber(person, existing, problems),
+    grade: person.grade ?? existing.grade,
+    email: person.email ?? existing.email,
+    externalId: person.externalId ?? existing.externalId,
+    active: true,
+  };
+}
+
+export async function planPeople(
+  { db, schoolId }: SchoolContext,
+  role: RosterRole,
+  people: readonly ImportedPerson[],
+  { problems, options }: ImportContext,
+): Promise<PeoplePlan> {
+  const existingRows = await db
+    .select()
+    .from(rosterEntries)
+    .where(and(eq(rosterEntries.schoolId, schoolId), eq(rosterEntries.role, role)))
+    .orderBy(rosterEntries.name, rosterEntries.id);
+  const matcher: PersonMatcher = new RecordMatcher(people, existingRows);
+  MATCH_PASSES[role](matcher);
+
+  const rowsByPerson = new Map<ImportedPerson, PersonRow>();
+  const created: PersonRow[] = [];
+  const updated: PersonRow[] = [];
+  for (const person of people) {
+    const { name, studentNumber, grade, email, externalId } = person;
+    const existing = matcher.matches.get(person);
+    const row = existing
+      ? buildUpdatedRow(person, existing, problems)
+      : { id: randomUUID(), name, studentNumber, grade, email, externalId, active: true };
+    rowsByPerson.set(person, row);
+    if (!existing) created.push(row);
+    else if (hasChangedFields(existing, row)) updated.push(row);
+  }
+
+  const unlistedRows = [...matcher.unmatchedExisting];
+  const externalIds = new Set(people.map(({ externalId }) => externalId));
+  const displacedRows = unlistedRows.filter(
+    ({ externalId }) => externalId !== null && externalIds.has(externalId),
+  );
+  const missingRows = unlistedRows.filter(({ active }) => active);
+  const removed = role === 'student' && options.shouldDeactivateMissing ? missingRows : [];
+  return {
+    rowsByPerson,
+    missingRows,
+    changes: summarizeChanges(`${role}s`, { created, updated, removed }, summarizePerson),
+    steps: [
+      // Unique values are cleared first, because one may move from one entry to another.
+      ...planUpdates(
+        rosterEntries,
+        ['id'],
+        displacedRows.map(({ id }) => ({ id, externalId: null })),
+      ),
+      ...planUpdates(
+        rosterEntries,
+        ['id'],
+        updated.map(({ id }) => ({ id, externalId: null, studentNumber: null })),
+      ),
+      ...planUpdates(rosterEntries, ['id'], updated),
+      ...planInserts(rosterEntries, created, { schoolId, role }),
+      {
+        rowCount: removed.length,
+        writeRows: (transaction) =>
+          deactivateRosterEntries(
+            transaction,
+            removed.map(({ id }) => id),
+          ),
+      },
+    ],
+  };
+}

@@ -1,0 +1,102 @@
+import type { ImportFile } from '@bellpack/domain/imports/importUpload';
+import type { BellSchedule } from '@bellpack/domain/models/bellSchedule';
+import { listPeriodGroups } from '@bellpack/domain/schedule/matchPeriods';
+
+import type { SchoolContext } from '../../../context';
+import { listDistinct } from '../../../imports/collections';
+import type { ImportContext } from '../../../imports/importContext';
+import type { ProblemLog } from '../../../imports/problemLog';
+import { readRoster } from '../../../imports/roster/readRoster';
+import { importMessages } from '../../../messages/imports';
+import { combinePlans, type ImportPlan, summarizePerson, summarizeRecords } from '../importPlan';
+import { planDayTypes } from '../planDayTypes';
+import { listBellLabels, loadSchoolSetup } from '../schoolSetup';
+import { buildListedCourse, loadStoredCourses, type StoredCourse } from './courseRecords';
+import { matchCourses } from './matchCourses';
+import { buildNewCourse, mergeCourse } from './mergeCourse';
+import { planCourses } from './planCourses';
+import { planEnrollments } from './planEnrollments';
+import { planPeople } from './planPeople';
+import { planTerms } from './planTerms';
+import { createTermScope } from './termScope';
+
+function warnOfUncertainTimes(
+  courses: readonly StoredCourse[],
+  bellSchedules: readonly BellSchedule[],
+  problems: ProblemLog,
+): void {
+  const unscheduledCount = courses.filter(({ meetings }) => meetings.length === 0).length;
+  if (unscheduledCount > 0) problems.addWarning({}, importMessages.missingPeriods(unscheduledCount));
+
+  const splitLabels = new Set(
+    bellSchedules.flatMap(({ periods }) =>
+      periods.map(({ label }) => label).filter((label) => listPeriodGroups(periods, label).length > 1),
+    ),
+  );
+  for (const { title, meetings, periodGroup } of courses) {
+    const splitMeeting = meetings.find(({ periodLabel }) => splitLabels.has(periodLabel));
+    if (splitMeeting && periodGroup === null)
+      problems.addWarning({}, importMessages.missingGroup(title, splitMeeting.periodLabel));
+  }
+}
+
+/** True for an unlisted course that an import created and whose last students this import removes. */
+function isAbandoned(course: StoredCourse, studentNamesById: ReadonlyMap<string, string>): boolean {
+  const studentIds = [...course.enrollmentsByStudentId.keys()];
+  return (
+    course.isCreatedByImport && studentIds.length > 0 && studentIds.every((id) => studentNamesById.has(id))
+  );
+}
+
+export async function planRosterImport(
+  context: SchoolContext,
+  files: readonly ImportFile[],
+  importContext: ImportContext,
+): Promise<ImportPlan> {
+  const setup = await loadSchoolSetup(context);
+  const roster = await readRoster(
+    files,
+    { ...listBellLabels(setup.bellSchedules), day: setup.school.dayTypes },
+    importContext,
+  );
+
+  const studentPlan = await planPeople(context, 'student', roster.students, importContext);
+  const teacherPlan = await planPeople(context, 'teacher', roster.teachers, importContext);
+  const termPlan = planTerms(
+    listDistinct(roster.courses.flatMap((course) => course.terms)),
+    setup,
+    importContext,
+  );
+  const rowsByPerson = new Map([...studentPlan.rowsByPerson, ...teacherPlan.rowsByPerson]);
+  const studentNamesById = new Map([...studentPlan.rowsByPerson.values()].map(({ id, name }) => [id, name]));
+
+  const listedCourses = roster.courses.map((course) =>
+    buildListedCourse(course, rowsByPerson, termPlan.termIdsByTerm),
+  );
+  const termScope = createTermScope(listedCourses, termPlan.termIdsByTerm);
+  const matcher = matchCourses(listedCourses, await loadStoredCourses(context), termScope);
+  const revisions = listedCourses.map((listed) => {
+    const stored = matcher.matches.get(listed);
+    return {
+      stored,
+      course: stored ? mergeCourse(listed, stored, roster.hasDaysColumn) : buildNewCourse(listed),
+    };
+  });
+  const courses = revisions.map(({ course }) => course);
+  const unlistedCourses = [...matcher.unmatchedExisting].filter(termScope.isInListedTerms);
+  const abandonedCourses = unlistedCourses.filter((course) => isAbandoned(course, studentNamesById));
+  warnOfUncertainTimes(courses, setup.bellSchedules, importContext.problems);
+
+  const plan = combinePlans(
+    studentPlan,
+    teacherPlan,
+    termPlan,
+    planDayTypes(
+      setup.school,
+      courses.flatMap(({ meetings }) => meetings.map(({ dayType }) => dayType)),
+    ),
+    planCourses(context.schoolId, revisions, abandonedCourses),
+    planEnrollments(revisions, unlistedCourses, studentNamesById, roster.hasEnrollmentDates),
+  );
+  return { ...plan, missingStudents: summarizeRecords(studentPlan.missingRows, summarizePerson) };
+}
