@@ -48,13 +48,14 @@ const config: ExpoConfig = {
       backgroundColor: palette.fixed.brand,
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    // Expo's template and plugins add these. The system's event form and pickers need none of them.
+    // Expo's template and plugins add these. The event form, pickers and window brightness need none.
     blockedPermissions: [
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_SETTINGS',
     ],
   },
   plugins: [

@@ -1,11 +1,9 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../components/buttons/IconButton';
+import { renderBackButton } from '../components/layout/renderBackButton';
 import { Text } from '../components/text/Text';
 import { useThemeColors } from '../providers/ThemeProvider';
 import { FONT_FAMILIES, MAX_COMPACT_FONT_SCALE } from '../theme/fonts';
@@ -36,19 +34,13 @@ const HEADER_OPTIONS = {
 } satisfies StackNavigationOptions;
 
 export function useStackOptions(): StackNavigationOptions {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return {
     ...HEADER_OPTIONS,
     headerMode: 'screen',
     headerStyle: { height: HEADER_HEIGHT + insets.top },
     cardStyle: { flex: 1 },
-    headerLeft: ({ canGoBack, onPress }) =>
-      canGoBack && onPress ? (
-        <View className="pl-1.5">
-          <IconButton icon="arrow-left" accessibilityLabel={t('actions.back')} onPress={onPress} />
-        </View>
-      ) : null,
+    headerLeft: renderBackButton,
   };
 }
 

@@ -8,6 +8,7 @@ import { Button } from '../buttons/Button';
 import { type Confirmation, useConfirm } from '../feedback/useConfirm';
 import { SubmitButton } from './SubmitButton';
 import { SubmitContext } from './submitContext';
+import { useBackNavigationLock } from './useBackNavigationLock';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useFormSubmit } from './useFormSubmit';
 
@@ -49,6 +50,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const [footerHeight, setFooterHeight] = useState(0);
 
   useDiscardConfirmation(confirmsDiscard && isDirty, submission.isActionRunning);
+  useBackNavigationLock(submission.isSubmitting);
 
   async function runDestructiveAction({ confirmation, onConfirm }: DestructiveAction): Promise<void> {
     if (await confirmAction(confirmation)) await submission.runAction(onConfirm);

@@ -2,12 +2,13 @@ import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from '../../theme/spacing';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
+import { useAndroidBackButton } from '../layout/useAndroidBackButton';
 import { useBottomInset } from '../layout/useBottomInset';
 import { Text } from '../text/Text';
 import { SheetBackdrop } from './SheetBackdrop';
@@ -49,14 +50,7 @@ export function PresentedSheet({
     return () => modal?.dismiss();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBackButton(true, onClose);
 
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
