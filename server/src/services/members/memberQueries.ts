@@ -8,7 +8,7 @@ import { users } from '../../db/schema/accounts';
 import { memberships } from '../../db/schema/memberships';
 import { rosterEntries } from '../../db/schema/roster';
 
-const memberName = sql<string>`coalesce(nullif(${users.displayName}, ''), ${users.email})`;
+export const memberName = sql<string>`coalesce(nullif(${users.displayName}, ''), ${users.email})`;
 
 /** A member who left by choice matches neither, so admins no longer see their name or address. */
 const STATUS_CONDITIONS = {

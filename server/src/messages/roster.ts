@@ -1,0 +1,80 @@
+import type { RosterEntryDetail } from '@bellpack/domain/api/roster';
+import type { Language, LocalizedText } from '@bellpack/domain/localization/localizedText';
+
+import type { MessageCatalog } from './messageCatalog';
+
+function describeUsages(
+  { courses, claimedBy, linkedParents }: RosterEntryDetail,
+  language: Language,
+): string {
+  const usages: LocalizedText[] = [];
+  if (courses.length > 0) {
+    usages.push({
+      en: `${courses.length} ${courses.length === 1 ? 'course' : 'courses'}`,
+      es: `${courses.length} ${courses.length === 1 ? 'curso' : 'cursos'}`,
+    });
+  }
+  if (claimedBy) usages.push({ en: 'an account', es: 'una cuenta' });
+  if (linkedParents.length > 0) {
+    usages.push({
+      en: `${linkedParents.length} linked ${linkedParents.length === 1 ? 'parent' : 'parents'}`,
+      es: `${linkedParents.length} ${linkedParents.length === 1 ? 'familiar vinculado' : 'familiares vinculados'}`,
+    });
+  }
+  return new Intl.ListFormat(language).format(usages.map((usage) => usage[language]));
+}
+
+export const rosterMessages = {
+  duplicateNumber: (holderName: string) => ({
+    en: `${holderName} already has this number.`,
+    es: `${holderName} ya tiene este número.`,
+  }),
+  duplicateNumberOfInactiveEntry: (holderName: string) => ({
+    en: `${holderName}, who is inactive, already has this number.`,
+    es: `${holderName}, cuyo registro está inactivo, ya tiene este número.`,
+  }),
+  inUse: (entry: RosterEntryDetail) => ({
+    en: `${entry.name} still has ${describeUsages(entry, 'en')}. Deactivate this record before deleting it.`,
+    es: `${entry.name} aún tiene ${describeUsages(entry, 'es')}. Desactiva este registro antes de eliminarlo.`,
+  }),
+  inactive: (name: string) => ({
+    en: `${name} is inactive. Reactivate this record first.`,
+    es: `El registro de ${name} está inactivo. Reactívalo primero.`,
+  }),
+  alreadyClaimed: (name: string) => ({
+    en: `${name} already has an account. Reset the claim before issuing a new code.`,
+    es: `${name} ya tiene una cuenta. Desconéctala antes de generar otro código.`,
+  }),
+  claimCodeNeedsNumber: {
+    en: 'Add a student number first. Students enter it with their claim code.',
+    es: 'Primero agrega un número de estudiante. Se escribe junto con el código de activación.',
+  },
+  linkCodeNeedsStudent: {
+    en: 'Parents can be linked only to students.',
+    es: 'Los familiares solo se pueden vincular con estudiantes.',
+  },
+  created: (name: string) => ({ en: `Added ${name} to the roster`, es: `Agregó a ${name} a la lista` }),
+  updated: (name: string) => ({
+    en: `Edited the roster record of ${name}`,
+    es: `Editó el registro de ${name}`,
+  }),
+  deactivated: (name: string) => ({ en: `Deactivated ${name}`, es: `Desactivó el registro de ${name}` }),
+  reactivated: (name: string) => ({ en: `Reactivated ${name}`, es: `Reactivó el registro de ${name}` }),
+  deleted: (name: string) => ({ en: `Deleted ${name} from the roster`, es: `Eliminó a ${name} de la lista` }),
+  claimCodeIssued: (name: string) => ({
+    en: `Issued a claim code for ${name}`,
+    es: `Generó un código de activación para ${name}`,
+  }),
+  parentLinkCodeIssued: (name: string) => ({
+    en: `Issued a linked-student code for ${name}`,
+    es: `Generó un código de vinculación para ${name}`,
+  }),
+  claimReset: (name: string) => ({
+    en: `Reset the claim on the roster record of ${name}`,
+    es: `Desconectó la cuenta del registro de ${name}`,
+  }),
+  parentUnlinked: (parentName: string, studentName: string) => ({
+    en: `Unlinked ${parentName} from ${studentName}`,
+    es: `Desvinculó a ${parentName} de ${studentName}`,
+  }),
+} satisfies MessageCatalog;
