@@ -1,1 +1,36 @@
-export const auth = {};
+export const auth = {
+  appName: 'Bellpack',
+  tagline: 'Your classes, bells, clubs and ID in one place',
+  email: 'E-mail',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least {{minLength}} characters',
+  signIn: {
+    title: 'Sign in',
+    forgotPassword: 'Forgot password?',
+    newUser: 'New to Bellpack?',
+    createAccount: 'Create an account',
+    sessionEnded: 'You were signed out. Sign in again to pick up where you left off.',
+  },
+  signUp: {
+    title: 'Create account',
+    heading: 'Welcome to Bellpack',
+    message: 'Create your account, then join your school with the code it gave you.',
+    emailHint: 'We send a code here if you forget your password.',
+  },
+  reset: {
+    title: 'Reset password',
+    heading: 'Forgot your password?',
+    message: 'Enter your e-mail and we’ll send you a code to choose a new one.',
+    codeMessage: 'If {{email}} has an account, we sent it a code.',
+    submit: 'Save and sign in',
+  },
+  emailCode: {
+    heading: 'Check your e-mail',
+    label: 'Code from the e-mail',
+    hint: 'It works for {{minuteCount}} minutes. Check your spam folder too.',
+    send: 'Send code',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+  },
+};

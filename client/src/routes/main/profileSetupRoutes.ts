@@ -6,5 +6,5 @@ export type ProfileSetupParamList = {
 };
 
 export const profileSetupRoutes: RouteRegistry<ProfileSetupParamList> = {
-  ProfileSetup: { component: ProfileSetupScreen, titleKey: 'common:actions.continue' },
+  ProfileSetup: { component: ProfileSetupScreen, titleKey: 'onboarding:profile.title' },
 };

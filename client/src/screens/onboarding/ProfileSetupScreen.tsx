@@ -1,12 +1,21 @@
+import { membershipEndpoints, type ProfileInput } from '@bellpack/domain/api/memberships';
 import type { ReactElement } from 'react';
 
-import { SyncFooter } from '../../components/feedback/SyncFooter';
-import { Screen } from '../../components/layout/Screen';
+import { useActiveMembership } from '../../hooks/useActiveMembership';
+import { useServices } from '../../providers/ServicesProvider';
+import { ProfileSetupForm } from './ProfileSetupForm';
 
 export function ProfileSetupScreen(): ReactElement {
-  return (
-    <Screen>
-      <SyncFooter />
-    </Screen>
-  );
+  const { api, profilePrefills, store, sync } = useServices();
+  const { schoolId } = useActiveMembership();
+  const linkParams = profilePrefills.get(schoolId) ?? {};
+
+  async function handleSubmit(body: ProfileInput): Promise<void> {
+    await api.callEndpoint(membershipEndpoints.completeProfile, { params: { schoolId }, body });
+    profilePrefills.delete(schoolId);
+    // Only a synced account closes this screen, so a failed sync is reported like a failed save.
+    if (!(await sync.runSync())) throw store.getState().syncError;
+  }
+
+  return <ProfileSetupForm key={schoolId} linkParams={linkParams} onSubmit={handleSubmit} />;
 }

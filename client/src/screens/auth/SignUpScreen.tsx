@@ -1,0 +1,39 @@
+import { authEndpoints, type Credentials, signUpInputSchema } from '@bellpack/domain/api/auth';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormIntroduction } from '../../components/forms/FormIntroduction';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { useZodForm } from '../../components/forms/useZodForm';
+import { useServices } from '../../providers/ServicesProvider';
+import { NewPasswordField } from './NewPasswordField';
+
+export function SignUpScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const { api, session } = useServices();
+  const form = useZodForm(signUpInputSchema, { email: '', password: '' });
+
+  async function handleSubmit(body: Credentials): Promise<void> {
+    await session.startSession(await api.callEndpoint(authEndpoints.signUp, { body }));
+  }
+
+  return (
+    <FormScreen form={form} onSubmit={handleSubmit} submitLabel={t('signUp.title')} confirmsDiscard={false}>
+      <FormIntroduction
+        icon="account-plus-outline"
+        title={t('signUp.heading')}
+        message={t('signUp.message')}
+      />
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t('email')}
+        hint={t('signUp.emailHint')}
+        returnKeyType="next"
+      />
+      <NewPasswordField control={form.control} name="password" label={t('password')} />
+    </FormScreen>
+  );
+}

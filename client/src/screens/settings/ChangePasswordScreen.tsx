@@ -1,0 +1,42 @@
+import {
+  authEndpoints,
+  type PasswordChangeInput,
+  passwordChangeInputSchema,
+} from '@bellpack/domain/api/auth';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../components/feedback/showToast';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { useZodForm } from '../../components/forms/useZodForm';
+import { Text } from '../../components/text/Text';
+import { useServices } from '../../providers/ServicesProvider';
+import type { AppScreenProps } from '../../routes/navigation';
+import { NewPasswordField } from '../auth/NewPasswordField';
+
+export function ChangePasswordScreen({ navigation }: AppScreenProps<'ChangePassword'>): ReactElement {
+  const { t } = useTranslation(['settings', 'auth']);
+  const { api } = useServices();
+  const form = useZodForm(passwordChangeInputSchema, { currentPassword: '', newPassword: '' });
+
+  async function handleSubmit(body: PasswordChangeInput): Promise<void> {
+    await api.callEndpoint(authEndpoints.changePassword, { body });
+    showToast(t('changePassword.done'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} onSubmit={handleSubmit}>
+      <Text color="muted">{t('changePassword.message')}</Text>
+      <TextField
+        control={form.control}
+        name="currentPassword"
+        kind="currentPassword"
+        label={t('changePassword.currentPassword')}
+        returnKeyType="next"
+      />
+      <NewPasswordField control={form.control} name="newPassword" label={t('auth:newPassword')} />
+    </FormScreen>
+  );
+}

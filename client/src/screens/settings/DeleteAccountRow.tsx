@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../components/lists/ListRow';
+import { useAppNavigation } from '../../routes/navigation';
+
+export function DeleteAccountRow(): ReactElement {
+  const { t } = useTranslation('settings');
+  const navigation = useAppNavigation();
+
+  return (
+    <ListRow
+      icon="trash-can-outline"
+      title={t('deleteAccount.title')}
+      isDestructive
+      onPress={() => navigation.navigate('DeleteAccount')}
+    />
+  );
+}

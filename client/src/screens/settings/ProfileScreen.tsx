@@ -1,0 +1,73 @@
+import { profileInputSchema } from '@bellpack/domain/api/memberships';
+import { selectColor } from '@bellpack/domain/schedule/courseColors';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '../../components/display/Avatar';
+import { Card } from '../../components/display/Card';
+import { showToast } from '../../components/feedback/showToast';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { useZodForm } from '../../components/forms/useZodForm';
+import { ListRow } from '../../components/lists/ListRow';
+import { ListSection } from '../../components/lists/ListSection';
+import { Text } from '../../components/text/Text';
+import { useAccountMutation } from '../../hooks/useAccountMutation';
+import { useUser } from '../../hooks/useUser';
+import type { AppScreenProps } from '../../routes/navigation';
+
+const displayNameInputSchema = profileInputSchema.pick({ displayName: true });
+
+export function ProfileScreen({ navigation }: AppScreenProps<'Profile'>): ReactElement {
+  const { t } = useTranslation(['settings', 'auth', 'common', 'onboarding']);
+  const saveMutation = useAccountMutation();
+  const user = useUser();
+  const form = useZodForm(displayNameInputSchema, { displayName: user.displayName });
+
+  async function handleSubmit({ displayName }: { displayName: string }): Promise<boolean> {
+    const isSaved = await saveMutation({ type: 'setDisplayName', displayName });
+    if (isSaved) {
+      showToast(t('common:saved'));
+      navigation.goBack();
+    }
+    return isSaved;
+  }
+
+  return (
+    <FormScreen form={form} onSubmit={handleSubmit}>
+      <Card className="flex-row items-center gap-4">
+        <Avatar name={user.displayName} color={selectColor(user.id)} size="large" />
+        <View className="flex-1">
+          <Text variant="heading">{user.displayName}</Text>
+          <Text variant="secondary">{user.email}</Text>
+        </View>
+      </Card>
+      <TextField
+        control={form.control}
+        name="displayName"
+        kind="personName"
+        autoComplete="name"
+        label={t('onboarding:profile.displayName')}
+        returnKeyType="go"
+      />
+      <ListSection title={t('profile.signInSection')}>
+        {user.isEmailVerified ? (
+          <ListRow icon="email-check-outline" title={t('auth:email')} subtitle={t('profile.verified')} />
+        ) : (
+          <ListRow
+            icon="email-alert-outline"
+            title={t('verifyEmail.title')}
+            subtitle={t('profile.notVerified')}
+            onPress={() => navigation.navigate('VerifyEmail')}
+          />
+        )}
+        <ListRow
+          icon="lock-outline"
+          title={t('changePassword.title')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      </ListSection>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  authEndpoints,
+  type EmailVerificationInput,
+  emailVerificationInputSchema,
+} from '@bellpack/domain/api/auth';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { showToast } from '../../components/feedback/showToast';
+import { FormIntroduction } from '../../components/forms/FormIntroduction';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useZodForm } from '../../components/forms/useZodForm';
+import { Screen } from '../../components/layout/Screen';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useUser } from '../../hooks/useUser';
+import { useServices } from '../../providers/ServicesProvider';
+import type { AppScreenProps } from '../../routes/navigation';
+import { EmailCodeField } from '../auth/EmailCodeField';
+
+export function VerifyEmailScreen({ navigation }: AppScreenProps<'VerifyEmail'>): ReactElement {
+  const { t } = useTranslation(['settings', 'auth']);
+  const { api } = useServices();
+  const { email } = useUser();
+  const verifyEmail = useApiMutation(authEndpoints.verifyEmail);
+  const form = useZodForm(emailVerificationInputSchema, { code: '' });
+  const [isCodeRequested, setIsCodeRequested] = useState(false);
+
+  async function requestCode(): Promise<void> {
+    await api.callEndpoint(authEndpoints.requestEmailVerification, {});
+    setIsCodeRequested(true);
+  }
+
+  async function handleSubmit(body: EmailVerificationInput): Promise<void> {
+    await verifyEmail.mutateAsync({ body });
+    showToast(t('verifyEmail.done'));
+    navigation.goBack();
+  }
+
+  if (!isCodeRequested) {
+    return (
+      <Screen isCentered>
+        <EmptyState
+          icon="email-outline"
+          title={t('verifyEmail.heading')}
+          message={t('verifyEmail.message', { email })}
+          action={{ label: t('auth:emailCode.send'), onPress: requestCode }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      form={form}
+      onSubmit={handleSubmit}
+      submitLabel={t('verifyEmail.submit')}
+      confirmsDiscard={false}
+    >
+      <FormIntroduction
+        icon="email-outline"
+        title={t('auth:emailCode.heading')}
+        message={t('verifyEmail.codeMessage', { email })}
+      />
+      <EmailCodeField control={form.control} name="code" onResend={requestCode} />
+    </FormScreen>
+  );
+}
