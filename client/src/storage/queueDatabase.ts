@@ -7,7 +7,7 @@ import type { SqliteAdapter } from '../adapters/sqlite';
 import { createDatabase } from './database';
 import { createJsonTextSchema } from './jsonText';
 
-export const QUEUE_FILE_NAME = 'queue.db';
+const QUEUE_FILE_NAME = 'queue.db';
 
 const MIGRATION_1 = `
   CREATE TABLE mutations (

@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import {
   type AxiosAdapter,
   AxiosError,
@@ -8,6 +10,9 @@ import {
 
 // jest-expo stubs fetch and XMLHttpRequest, and resolves `axios` to a build without the Node adapter.
 const nodeAdapter = jest.requireActual<AxiosStatic>('axios/dist/node/axios.cjs').getAdapter('http');
+
+// The global agent's sockets outlive a test file and would retain its modules.
+const httpAgent = new Agent({ keepAlive: false });
 
 /**
  * - `unreachable`: requests fail at once.
@@ -74,7 +79,7 @@ export function createTestNetwork(): TestNetwork {
     if (mode === 'hanging') return waitForTimeout(request.config);
     if (mode === 'captivePortal') return buildResponse(request, 200, '<html>Sign in to Wi-Fi</html>');
     // Rendering can block Jest's event loop for longer than the app's timeout.
-    const response = await nodeAdapter({ ...request.config, timeout: 0, proxy: false });
+    const response = await nodeAdapter({ ...request.config, timeout: 0, proxy: false, httpAgent });
     if (mode === 'droppingResponses' && request.method !== 'GET') {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     }
