@@ -6,8 +6,8 @@ import { ApiError } from '../../http/apiError';
 import { holidayMessages } from '../../messages/holidays';
 
 const HOURS_PER_DAY = 24;
-// A date on which DST starts is this short.
-const MIN_HOURS_PER_DAY = 23;
+// A date on which DST starts is this much shorter.
+const DST_SHIFT_HOURS = 1;
 
 export interface HolidayRegion {
   countryCode: string;
@@ -47,7 +47,7 @@ export function listHolidays({ countryCode, regionCode }: HolidayRegion, years: 
   const namesByDate = new Map<CalendarDate, string>();
   for (const holiday of years.flatMap((year) => feed.getHolidays(year))) {
     const durationHours = differenceInHours(holiday.end, holiday.start);
-    const dayCount = durationHours < MIN_HOURS_PER_DAY ? 0 : Math.round(durationHours / HOURS_PER_DAY);
+    const dayCount = Math.floor((durationHours + DST_SHIFT_HOURS) / HOURS_PER_DAY);
     for (let dayOffset = 0; dayOffset < dayCount; dayOffset += 1) {
       namesByDate.set(addCalendarDays(holiday.date.slice(0, 10), dayOffset), holiday.name);
     }
