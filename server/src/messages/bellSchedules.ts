@@ -11,7 +11,7 @@ export const bellScheduleMessages = {
   }),
   renameMismatch: {
     en: 'The renamed period is not in this bell schedule.',
-    es: 'El periodo que cambió de nombre no está en este horario de timbres.',
+    es: 'El período que cambió de nombre no está en este horario de timbres.',
   },
   delayedName: (delayMinutes: number) => ({
     en: `${delayMinutes}-minute delay`,

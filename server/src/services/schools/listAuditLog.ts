@@ -8,7 +8,7 @@ import { users } from '../../db/schema/accounts';
 import { auditLogs } from '../../db/schema/auditLogs';
 import { memberships } from '../../db/schema/memberships';
 
-export function listAuditLog(
+export async function listAuditLog(
   { db, schoolId, language }: SchoolContext,
   { offset, search }: PageQuery,
 ): Promise<Page<AuditLogEntry>> {
@@ -23,5 +23,6 @@ export function listAuditLog(
       and(eq(auditLogs.schoolId, schoolId), buildSearchCondition(search, [description, users.displayName])),
     )
     .orderBy(desc(id));
-  return fetchPage(query, offset);
+  const page = await fetchPage(query, offset);
+  return { ...page, items: page.items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })) };
 }
