@@ -18,6 +18,7 @@ export const audienceRolesSchema = z.array(roleSchema).min(1).max(roleSchema.opt
 export const MIN_GRADE = -1;
 export const MAX_GRADE = 13;
 export const gradeSchema = z.int().min(MIN_GRADE).max(MAX_GRADE);
+export const GRADES = Array.from({ length: MAX_GRADE - MIN_GRADE + 1 }, (_, index) => MIN_GRADE + index);
 
 /** Text, so that `0012345` and `12345` are different students. */
 export const studentNumberSchema = createTextSchema(1, 64);
