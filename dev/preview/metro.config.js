@@ -3,7 +3,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-// expo-sqlite runs as WebAssembly in a browser.
+// sql.js loads SQLite as a WebAssembly asset.
 config.resolver.assetExts.push('wasm');
 
 module.exports = withNativeWind(config, {
