@@ -74,6 +74,8 @@ const courseQuerySchema = pageQuerySchema.extend({
   /** With `problemLabel`, selects the courses of one problem group. */
   problemKind: courseProblemKindSchema.optional(),
   problemLabel: createTextSchema(0, 120).default(''),
+  /** Omits the courses that this roster entry is enrolled in. */
+  excludedStudentId: idSchema.optional(),
 });
 export type CourseQuery = z.output<typeof courseQuerySchema>;
 
@@ -89,7 +91,7 @@ const courseProblemGroupSchema = courseProblemSchema.extend({ courseIds: z.array
 export type CourseProblemGroup = z.infer<typeof courseProblemGroupSchema>;
 
 /** A problem, with the values that correct it. */
-export const courseFixSchema = z.discriminatedUnion('kind', [
+const courseFixSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('noMeeting'),
     label: z.literal(''),
@@ -101,6 +103,12 @@ export const courseFixSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('missingPeriodGroup'), label: labelSchema, periodGroup: labelSchema }),
 ]);
 export type CourseFix = z.infer<typeof courseFixSchema>;
+
+export const courseFixInputSchema = z.object({
+  courseIds: z.array(idSchema).min(1).max(MAX_BULK_COURSE_COUNT),
+  fix: courseFixSchema,
+});
+export type CourseFixInput = z.infer<typeof courseFixInputSchema>;
 
 export const courseParamsSchema = schoolParamsSchema.extend({ courseId: idSchema });
 
@@ -162,7 +170,7 @@ export const courseEndpoints = {
     path: '/v1/schools/:schoolId/admin/course-problems/fix',
     summary: 'Set the period, day type or period group of courses that share a problem',
     params: schoolParamsSchema,
-    body: z.object({ courseIds: z.array(idSchema).min(1).max(MAX_BULK_COURSE_COUNT), fix: courseFixSchema }),
+    body: courseFixInputSchema,
     response: successSchema,
   },
 } satisfies EndpointGroup;

@@ -49,6 +49,15 @@ describe('listCourses', () => {
     expect((await listCourses({ search: 'nunez' })).items).toMatchObject([{ title: 'Spanish' }]);
   });
 
+  it('omits the courses of excludedStudentId', async () => {
+    const { items } = await listCourses({
+      search: 'lindqvist',
+      excludedStudentId: fixture.getId('Maya Torres'),
+    });
+
+    expect(items).toMatchObject([{ title: 'Chemistry' }]);
+  });
+
   it('pages courses with equal titles without repeating one', async () => {
     const courseCount = PAGE_SIZE + 10;
     const row = { schoolId: fixture.school.schoolId, title: 'Homeroom' };

@@ -2,7 +2,7 @@ import type { AdminCourse, CourseQuery } from '@bellpack/domain/api/courses';
 import type { Page } from '@bellpack/domain/api/paging';
 import type { CourseMeeting } from '@bellpack/domain/models/course';
 import { findCourseProblem } from '@bellpack/domain/schedule/courseProblems';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, type Column, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../context';
 import { buildSearchCondition, fetchPage, isAnyOf, requireRow } from '../../db/queries';
@@ -32,6 +32,11 @@ const teacherNamesSubquery = sql`(
   from course_teachers join roster_entries on roster_entries.id = roster_entry_id where course_id = courses.id)`;
 
 const enrollmentCountSubquery = sql<number>`(select count(*)::int from enrollments where course_id = courses.id)`;
+
+/** Each parameter is an id, or a column of the outer query. */
+export function buildNotEnrolledCondition(courseId: Column | string, rosterEntryId: Column | string): SQL {
+  return sql`not exists (select from enrollments where course_id = ${courseId} and roster_entry_id = ${rosterEntryId})`;
+}
 
 async function loadCourses(context: SchoolContext, courseIds: string[]): Promise<AdminCourse[]> {
   const options = await getCourseOptions(context);
@@ -67,7 +72,7 @@ export async function getCourseRow(
 
 export async function listCourses(
   context: SchoolContext,
-  { search, offset, problemKind, problemLabel }: CourseQuery,
+  { search, offset, problemKind, problemLabel, excludedStudentId }: CourseQuery,
 ): Promise<Page<AdminCourse>> {
   const problemCourseIds =
     problemKind && (await listProblemCourseIds(context, { kind: problemKind, label: problemLabel }));
@@ -79,6 +84,9 @@ export async function listCourses(
       and(
         eq(courses.schoolId, context.schoolId),
         problemCourseIds && isAnyOf(courses.id, problemCourseIds),
+        excludedStudentId === undefined
+          ? undefined
+          : buildNotEnrolledCondition(courses.id, excludedStudentId),
         buildSearchCondition(search, [courses.title, courses.section, courses.room, teacherNamesSubquery]),
       ),
     )

@@ -15,7 +15,7 @@ import { users } from '../../db/schema/accounts';
 import { courses, courseTeachers, enrollments } from '../../db/schema/courses';
 import { memberships, parentLinks } from '../../db/schema/memberships';
 import { rosterEntries } from '../../db/schema/roster';
-import { COURSE_ORDER, meetingsSubquery } from '../courses/courseQueries';
+import { buildNotEnrolledCondition, COURSE_ORDER, meetingsSubquery } from '../courses/courseQueries';
 import { memberName } from '../members/memberQueries';
 import { getRosterEntryRow, ROSTER_ORDER, type RosterEntryRow } from './rosterEntryRows';
 
@@ -29,10 +29,6 @@ const FILTER_CONDITIONS: Record<RosterFilter, SQL | undefined> = {
   ),
   inactive: not(rosterEntries.active),
 };
-
-function buildNotEnrolledCondition(courseId: string): SQL {
-  return sql`not exists (select from enrollments where roster_entry_id = roster_entries.id and course_id = ${courseId})`;
-}
 
 export function listRosterEntries(
   { db, schoolId }: SchoolContext,
@@ -48,7 +44,9 @@ export function listRosterEntries(
         FILTER_CONDITIONS[filter],
         role === undefined ? undefined : eq(rosterEntries.role, role),
         grade === undefined ? undefined : eq(rosterEntries.grade, grade),
-        excludedCourseId === undefined ? undefined : buildNotEnrolledCondition(excludedCourseId),
+        excludedCourseId === undefined
+          ? undefined
+          : buildNotEnrolledCondition(excludedCourseId, rosterEntries.id),
         buildSearchCondition(search, [rosterEntries.name, rosterEntries.studentNumber, rosterEntries.email]),
       ),
     )

@@ -1,0 +1,72 @@
+import type { AdminCourse } from '@bellpack/domain/api/courses';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/buttons/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { ListRow } from '../../components/lists/ListRow';
+import { ListSection } from '../../components/lists/ListSection';
+import { joinDetails } from '../../formatting/joinDetails';
+import { useFormatters } from '../../formatting/useFormatters';
+import { useAdminNavigation } from '../../routes/navigation';
+import { RecordHeading } from '../adminRoster/RecordHeading';
+import { useCourseFormatters } from './useCourseFormatters';
+
+export function CourseSummary({ course }: { course: AdminCourse }): ReactElement {
+  const { t } = useTranslation(['adminCourses', 'adminRoster', 'common']);
+  const { formatRoom } = useFormatters();
+  const { formatTitle, formatMeetings, formatProblem } = useCourseFormatters();
+  const navigation = useAdminNavigation();
+  const { id: courseId, meetings, problem } = course;
+
+  return (
+    <View className="gap-4">
+      <RecordHeading
+        recordId={courseId}
+        name={formatTitle(course)}
+        details={joinDetails(
+          formatRoom(course.room),
+          t('course.studentCount', { count: course.enrollmentCount }),
+        )}
+      />
+      {problem && (
+        <Banner
+          tone="warning"
+          message={formatProblem(problem)}
+          action={{
+            label: t('problems.fix'),
+            onPress: () => navigation.navigate('EditCourse', { courseId }),
+          }}
+        />
+      )}
+      <ListSection>
+        {meetings.length > 0 && (
+          <ListRow
+            icon="bell-outline"
+            title={formatMeetings(meetings)}
+            subtitle={course.periodGroup ?? undefined}
+          />
+        )}
+        <ListRow
+          icon="calendar-range-outline"
+          title={course.terms.map(({ name }) => name).join(', ') || t('course.allYear')}
+        />
+        {course.teachers.map((teacher) => (
+          <ListRow
+            key={teacher.id}
+            icon="human-male-board"
+            title={teacher.name}
+            value={teacher.active ? undefined : t('adminRoster:inactive')}
+            onPress={() => navigation.navigate('RosterEntry', { rosterEntryId: teacher.id })}
+          />
+        ))}
+      </ListSection>
+      <Button
+        icon="account-plus-outline"
+        label={t('enrollment.add')}
+        onPress={() => navigation.navigate('EnrollStudents', { courseId })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { courseEndpoints, type CourseOptions } from '@bellpack/domain/api/courses';
+import type { ReactElement } from 'react';
+
+import { FormQueryContent } from '../../components/feedback/FormQueryContent';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import type { AdminScreenProps } from '../../routes/navigation';
+import { CourseForm } from './CourseForm';
+
+export function EditCourseScreen({ route }: AdminScreenProps<'EditCourse'>): ReactElement {
+  const { params } = route;
+  const optionsQuery = useApiQuery(courseEndpoints.getCourseOptions, {});
+  const courseQuery = useApiQuery(courseEndpoints.getCourse, params ? { params } : null);
+
+  function renderForm(options: CourseOptions): ReactElement {
+    if (!params) return <CourseForm options={options} />;
+    return (
+      <FormQueryContent query={courseQuery}>
+        {(course) => <CourseForm options={options} course={course} />}
+      </FormQueryContent>
+    );
+  }
+
+  return <QueryContent query={optionsQuery}>{renderForm}</QueryContent>;
+}

@@ -1,0 +1,58 @@
+import {
+  enrollmentEndpoints,
+  type EnrollmentInput,
+  enrollmentInputSchema,
+} from '@bellpack/domain/api/enrollments';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../components/feedback/showToast';
+import { DateField } from '../../components/forms/DateField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useZodForm } from '../../components/forms/useZodForm';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import type { AdminScreenProps } from '../../routes/navigation';
+import { RosterEntriesField } from './RosterEntriesField';
+
+export function EnrollStudentsScreen({
+  navigation,
+  route,
+}: AdminScreenProps<'EnrollStudents'>): ReactElement {
+  const { t } = useTranslation('adminCourses');
+  const { courseId } = route.params;
+  const addEnrollments = useApiMutation(enrollmentEndpoints.addEnrollments);
+  const form = useZodForm(enrollmentInputSchema, { rosterEntryIds: [], startsOn: null, endsOn: null });
+
+  async function handleSubmit(body: EnrollmentInput): Promise<void> {
+    await addEnrollments.mutateAsync({ params: { courseId }, body });
+    showToast(t('enrollment.added', { count: body.rosterEntryIds.length }));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} onSubmit={handleSubmit} submitLabel={t('enrollment.submit')}>
+      <RosterEntriesField
+        control={form.control}
+        name="rosterEntryIds"
+        label={t('enrollment.students')}
+        query={{ role: 'student', excludedCourseId: courseId }}
+        emptyMessage={t('enrollment.noCandidates')}
+      />
+      <DateField
+        isClearable
+        control={form.control}
+        name="startsOn"
+        label={t('enrollment.firstDay')}
+        placeholder={t('enrollment.courseStart')}
+      />
+      <DateField
+        isClearable
+        control={form.control}
+        name="endsOn"
+        label={t('enrollment.lastDay')}
+        placeholder={t('enrollment.courseEnd')}
+        hint={t('enrollment.datesHint')}
+      />
+    </FormScreen>
+  );
+}

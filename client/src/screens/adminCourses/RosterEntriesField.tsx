@@ -1,0 +1,65 @@
+import { rosterEndpoints, type RosterEntrySummary, type RosterQuery } from '@bellpack/domain/api/roster';
+import { type ReactElement, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { FieldFrame } from '../../components/forms/FieldFrame';
+import { type FieldProps, useField } from '../../components/forms/useField';
+import { toggleValue } from '../../components/inputs/option';
+import { PickerButton } from '../../components/inputs/PickerButton';
+import { PagedPickerSheet } from '../../components/sheets/PagedPickerSheet';
+import { useRosterDetails } from '../adminRoster/useRosterDetails';
+
+interface RosterEntriesFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  /** Selects the roster entries that the picker offers. */
+  query: Pick<RosterQuery, 'role' | 'excludedCourseId'>;
+  /** Names the entries in the field's initial value. */
+  initialEntries?: { id: string; name: string }[];
+  emptyMessage: string;
+}
+
+/** Stores a list of roster entry ids. */
+export function RosterEntriesField<Values extends FieldValues, Output>({
+  label,
+  hint,
+  query,
+  initialEntries = [],
+  emptyMessage,
+  ...binding
+}: RosterEntriesFieldProps<Values, Output>): ReactElement {
+  const formatDetails = useRosterDetails();
+  const { value, errorMessage, onChange } = useField<string[], Values, Output>(binding);
+  const [isOpen, setIsOpen] = useState(false);
+  const [namesById, setNamesById] = useState(
+    Object.fromEntries(initialEntries.map(({ id, name }) => [id, name])),
+  );
+  const selectedIds = value ?? [];
+
+  function toggleEntry({ id, name }: RosterEntrySummary): void {
+    setNamesById({ ...namesById, [id]: name });
+    onChange(toggleValue(selectedIds, id));
+  }
+
+  return (
+    <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
+      <PickerButton
+        accessibilityLabel={label}
+        valueText={selectedIds.map((id) => namesById[id]).join(', ')}
+        hasError={errorMessage !== undefined}
+        onPress={() => setIsOpen(true)}
+        onClear={() => onChange([])}
+      />
+      <PagedPickerSheet
+        isMultiple
+        title={label}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        endpoint={rosterEndpoints.listRosterEntries}
+        request={{ query }}
+        getOption={(entry) => ({ value: entry.id, label: entry.name, description: formatDetails(entry) })}
+        selectedValues={selectedIds}
+        onSelect={toggleEntry}
+        emptyMessage={emptyMessage}
+      />
+    </FieldFrame>
+  );
+}

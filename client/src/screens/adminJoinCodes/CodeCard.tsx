@@ -1,0 +1,53 @@
+import { formatLongCode, JOIN_CODE_LENGTH } from '@bellpack/domain/models/codes';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { Card } from '../../components/display/Card';
+import { Text } from '../../components/text/Text';
+
+const QR_CODE_SIZE = 200;
+
+interface CodeCardProps {
+  caption: string;
+  /** A join code, claim code or linked-student code, without separators. */
+  code: string;
+  /** Adds a QR code that opens this link. */
+  link?: string;
+  footer?: string;
+}
+
+export function CodeCard({ caption, code, link, footer }: CodeCardProps): ReactElement {
+  const { t } = useTranslation('adminJoinCodes');
+  const isJoinCode = code.length === JOIN_CODE_LENGTH;
+  return (
+    <Card className="items-center gap-3">
+      <View className="items-center">
+        <Text color="muted" className="text-center">
+          {caption}
+        </Text>
+        <Text
+          selectable
+          variant={isJoinCode ? 'display' : 'title'}
+          className="text-center tracking-[1px]"
+          maxFontSizeMultiplier={isJoinCode ? 1 : undefined}
+          accessibilityLabel={Array.from(code).join(' ')}
+        >
+          {isJoinCode ? code : formatLongCode(code)}
+        </Text>
+      </View>
+      {link ? (
+        // The padding is the quiet zone that a scanner needs, so it is white in both themes.
+        <View accessible role="img" aria-label={t('qrCode')} className="rounded-xl bg-white p-6">
+          <QRCode value={link} size={QR_CODE_SIZE} />
+        </View>
+      ) : null}
+      {footer ? (
+        <Text variant="secondary" className="text-center">
+          {footer}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}

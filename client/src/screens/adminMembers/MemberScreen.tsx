@@ -1,0 +1,74 @@
+import { type Member, memberEndpoints } from '@bellpack/domain/api/members';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/feedback/Banner';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { showToast } from '../../components/feedback/showToast';
+import { Screen } from '../../components/layout/Screen';
+import { ListRow } from '../../components/lists/ListRow';
+import { ListSection } from '../../components/lists/ListSection';
+import { useFormatters } from '../../formatting/useFormatters';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import type { AdminScreenProps } from '../../routes/navigation';
+import { RecordHeading } from '../adminRoster/RecordHeading';
+import { MemberAccessSection } from './MemberAccessSection';
+
+export function MemberScreen({ navigation, route }: AdminScreenProps<'Member'>): ReactElement {
+  const { t } = useTranslation('adminMembers');
+  const { formatRoles, formatInstant } = useFormatters();
+  const { params } = route;
+  const query = useApiQuery(memberEndpoints.getMember, { params });
+  const allowRejoin = useApiMutation(memberEndpoints.allowRejoin);
+
+  async function handleAllowRejoin({ name }: Member): Promise<void> {
+    await allowRejoin.mutateAsync({ params });
+    showToast(t('rejoinAllowed', { name }));
+    navigation.goBack();
+  }
+
+  function renderMember(member: Member): ReactElement {
+    const { rosterEntry, isEmailVerified } = member;
+    return (
+      <Screen onRefresh={query.refetch}>
+        <RecordHeading
+          recordId={rosterEntry?.id ?? member.id}
+          name={member.name}
+          details={formatRoles(member.roles)}
+        />
+        <ListSection>
+          <ListRow
+            icon={isEmailVerified ? 'email-check-outline' : 'email-alert-outline'}
+            title={t(isEmailVerified ? 'emailVerified' : 'emailUnverified')}
+            subtitle={member.email}
+          />
+          <ListRow
+            icon="calendar-check-outline"
+            title={t('joined')}
+            subtitle={formatInstant(member.joinedAt)}
+          />
+          {rosterEntry && (
+            <ListRow
+              icon="card-account-details-outline"
+              title={t('rosterEntry')}
+              subtitle={rosterEntry.name}
+              onPress={() => navigation.navigate('RosterEntry', { rosterEntryId: rosterEntry.id })}
+            />
+          )}
+        </ListSection>
+        {member.isRemoved ? (
+          <Banner
+            tone="warning"
+            message={t('removedBanner')}
+            action={{ label: t('allowRejoin'), onPress: () => handleAllowRejoin(member) }}
+          />
+        ) : (
+          <MemberAccessSection member={member} />
+        )}
+      </Screen>
+    );
+  }
+
+  return <QueryContent query={query}>{renderMember}</QueryContent>;
+}

@@ -1,0 +1,51 @@
+import { type MemberReference, rosterEndpoints, type RosterEntryDetail } from '@bellpack/domain/api/roster';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../components/feedback/showToast';
+import { useConfirm } from '../../components/feedback/useConfirm';
+import { ListRow } from '../../components/lists/ListRow';
+import { ListSection } from '../../components/lists/ListSection';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useAdminNavigation } from '../../routes/navigation';
+import { IssueCodeRow } from './IssueCodeRow';
+
+export function AccountSection({ entry }: { entry: RosterEntryDetail }): ReactElement | null {
+  const { t } = useTranslation('adminRoster');
+  const navigation = useAdminNavigation();
+  const confirmAction = useConfirm();
+  const resetClaim = useApiMutation(rosterEndpoints.resetClaim);
+  const { claimedBy } = entry;
+
+  async function handleReset({ id: membershipId, email }: MemberReference): Promise<void> {
+    const confirmation = t('account.resetConfirmation', { email, name: entry.name, returnObjects: true });
+    if (!(await confirmAction(confirmation))) return;
+    await resetClaim.mutateAsync({ params: { rosterEntryId: entry.id, membershipId } });
+    showToast(t('account.resetDone'));
+  }
+
+  if (claimedBy) {
+    return (
+      <ListSection title={t('account.title')}>
+        <ListRow
+          icon="account-check-outline"
+          title={claimedBy.name}
+          subtitle={claimedBy.email}
+          onPress={() => navigation.navigate('Member', { membershipId: claimedBy.id })}
+        />
+        <ListRow
+          isDestructive
+          icon="lock-reset"
+          title={t('account.reset')}
+          onPress={() => handleReset(claimedBy)}
+        />
+      </ListSection>
+    );
+  }
+  if (!entry.active) return null;
+  return (
+    <ListSection title={t('account.title')} footer={t('account.unclaimedFooter')}>
+      <IssueCodeRow entry={entry} kind="claim" title={t('account.issue')} />
+    </ListSection>
+  );
+}
