@@ -32,6 +32,11 @@ export function createSchool(sampleName: SampleName = 'riverside'): Promise<Samp
   return callControlRoute({ method: 'POST', url: '/dev/schools', data: { sampleName } });
 }
 
+/** Creates a school as the `create-school` command does, and returns its admin. */
+export function createEmptySchool(): Promise<SampleUser & { schoolId: string }> {
+  return callControlRoute({ method: 'POST', url: '/dev/empty-schools', data: {} });
+}
+
 /** Creates a user without a membership. */
 export function createUser(displayName = ''): Promise<SampleUser> {
   return callControlRoute({ method: 'POST', url: '/dev/users', data: { displayName } });

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import type { DevServer } from '../createDevServer';
 import { SAMPLE_NAMES } from '../seed/sampleSchool';
+import { seedEmptySchool } from '../seed/seedEmptySchool';
 import { seedSchoolCopy } from '../seed/seedSchool';
 import { seedMembership, seedUser } from '../seed/seedUsers';
 
@@ -21,6 +22,8 @@ export function registerControlRoutes({ app, context, smtpSink }: DevServer): vo
     const { sampleName } = z.object({ sampleName: z.enum(SAMPLE_NAMES) }).parse(request.body);
     return seedSchoolCopy(context, sampleName);
   });
+
+  app.post('/dev/empty-schools', () => seedEmptySchool(context));
 
   app.post('/dev/users', (request) => {
     const { displayName } = z.object({ displayName: z.string().default('') }).parse(request.body);

@@ -1,3 +1,4 @@
+import { seedEmptySchool } from '@bellpack/dev/seed/seedEmptySchool';
 import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
 import { PAGE_SIZE } from '@bellpack/domain/api/paging';
 import { schoolEndpoints } from '@bellpack/domain/api/schools';
@@ -8,7 +9,7 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
 import { auditLogs } from '../db/schema/auditLogs';
-import { createCalendarFixture, createEmptySchoolAdmin } from '../testing/calendarFixture';
+import { createCalendarFixture } from '../testing/calendarFixture';
 import { setUpTestServer } from '../testing/testServer';
 
 const server = await setUpTestServer();
@@ -110,7 +111,7 @@ describe('the logo', async () => {
 
 describe('the set-up checklist', () => {
   it('completes only the step that a new school has taken', async () => {
-    const admin = await createEmptySchoolAdmin(server);
+    const admin = server.createClient(await seedEmptySchool(server.context));
     await admin.callEndpoint(bellScheduleEndpoints.createBellSchedule, { body: buildBellSchedule() });
 
     const checklist = await admin.callEndpoint(schoolEndpoints.getSetupChecklist);

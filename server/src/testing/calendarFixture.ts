@@ -7,7 +7,6 @@ import { resolveSchoolDay } from '@bellpack/domain/schedule/resolveSchoolDay';
 
 import { scheduleEntries } from '../db/schema/scheduleEntries';
 import { convertEntryToRow } from '../services/mutations/scheduleEntryRows';
-import { createSchool } from '../services/schools/createSchool';
 import type { TestServer } from './testServer';
 
 /** Creates a sample school, with clients and shortcuts for its admin's calendar work. */
@@ -49,13 +48,4 @@ export async function createCalendarFixture(server: TestServer, sampleName?: Sam
       return rowCount === 1;
     },
   };
-}
-
-/** Creates a school as the `create-school` command does, and returns an admin's client. */
-export async function createEmptySchoolAdmin(server: TestServer) {
-  const newSchool = { name: 'New School', timezone: 'America/Chicago', countryCode: 'US', regionCode: null };
-  const { schoolId } = await createSchool(server.context, newSchool, `${crypto.randomUUID()}@users.example`);
-  return server.createClient(
-    await server.addMembership(await server.createUser('Pat'), { schoolId, roles: ['admin'] }),
-  );
 }

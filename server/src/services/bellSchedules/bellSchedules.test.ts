@@ -1,8 +1,9 @@
+import { seedEmptySchool } from '@bellpack/dev/seed/seedEmptySchool';
 import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
 import { buildPeriod } from '@bellpack/domain/testing/builders';
 import { describe, expect, it } from 'vitest';
 
-import { createCalendarFixture, createEmptySchoolAdmin } from '../../testing/calendarFixture';
+import { createCalendarFixture } from '../../testing/calendarFixture';
 import { setUpTestServer } from '../../testing/testServer';
 
 const server = await setUpTestServer();
@@ -17,7 +18,7 @@ const periods = [buildPeriod('Period 1', '08:00', '08:50'), buildPeriod('Period 
 
 describe('creating a bell schedule', () => {
   it('makes only the first one the default', async () => {
-    const admin = await createEmptySchoolAdmin(server);
+    const admin = server.createClient(await seedEmptySchool(server.context));
 
     await admin.callEndpoint(createBellSchedule, { body: { name: 'Regular', periods } });
     await admin.callEndpoint(createBellSchedule, { body: { name: 'Assembly', periods } });
@@ -29,7 +30,7 @@ describe('creating a bell schedule', () => {
   });
 
   it('sorts the periods by start', async () => {
-    const admin = await createEmptySchoolAdmin(server);
+    const admin = server.createClient(await seedEmptySchool(server.context));
 
     await admin.callEndpoint(createBellSchedule, {
       body: { name: 'Regular', periods: periods.toReversed() },
