@@ -2,6 +2,7 @@ import { getUtcOffsetMinutes, isKnownTimezone } from '@bellpack/domain/time/time
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatTimezoneCity } from '../../formatting/formatTimezoneCity';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useNow } from '../../hooks/useNow';
 import { useAdapters } from '../../providers/AdaptersProvider';
@@ -22,6 +23,6 @@ export function TimezoneBanner(): ReactElement | null {
   const now = useNow('minute');
   if (haveSameTime(deviceTimezone, schoolTimezone, now)) return null;
 
-  const city = schoolTimezone.replace(/^.*\//, '').replace(/_/g, ' ');
+  const city = formatTimezoneCity(schoolTimezone);
   return <Banner icon="earth" message={t('timezoneNotice', { city })} />;
 }

@@ -15,7 +15,7 @@ import { useFormSubmit } from './useFormSubmit';
 /** The space between the text cursor and the footer, enough for the field's border and error. */
 const CURSOR_CLEARANCE = 48;
 
-interface DestructiveAction {
+export interface DestructiveAction {
   label: string;
   confirmation: Confirmation;
   onConfirm: () => unknown;

@@ -1,3 +1,39 @@
 import type { adminBells as english } from '../en/adminBells';
 
-export const adminBells: typeof english = {};
+export const adminBells: typeof english = {
+  default: 'Predet.',
+  listFooter:
+    'El predeterminado suena todos los días de clases que no tengan sus propios timbres en el calendario.',
+  emptyTitle: 'Aún no hay horarios de timbres',
+  emptyMessage: 'Empieza con un día normal. Después agrega las entradas tardías y los medios días.',
+  add: 'Agregar un horario',
+  import: 'Importar un archivo',
+  newTitle: 'Nuevo horario',
+  editTitle: 'Editar horario',
+  copyName: 'Copia de {{name}}',
+  name: 'Nombre',
+  namePlaceholder: 'Normal, Entrada tardía…',
+  periods: 'Períodos',
+  periodsFooter: 'Los períodos se ordenan por hora al guardar.',
+  addSuggestedPeriod: 'Agregar {{label}}',
+  addOtherPeriod: 'Agregar almuerzo u otro período',
+  newPeriod: 'Nuevo período',
+  periodName: 'Nombre del período',
+  periodNamePlaceholder: 'Almuerzo, Tutoría…',
+  start: 'Inicio',
+  end: 'Fin',
+  periodGroup: 'Grupo (opcional)',
+  periodGroupHint: 'Para horas que solo siguen algunos estudiantes, como Almuerzo A o 7.º grado.',
+  removePeriod: 'Quitar período',
+  renameEverywhere: 'Cambiar “{{oldName}}” a “{{newName}}” en todas partes',
+  renameFooter:
+    'También cambia en los demás horarios de timbres, los cursos y los horarios personales. Desactívalo si es otro período.',
+  makeDefault: 'Usar como predeterminado',
+  makeDefaultTitle: '¿Usarlo como predeterminado?',
+  makeDefaultMessage: 'Todos los días de clases sin timbres propios usarán este horario.',
+  madeDefault: 'Ahora es el predeterminado',
+  duplicate: 'Duplicar',
+  delete: 'Eliminar horario',
+  deleteTitle: '¿Eliminar “{{name}}”?',
+  deleteMessage: 'Esto no se puede deshacer.',
+};

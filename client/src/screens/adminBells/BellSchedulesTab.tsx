@@ -1,12 +1,56 @@
+import { type AdminBellSchedule, bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { SyncFooter } from '../../components/feedback/SyncFooter';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
+import { ListRow } from '../../components/lists/ListRow';
+import { ListSection } from '../../components/lists/ListSection';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useAdminNavigation } from '../../routes/navigation';
+import { SetupReminder } from '../adminSchool/SetupReminder';
+import { useBellScheduleDescription } from './useBellScheduleDescription';
 
 export function BellSchedulesTab(): ReactElement {
+  const { t } = useTranslation('adminBells');
+  const navigation = useAdminNavigation();
+  const describeBellSchedule = useBellScheduleDescription();
+  const query = useApiQuery(bellScheduleEndpoints.listBellSchedules, {});
+
+  function renderRow(bellSchedule: AdminBellSchedule): ReactElement {
+    return (
+      <ListRow
+        key={bellSchedule.id}
+        icon="bell-ring-outline"
+        title={bellSchedule.name}
+        subtitle={describeBellSchedule(bellSchedule)}
+        value={bellSchedule.isDefault ? t('default') : undefined}
+        onPress={() => navigation.navigate('EditBellSchedule', { bellScheduleId: bellSchedule.id })}
+      />
+    );
+  }
+
   return (
-    <Screen>
-      <SyncFooter />
-    </Screen>
+    <QueryContent query={query}>
+      {({ bellSchedules }) => (
+        <Screen onRefresh={query.refetch}>
+          <SetupReminder />
+          {bellSchedules.length > 0 ? (
+            <ListSection footer={t('listFooter')}>{bellSchedules.map(renderRow)}</ListSection>
+          ) : (
+            <EmptyState icon="bell-ring-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+          )}
+          <Button icon="plus" label={t('add')} onPress={() => navigation.navigate('EditBellSchedule')} />
+          <Button
+            variant="secondary"
+            icon="file-import-outline"
+            label={t('import')}
+            onPress={() => navigation.navigate('Import', { kind: 'bells' })}
+          />
+        </Screen>
+      )}
+    </QueryContent>
   );
 }

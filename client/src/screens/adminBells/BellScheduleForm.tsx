@@ -1,0 +1,96 @@
+import {
+  type AdminBellSchedule,
+  bellScheduleEndpoints,
+  type BellScheduleInput,
+  bellScheduleInputSchema,
+} from '@bellpack/domain/api/bellSchedules';
+import type { Period } from '@bellpack/domain/models/bellSchedule';
+import type { ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../components/feedback/showToast';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { useZodForm } from '../../components/forms/useZodForm';
+import { ListSection } from '../../components/lists/ListSection';
+import { SwitchRow } from '../../components/lists/SwitchRow';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useAdminNavigation } from '../../routes/navigation';
+import { BellScheduleActions } from './BellScheduleActions';
+import { PeriodList } from './PeriodList';
+import { usePeriodRenames } from './usePeriodRenames';
+
+interface BellScheduleFormProps {
+  initialValues: BellScheduleInput;
+  /** Omitted for a new schedule or a copy. */
+  savedSchedule?: AdminBellSchedule;
+  /** The periods of all the school's bell schedules. */
+  schoolPeriods: Period[];
+}
+
+export function BellScheduleForm({
+  initialValues,
+  savedSchedule,
+  schoolPeriods,
+}: BellScheduleFormProps): ReactElement {
+  const { t } = useTranslation(['adminBells', 'common']);
+  const navigation = useAdminNavigation();
+  const createSchedule = useApiMutation(bellScheduleEndpoints.createBellSchedule);
+  const updateSchedule = useApiMutation(bellScheduleEndpoints.updateBellSchedule);
+  const deleteSchedule = useApiMutation(bellScheduleEndpoints.deleteBellSchedule);
+  const form = useZodForm(bellScheduleInputSchema, initialValues);
+  const periodArray = useFieldArray({ control: form.control, name: 'periods' });
+  const { renames, acceptedRenames, toggleRename } = usePeriodRenames(
+    form.control,
+    periodArray.fields,
+    schoolPeriods,
+  );
+
+  async function handleSubmit(input: BellScheduleInput): Promise<void> {
+    if (savedSchedule) {
+      const body = { ...input, version: savedSchedule.version, renames: acceptedRenames };
+      await updateSchedule.mutateAsync({ params: { bellScheduleId: savedSchedule.id }, body });
+    } else {
+      await createSchedule.mutateAsync({ body: input });
+    }
+    showToast(t('common:saved'));
+    navigation.goBack();
+  }
+
+  async function handleDelete(bellScheduleId: string): Promise<void> {
+    await deleteSchedule.mutateAsync({ params: { bellScheduleId } });
+    showToast(t('common:deleted'));
+    navigation.goBack();
+  }
+
+  const destructiveAction = savedSchedule && {
+    label: t('delete'),
+    confirmation: {
+      title: t('deleteTitle', { name: savedSchedule.name }),
+      message: t('deleteMessage'),
+      confirmLabel: t('common:actions.delete'),
+    },
+    onConfirm: () => handleDelete(savedSchedule.id),
+  };
+
+  return (
+    <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={destructiveAction}>
+      <TextField control={form.control} name="name" label={t('name')} placeholder={t('namePlaceholder')} />
+      <PeriodList control={form.control} periodArray={periodArray} />
+      {savedSchedule && renames.length > 0 && (
+        <ListSection footer={t('renameFooter')}>
+          {renames.map((rename) => (
+            <SwitchRow
+              key={`${rename.field}:${rename.oldName}`}
+              title={t('renameEverywhere', { oldName: rename.oldName, newName: rename.newName })}
+              value={acceptedRenames.includes(rename)}
+              onValueChange={() => toggleRename(rename)}
+            />
+          ))}
+        </ListSection>
+      )}
+      {savedSchedule && <BellScheduleActions bellScheduleId={savedSchedule.id} />}
+    </FormScreen>
+  );
+}

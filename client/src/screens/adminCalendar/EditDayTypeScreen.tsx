@@ -1,0 +1,76 @@
+import { calendarEndpoints } from '@bellpack/domain/api/calendar';
+import { type DayTypeInput, dayTypeInputSchema } from '@bellpack/domain/calendar/calendarInputs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/feedback/Banner';
+import { showToast } from '../../components/feedback/showToast';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { SwitchField } from '../../components/forms/SwitchField';
+import { TextField } from '../../components/forms/TextField';
+import { useZodForm } from '../../components/forms/useZodForm';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useActiveSchool } from '../../hooks/useActiveSchool';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import type { AdminScreenProps } from '../../routes/navigation';
+
+export function EditDayTypeScreen({ navigation, route }: AdminScreenProps<'EditDayType'>): ReactElement {
+  const { t } = useTranslation(['adminCalendar', 'common']);
+  const savedName = route.params?.dayType;
+  const { defaultDayType } = useActiveSchool().schoolData.school;
+  const createDayType = useApiMutation(calendarEndpoints.createDayType);
+  const updateDayType = useApiMutation(calendarEndpoints.updateDayType);
+  const deleteDayType = useApiMutation(calendarEndpoints.deleteDayType);
+  const form = useZodForm(dayTypeInputSchema, { name: savedName ?? '', isDefault: false });
+
+  async function handleSubmit(body: DayTypeInput): Promise<void> {
+    if (savedName) await updateDayType.mutateAsync({ query: { dayType: savedName }, body });
+    else await createDayType.mutateAsync({ body });
+    showToast(t('common:saved'));
+    navigation.goBack();
+  }
+
+  async function handleDelete(dayType: string): Promise<void> {
+    await deleteDayType.mutateAsync({ query: { dayType } });
+    showToast(t('common:deleted'));
+    navigation.goBack();
+  }
+
+  const destructiveAction =
+    savedName === undefined
+      ? undefined
+      : {
+          label: t('dayTypes.delete'),
+          confirmation: {
+            title: t('deleteTitle', { name: savedName }),
+            message: t('dayTypes.deleteMessage'),
+            confirmLabel: t('common:actions.delete'),
+          },
+          onConfirm: () => handleDelete(savedName),
+        };
+
+  return (
+    <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={destructiveAction}>
+      <ScreenHeader title={t(savedName ? 'dayTypes.editTitle' : 'dayTypes.newTitle')} />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('name')}
+        placeholder={t('dayTypes.namePlaceholder')}
+        hint={savedName && t('dayTypes.renameHint')}
+        autoFocus={!savedName}
+        returnKeyType="go"
+      />
+      {savedName === defaultDayType ? (
+        <Banner icon="star-outline" title={t('dayTypes.default')} message={t('dayTypes.defaultHint')} />
+      ) : (
+        <SwitchField
+          control={form.control}
+          name="isDefault"
+          label={t('dayTypes.makeDefault')}
+          hint={t('dayTypes.defaultHint')}
+        />
+      )}
+    </FormScreen>
+  );
+}

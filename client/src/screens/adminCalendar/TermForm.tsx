@@ -1,0 +1,67 @@
+import { type AdminTerm, calendarEndpoints } from '@bellpack/domain/api/calendar';
+import { type TermInput, termInputSchema } from '@bellpack/domain/calendar/calendarInputs';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/feedback/Banner';
+import { showToast } from '../../components/feedback/showToast';
+import { DateField } from '../../components/forms/DateField';
+import { FieldRow } from '../../components/forms/FieldRow';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { useZodForm } from '../../components/forms/useZodForm';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useAdminNavigation } from '../../routes/navigation';
+
+export function TermForm({ term }: { term?: AdminTerm }): ReactElement {
+  const { t } = useTranslation(['adminCalendar', 'common']);
+  const navigation = useAdminNavigation();
+  const createTerm = useApiMutation(calendarEndpoints.createTerm);
+  const updateTerm = useApiMutation(calendarEndpoints.updateTerm);
+  const deleteTerm = useApiMutation(calendarEndpoints.deleteTerm);
+  const form = useZodForm(termInputSchema, term ?? { name: '', startsOn: '', endsOn: '' });
+  const { control } = form;
+  const [startsOn, endsOn] = useWatch({ control, name: ['startsOn', 'endsOn'] });
+  const isShortened = term !== undefined && (startsOn > term.startsOn || endsOn < term.endsOn);
+
+  async function handleSubmit(input: TermInput): Promise<void> {
+    if (term) {
+      await updateTerm.mutateAsync({
+        params: { termId: term.id },
+        body: { ...input, version: term.version },
+      });
+    } else {
+      await createTerm.mutateAsync({ body: input });
+    }
+    showToast(t('common:saved'));
+    navigation.goBack();
+  }
+
+  async function handleDelete(termId: string): Promise<void> {
+    await deleteTerm.mutateAsync({ params: { termId } });
+    showToast(t('common:deleted'));
+    navigation.goBack();
+  }
+
+  const destructiveAction = term && {
+    label: t('terms.delete'),
+    confirmation: {
+      title: t('deleteTitle', { name: term.name }),
+      message: t('terms.deleteMessage'),
+      confirmLabel: t('common:actions.delete'),
+    },
+    onConfirm: () => handleDelete(term.id),
+  };
+
+  return (
+    <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={destructiveAction}>
+      <TextField control={control} name="name" label={t('name')} placeholder={t('terms.namePlaceholder')} />
+      <FieldRow>
+        <DateField control={control} name="startsOn" label={t('firstDay')} />
+        <DateField control={control} name="endsOn" label={t('lastDay')} initialDate={startsOn} />
+      </FieldRow>
+      {isShortened && <Banner tone="warning" message={t('terms.shortenedNotice')} />}
+    </FormScreen>
+  );
+}

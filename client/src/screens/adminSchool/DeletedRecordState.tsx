@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Screen } from '../../components/layout/Screen';
+import { useAdminNavigation } from '../../routes/navigation';
+
+/** Replaces an edit form whose record another admin deleted. */
+export function DeletedRecordState(): ReactElement {
+  const { t } = useTranslation(['adminSchool', 'common']);
+  const navigation = useAdminNavigation();
+  return (
+    <Screen isCentered>
+      <EmptyState
+        icon="delete-outline"
+        title={t('deletedRecord')}
+        action={{ label: t('common:actions.back'), onPress: () => navigation.goBack() }}
+      />
+    </Screen>
+  );
+}

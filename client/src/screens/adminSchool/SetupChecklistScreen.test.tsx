@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchAppAs, openScreen } from '../../testing/launchApp';
+import { fillField, pressControl } from '../../testing/screenActions';
+import { createEmptySchool } from '../../testing/testServer';
+
+async function openChecklistOfNewSchool() {
+  await launchAppAs(await createEmptySchool());
+  await openScreen('Admin');
+  await pressControl('Open the checklist');
+}
+
+it('marks a step as done after its screen saves', async () => {
+  await openChecklistOfNewSchool();
+
+  await pressControl(/^Add a bell schedule, To do/);
+  await fillField('Name', 'Regular');
+  await pressControl('Save');
+
+  expect(await screen.findByLabelText(/^Add a bell schedule, Done/)).toBeOnTheScreen();
+  expect(screen.getByText('1 of 6 steps done')).toBeOnTheScreen();
+});
+
+it('leads to the terms', async () => {
+  await openChecklistOfNewSchool();
+
+  await pressControl(/^Set the terms/);
+
+  expect(await screen.findByText('No terms yet')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Plan the calendar', 'Calendar Days'],
+  ['Add courses', 'Courses & Rosters'],
+  ['Share a join code', 'Join Codes'],
+])('leads from "%s" to the %s tab', async (stepTitle, tabName) => {
+  await openChecklistOfNewSchool();
+
+  await pressControl(stepTitle);
+
+  expect(await screen.findByRole('tab', { name: tabName, selected: true })).toBeOnTheScreen();
+});

@@ -1,0 +1,58 @@
+import { schoolEndpoints, type SetupStep, setupStepSchema } from '@bellpack/domain/api/schools';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/display/Card';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Icon } from '../../components/icons/Icon';
+import { Screen } from '../../components/layout/Screen';
+import { ListRow } from '../../components/lists/ListRow';
+import { ListSection } from '../../components/lists/ListSection';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import type { AdminScreenProps } from '../../routes/navigation';
+import { SetupProgress } from './SetupProgress';
+
+export function SetupChecklistScreen({ navigation }: AdminScreenProps<'SetupChecklist'>): ReactElement {
+  const { t } = useTranslation('adminSchool');
+  const query = useApiQuery(schoolEndpoints.getSetupChecklist, {});
+  const navigateByStep: Record<SetupStep, () => void> = {
+    bellSchedules: () => navigation.navigate('EditBellSchedule'),
+    terms: () => navigation.navigate('Terms'),
+    calendarDays: () => navigation.popTo('AdminConsole', { tab: 'calendar' }),
+    roster: () => navigation.navigate('Import', { kind: 'roster' }),
+    courses: () => navigation.popTo('AdminConsole', { tab: 'courses' }),
+    joinCodes: () => navigation.popTo('AdminConsole', { tab: 'joinCodes' }),
+  };
+
+  function renderStep(step: SetupStep, isDone: boolean): ReactElement {
+    const title = t(`checklist.steps.${step}`);
+    const subtitle = t(`checklist.hints.${step}`);
+    return (
+      <ListRow
+        key={step}
+        leading={
+          <Icon name={isDone ? 'check-circle' : 'circle-outline'} color={isDone ? 'primary' : 'muted'} />
+        }
+        title={title}
+        subtitle={subtitle}
+        accessibilityLabel={[title, t(isDone ? 'checklist.done' : 'checklist.notDone'), subtitle].join(', ')}
+        onPress={navigateByStep[step]}
+      />
+    );
+  }
+
+  return (
+    <QueryContent query={query}>
+      {(checklist) => (
+        <Screen onRefresh={query.refetch}>
+          <Card>
+            <SetupProgress checklist={checklist} />
+          </Card>
+          <ListSection>
+            {setupStepSchema.options.map((step) => renderStep(step, checklist[step]))}
+          </ListSection>
+        </Screen>
+      )}
+    </QueryContent>
+  );
+}
