@@ -54,6 +54,19 @@ describe('listEffectiveEntries', () => {
     expect(listSnapshotEntries(school)).toMatchObject([{ title: 'Chemistry' }]);
   });
 
+  it("reuses an ended course's color for a ninth course in the next semester", () => {
+    const courses = [
+      buildCourse({ title: 'Spring', enrollmentStartsOn: '2027-01-25' }),
+      buildCourse({ title: 'Fall', enrollmentEndsOn: '2027-01-22' }),
+      ...Array.from({ length: 7 }, () => buildCourse()),
+    ];
+
+    const entries = listSnapshotEntries(buildSchoolSnapshot({ courses }));
+
+    const colorsByTitle = new Map(entries.map(({ title, color }) => [title, color]));
+    expect(colorsByTitle.get('Spring')).toBe(colorsByTitle.get('Fall'));
+  });
+
   it('gives up to eight concurrent courses different colors', () => {
     const property = fc.property(fc.uniqueArray(fc.uuid(), { maxLength: 8 }), (courseIds) => {
       const school = buildSchoolSnapshot({ courses: courseIds.map((id) => buildCourse({ id })) });

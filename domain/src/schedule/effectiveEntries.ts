@@ -6,7 +6,7 @@ import {
   type ScheduleEntry,
 } from '../models/scheduleEntry';
 import type { Term } from '../models/school';
-import type { DateRange } from '../time/calendarDate';
+import { type DateRange, MAX_CALENDAR_DATE } from '../time/calendarDate';
 import { selectColor } from './courseColors';
 import { doDateRangeListsOverlap, listCourseDateRanges, UNBOUNDED_DATE_RANGE } from './courseDateRanges';
 import type { PeriodReference } from './matchPeriods';
@@ -31,11 +31,20 @@ interface ColoredCourse {
   color: EntryColor;
 }
 
-/** Courses that run at the same time get different colors, as far as the palette allows. */
+function getFirstTimestamp(dateRanges: readonly DateRange[]): number {
+  return Math.min(Date.parse(MAX_CALENDAR_DATE), ...dateRanges.map(({ startsOn }) => Date.parse(startsOn)));
+}
+
+/**
+ * Courses that run at the same time get different colors, as far as the palette allows. They are
+ * assigned in order of first date, so a later semester's course can reuse the color of an ended one.
+ */
 function assignCourseColors(courses: readonly Course[], terms: readonly Term[]): ColoredCourse[] {
+  const datedCourses = courses
+    .map((course) => ({ course, dateRanges: listCourseDateRanges(course, terms) }))
+    .sort((first, second) => getFirstTimestamp(first.dateRanges) - getFirstTimestamp(second.dateRanges));
   const coloredCourses: ColoredCourse[] = [];
-  for (const course of courses) {
-    const dateRanges = listCourseDateRanges(course, terms);
+  for (const { course, dateRanges } of datedCourses) {
     const usedColors = coloredCourses
       .filter((other) => doDateRangeListsOverlap(dateRanges, other.dateRanges))
       .map((other) => other.color);
