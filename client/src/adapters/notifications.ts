@@ -3,7 +3,7 @@ import { type NotificationKind, notificationKindSchema } from '@bellpack/domain/
 import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 const FIRST_API_LEVEL_WITH_EXACT_ALARM_SETTING = 31;
 
@@ -34,7 +34,6 @@ export interface DevicePushToken {
 export interface NotificationsAdapter {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  openSystemSettings(): Promise<void>;
   hasExactAlarmSetting(): boolean;
   /** Resolves when the user returns to the app. */
   openExactAlarmSettings(): Promise<void>;
@@ -73,8 +72,6 @@ export const nativeNotifications: NotificationsAdapter = {
   getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
 
   requestPermission: async () => convertPermission(await Notifications.requestPermissionsAsync()),
-
-  openSystemSettings: () => Linking.openSettings(),
 
   hasExactAlarmSetting: () =>
     Platform.OS === 'android' && Platform.Version >= FIRST_API_LEVEL_WITH_EXACT_ALARM_SETTING,

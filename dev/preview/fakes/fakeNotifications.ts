@@ -17,7 +17,7 @@ export interface FakeNotificationsState {
   promptResult: NotificationPermission;
   promptCount: number;
   hasExactAlarmSetting: boolean;
-  openedSettingsPages: ('system' | 'exactAlarm')[];
+  exactAlarmPageVisitCount: number;
   channelNames: Partial<Record<NotificationKind, string>>;
   scheduleCallCount: number;
   pushToken: DevicePushToken | null;
@@ -41,7 +41,7 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
     promptResult: 'granted',
     promptCount: 0,
     hasExactAlarmSetting: false,
-    openedSettingsPages: [],
+    exactAlarmPageVisitCount: 0,
     channelNames: {},
     scheduleCallCount: 0,
     pushToken: null,
@@ -95,9 +95,10 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
       }
       return state.permission;
     },
-    openSystemSettings: async () => void state.openedSettingsPages.push('system'),
     hasExactAlarmSetting: () => state.hasExactAlarmSetting,
-    openExactAlarmSettings: async () => void state.openedSettingsPages.push('exactAlarm'),
+    async openExactAlarmSettings() {
+      state.exactAlarmPageVisitCount += 1;
+    },
     async configureChannels(getChannelName) {
       for (const kind of notificationKindSchema.options) state.channelNames[kind] = getChannelName(kind);
     },

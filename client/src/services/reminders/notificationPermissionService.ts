@@ -27,6 +27,7 @@ export interface NotificationPermissionService {
 }
 
 export function createNotificationPermissionService({
+  externalLinks,
   keyValueStore,
   notifications,
 }: Adapters): NotificationPermissionService {
@@ -53,7 +54,7 @@ export function createNotificationPermissionService({
   }
 
   async function enableNotifications(): Promise<void> {
-    if ((await refreshPermission()) === 'denied') return notifications.openSystemSettings();
+    if ((await refreshPermission()) === 'denied') return externalLinks.openAppSettings();
     store.setState({ permission: await notifications.requestPermission() });
     await updatePromptHistory({ hasRequestedPermission: true });
   }
