@@ -37,10 +37,10 @@ export const entries = {
     end: 'End',
     personalHint: 'Follows each day’s bells, on the days that have this period.',
     generatedHint:
-      'If you change more than its color or reminders, this class keeps its times when the school changes its bells.',
+      'After an edit other than color or reminders, this class keeps its times if the bells change.',
   },
   overlap: {
-    line: 'Overlaps {{title}} ({{date}}, {{times}}).',
+    title: 'Overlaps {{titles}}',
     canSave: 'You can still save.',
     saved: 'Saved. It overlaps {{titles}}.',
   },
@@ -73,7 +73,7 @@ export const entries = {
   },
   reset: {
     action: 'Reset to generated',
-    hint: 'Undoes all your changes and brings back deleted classes.',
+    hint: 'Undoes all your edits and deletions.',
     noChanges: 'You haven’t changed your schedule.',
     title: 'Reset your schedule?',
     edited_one: 'Your changes to {{count}} class will be lost, including its color and reminders.',

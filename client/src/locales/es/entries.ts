@@ -42,7 +42,7 @@ export const entries: typeof english = {
       'Si cambias algo más que el color o los recordatorios, esta clase conserva sus horas aunque la escuela cambie los timbres.',
   },
   overlap: {
-    line: 'Coincide con {{title}} ({{date}}, {{times}}).',
+    title: 'Coincide con {{titles}}',
     canSave: 'Puedes guardar de todos modos.',
     saved: 'Se guardó. Coincide con {{titles}}.',
   },

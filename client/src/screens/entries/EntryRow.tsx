@@ -20,16 +20,15 @@ export function EntryRow({ entry }: { entry: EffectiveEntry }): ReactElement {
     .filter((range) => range.endsOn >= today)
     .map((range) => range.startsOn)
     .sort();
+  const details = joinDetails(formatMeeting(entry), formatRoom(entry.room));
 
   return (
     <ListRow
       leading={<ColorBar color={entry.color} />}
       title={entry.title}
-      subtitle={joinDetails(
-        formatMeeting(entry),
-        formatRoom(entry.room),
-        startsOn > today && t('list.startsOn', { date: formatShortDate(startsOn) }),
-      )}
+      subtitle={
+        startsOn > today ? `${details}\n${t('list.startsOn', { date: formatShortDate(startsOn) })}` : details
+      }
       value={entry.courseId !== null && entry.isCustomized ? t('list.edited') : undefined}
       onPress={() => navigation.navigate('EditEntry', { entryId: entry.id })}
     />

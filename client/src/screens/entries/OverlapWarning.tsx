@@ -7,15 +7,19 @@ import { useFormatters } from '../../formatting/useFormatters';
 
 export function OverlapWarning({ overlaps }: { overlaps: EntryOverlap[] }): ReactElement | null {
   const { t } = useTranslation('entries');
-  const { formatTimeRange, formatWeekdayDate } = useFormatters();
+  const { formatShortDate, formatTimeRange } = useFormatters();
   if (overlaps.length === 0) return null;
 
-  const overlapLines = overlaps.map(({ date, occurrence }) =>
-    t('overlap.line', {
-      title: occurrence.entry.title,
-      date: formatWeekdayDate(date),
-      times: formatTimeRange(occurrence),
-    }),
+  const titles = overlaps.map(({ occurrence }) => occurrence.entry.title).join(', ');
+  const overlapLines = overlaps.map(
+    ({ date, occurrence }) =>
+      `${occurrence.entry.title}: ${formatShortDate(date)}, ${formatTimeRange(occurrence)}`,
   );
-  return <Banner tone="warning" message={[...overlapLines, t('overlap.canSave')].join('\n')} />;
+  return (
+    <Banner
+      tone="warning"
+      title={t('overlap.title', { titles })}
+      message={[...overlapLines, t('overlap.canSave')].join('\n')}
+    />
+  );
 }

@@ -29,6 +29,8 @@ export function PeriodField({ control, periodChoices, hint }: PeriodFieldProps):
   const selectedChoice = findPeriodChoice(periodChoices, reference);
 
   function formatReference({ periodLabel, periodGroup }: PeriodReference): string {
+    // The group "Lunch A" already names the period "Lunch".
+    if (periodGroup?.startsWith(`${periodLabel} `)) return periodGroup;
     return joinDetails(formatPeriod(periodLabel), periodGroup);
   }
 

@@ -77,7 +77,12 @@ export function ReminderStatusSection(): ReactElement {
             onPress={openExactAlarmSettings}
           />
         )}
-        <ListRow icon="send-outline" title={t('settings.sendTest')} onPress={sendTestReminder} />
+        <ListRow
+          icon="send-outline"
+          title={t('settings.sendTest')}
+          hasChevron={false}
+          onPress={sendTestReminder}
+        />
       </ListSection>
     </>
   );
