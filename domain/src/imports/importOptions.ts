@@ -53,3 +53,32 @@ export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
   terms: [],
   shouldDeactivateMissing: false,
 };
+
+type MappingSource = Pick<ImportMapping, 'kind' | 'source'>;
+
+export function findMapping(
+  options: ImportOptions,
+  { kind, source }: MappingSource,
+): ImportMapping | undefined {
+  return options.mappings.find((mapping) => mapping.kind === kind && mapping.source === source);
+}
+
+/** A term has either a mapping or dates, so both are cleared. */
+function clearSource(options: ImportOptions, { kind, source }: MappingSource): ImportOptions {
+  const clearedMapping = findMapping(options, { kind, source });
+  return {
+    ...options,
+    mappings: options.mappings.filter((mapping) => mapping !== clearedMapping),
+    terms: options.terms.filter((term) => kind !== 'term' || term.name !== source),
+  };
+}
+
+export function setMapping(options: ImportOptions, mapping: ImportMapping): ImportOptions {
+  const clearedOptions = clearSource(options, mapping);
+  return { ...clearedOptions, mappings: [...clearedOptions.mappings, mapping] };
+}
+
+export function setTermDates(options: ImportOptions, term: ImportTerm): ImportOptions {
+  const clearedOptions = clearSource(options, { kind: 'term', source: term.name });
+  return { ...clearedOptions, terms: [...clearedOptions.terms, term] };
+}

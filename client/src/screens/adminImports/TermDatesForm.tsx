@@ -1,0 +1,27 @@
+import { type ImportTerm, importTermSchema } from '@bellpack/domain/imports/importOptions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DateField } from '../../components/forms/DateField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { useFormSubmit } from '../../components/forms/useFormSubmit';
+import { useZodForm } from '../../components/forms/useZodForm';
+
+interface TermDatesFormProps {
+  initialTerm: Partial<ImportTerm>;
+  onSubmit: (term: ImportTerm) => void;
+}
+
+export function TermDatesForm({ initialTerm, onSubmit }: TermDatesFormProps): ReactElement {
+  const { t } = useTranslation('adminImports');
+  const form = useZodForm(importTermSchema, initialTerm);
+  const submission = useFormSubmit(form, onSubmit);
+
+  return (
+    <>
+      <DateField control={form.control} name="startsOn" label={t('prompts.firstDay')} />
+      <DateField control={form.control} name="endsOn" label={t('prompts.lastDay')} />
+      <SubmitButton label={t('prompts.useDates')} submission={submission} />
+    </>
+  );
+}
