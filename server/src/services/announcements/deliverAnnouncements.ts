@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context';
 import type { AnnouncementRow } from '../../db/schema/announcements';
 import type { PushMessage } from '../../push/pushGateway';
-import { listRecipientDevices } from '../devices/recipientDevices';
+import { listRecipientDevices, type RecipientDevice } from '../devices/recipientDevices';
 import { sendToDevices } from '../push/sendToDevices';
 import { buildAudienceCondition } from './audience';
 import { leaseDeliveries, listAnnouncementsWithDueDeliveries, recordOutcomes } from './deliveryQueue';
@@ -19,27 +19,39 @@ function buildPushMessage({ id, schoolId, title, body }: AnnouncementRow): PushM
   };
 }
 
-async function sendDueBatches(context: AppContext, announcement: AnnouncementRow): Promise<void> {
+async function sendDueBatches(
+  context: AppContext,
+  announcement: AnnouncementRow,
+  recipientById: Map<string, RecipientDevice>,
+): Promise<void> {
   while (true) {
     const deliveries = await leaseDeliveries(context, announcement.id);
     if (deliveries.length === 0) return;
 
-    const recipients = await listRecipientDevices(context, {
-      membershipCondition: buildAudienceCondition(announcement),
-      kind: 'announcement',
-      deviceIds: deliveries.map((delivery) => delivery.deviceId),
-    });
+    const recipients = deliveries.flatMap(({ deviceId }) => recipientById.get(deviceId) ?? []);
     const outcomeByDeviceId = await sendToDevices(context, buildPushMessage(announcement), recipients);
     await recordOutcomes(context, announcement.id, deliveries, outcomeByDeviceId);
   }
+}
+
+/** Reads the recipients again, because one may have left, signed out or opted out since the announcement was published. */
+async function sendDuePushes(context: AppContext, announcement: AnnouncementRow): Promise<void> {
+  const recipients = await listRecipientDevices(context, {
+    membershipCondition: buildAudienceCondition(announcement),
+    kind: 'announcement',
+  });
+  const recipientById = new Map(recipients.map((device) => [device.id, device]));
+  await Promise.all(
+    Array.from({ length: CONCURRENT_BATCH_COUNT }, () =>
+      sendDueBatches(context, announcement, recipientById),
+    ),
+  );
 }
 
 /** Publishes the scheduled announcements that are due, then sends each due push. Safe to run concurrently. */
 export async function deliverAnnouncements(context: AppContext): Promise<void> {
   await publishDueAnnouncements(context);
   for (const announcement of await listAnnouncementsWithDueDeliveries(context)) {
-    await Promise.all(
-      Array.from({ length: CONCURRENT_BATCH_COUNT }, () => sendDueBatches(context, announcement)),
-    );
+    await sendDuePushes(context, announcement);
   }
 }
