@@ -1,1 +1,15 @@
-export const calendar = {};
+export const calendar = {
+  title: 'Calendar',
+  noSchool: 'No school',
+  firstBell: 'First bell {{time}}',
+  events: 'Events',
+  eventCount_one: '{{count}} event',
+  eventCount_other: '{{count}} events',
+  goToToday: 'Go to today',
+  chooseDate: 'Choose a date',
+  missingDates: {
+    title: 'These dates didn’t fully load',
+    offline: 'They aren’t saved on this phone. Connect to the internet to see them.',
+    day: 'Not loaded',
+  },
+};

@@ -1,3 +1,15 @@
 import type { more as english } from '../en/more';
 
-export const more: typeof english = {};
+export const more: typeof english = {
+  school: 'Escuela',
+  announcements: 'Anuncios',
+  calendar: 'Calendario',
+  bells: 'Timbres',
+  events: 'Eventos',
+  app: 'Aplicación',
+  settings: 'Ajustes',
+  feedback: 'Enviar comentarios',
+  privacy: 'Privacidad',
+  licenses: 'Licencias',
+  version: 'Bellpack {{appVersion}}',
+};

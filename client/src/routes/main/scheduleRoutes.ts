@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
 
+import { ClassDetailScreen } from '../../screens/today/ClassDetailScreen';
 import type { RouteRegistry } from '../routeRegistry';
 
 export type ScheduleParamList = {
@@ -8,4 +9,6 @@ export type ScheduleParamList = {
   Bells: { date?: CalendarDate } | undefined;
 };
 
-export const scheduleRoutes: Partial<RouteRegistry<ScheduleParamList>> = {};
+export const scheduleRoutes: Partial<RouteRegistry<ScheduleParamList>> = {
+  ClassDetail: { component: ClassDetailScreen, titleKey: 'today:detail.title' },
+};

@@ -1,0 +1,29 @@
+import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
+import type { AgendaItem } from '@bellpack/domain/today/dayAgenda';
+import { isLunchLabel } from '@bellpack/domain/today/periodLabels';
+import type { ReactElement } from 'react';
+
+import { ColorBar } from '../../components/display/ColorBar';
+import { ListRow } from '../../components/lists/ListRow';
+import { joinDetails } from '../../formatting/joinDetails';
+import { useFormatters } from '../../formatting/useFormatters';
+import { useItemPressHandler } from './useItemPressHandler';
+import { useItemTexts } from './useItemTexts';
+
+interface AgendaRowProps {
+  item: AgendaItem;
+  date: CalendarDate;
+  studentId?: string;
+}
+
+export function AgendaRow({ item, date, studentId }: AgendaRowProps): ReactElement {
+  const { formatTimeRange } = useFormatters();
+  const { title, room, remark } = useItemTexts(item);
+  const handlePress = useItemPressHandler(item, date, studentId);
+  const content = { title, subtitle: joinDetails(formatTimeRange(item), room, remark) };
+
+  if (item.kind === 'class') {
+    return <ListRow {...content} leading={<ColorBar color={item.entry.color} />} onPress={handlePress} />;
+  }
+  return <ListRow {...content} icon={isLunchLabel(item.label) ? 'food-apple-outline' : 'clock-outline'} />;
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { SyncFooter } from '../../components/feedback/SyncFooter';
+import { TimezoneBanner } from '../../components/feedback/TimezoneBanner';
+import { Screen } from '../../components/layout/Screen';
+import { useActiveSchool } from '../../hooks/useActiveSchool';
+import { useEffectiveEntries } from '../../hooks/useEffectiveEntries';
+import { useRefresh } from '../../hooks/useRefresh';
+import type { AppScreenProps } from '../../routes/navigation';
+import { ClassFactsSection } from './ClassFactsSection';
+import { ClassSummary } from './ClassSummary';
+
+export function ClassDetailScreen({ route, navigation }: AppScreenProps<'ClassDetail'>): ReactElement {
+  const { entryId, date, studentId } = route.params;
+  const { t } = useTranslation(['today', 'common']);
+  const { handleRefresh } = useRefresh();
+  const { linkedStudents } = useActiveSchool().personalData;
+  const student = linkedStudents.find(({ rosterEntryId }) => rosterEntryId === studentId);
+  const entry = useEffectiveEntries(studentId).find(({ id }) => id === entryId);
+
+  if (!entry) {
+    return (
+      <Screen isCentered>
+        <EmptyState
+          icon="calendar-remove-outline"
+          title={t('detail.missingTitle')}
+          message={t('detail.missingMessage')}
+          action={{ label: t('common:actions.close'), onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen onRefresh={handleRefresh}>
+      <TimezoneBanner />
+      <ClassSummary entry={entry} date={date} />
+      <ClassFactsSection entry={entry} student={student} />
+      {!student && (
+        <Button
+          icon="pencil-outline"
+          label={t('common:actions.edit')}
+          onPress={() => navigation.navigate('EditEntry', { entryId })}
+        />
+      )}
+      <SyncFooter />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { DayHeading } from '../../components/calendar/DayHeading';
+import { ListSection } from '../../components/lists/ListSection';
+import { joinDetails } from '../../formatting/joinDetails';
+import { useFormatters } from '../../formatting/useFormatters';
+import { AgendaRow } from './AgendaRow';
+import type { PersonDayProps } from './personDayProps';
+import { useDayState } from './useDayState';
+
+export function NextSchoolDaySection({
+  schoolData,
+  student,
+  isOneOfSeveral,
+}: PersonDayProps): ReactElement | null {
+  const { formatRelativeDate } = useFormatters();
+  const { today, nextSchoolDay } = useDayState(schoolData, student?.rosterEntryId);
+  if (!nextSchoolDay) return null;
+
+  const { date, items } = nextSchoolDay;
+  return (
+    <View className="gap-2">
+      <DayHeading
+        day={nextSchoolDay}
+        title={joinDetails(formatRelativeDate(date, today.date), isOneOfSeveral && student?.name)}
+      />
+      <ListSection>
+        {items.map((item, index) => (
+          <AgendaRow key={index} item={item} date={date} studentId={student?.rosterEntryId} />
+        ))}
+      </ListSection>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListSection } from '../../components/lists/ListSection';
+import { joinDetails } from '../../formatting/joinDetails';
+import { AgendaRow } from './AgendaRow';
+import type { PersonDayProps } from './personDayProps';
+import { useDayState } from './useDayState';
+
+export function UpNextSection({ schoolData, student, isOneOfSeveral }: PersonDayProps): ReactElement | null {
+  const { t } = useTranslation('today');
+  const { today, countdown, remainingItems } = useDayState(schoolData, student?.rosterEntryId);
+  if (remainingItems.length === 0) return null;
+
+  const title = t(countdown?.target === 'end' ? 'upNext' : 'laterToday');
+  return (
+    <ListSection title={joinDetails(title, isOneOfSeveral && student?.name)}>
+      {remainingItems.map((item) => (
+        <AgendaRow
+          key={today.items.indexOf(item)}
+          item={item}
+          date={today.date}
+          studentId={student?.rosterEntryId}
+        />
+      ))}
+    </ListSection>
+  );
+}
