@@ -28,7 +28,7 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 export function usePagedQuery<E extends PagedEndpoint>(
   endpoint: E,
   request: PagedRequest<E>,
-  { isEnabled = true }: { isEnabled?: boolean } = {},
+  { isEnabled = true, initialOffset = 0 }: { isEnabled?: boolean; initialOffset?: number } = {},
 ): PagedQuery<PageItem<E>> {
   const { api } = useServices();
   const schoolId = useSessionData().membership?.schoolId;
@@ -43,7 +43,7 @@ export function usePagedQuery<E extends PagedEndpoint>(
     queryKey: [listKey, search],
     queryFn: ({ pageParam: offset, signal }): Promise<Page<PageItem<E>>> =>
       api.callEndpoint(endpoint, buildRequest({ search, offset }), { signal }),
-    initialPageParam: 0,
+    initialPageParam: initialOffset,
     getNextPageParam: (page) => page.nextOffset,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     // The previous results stay on screen during a search, but not when the school or a filter changes.

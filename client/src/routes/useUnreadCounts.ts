@@ -1,4 +1,5 @@
 import { useActiveSchool } from '../hooks/useActiveSchool';
+import { useUnreadAnnouncementIds } from '../hooks/useUnreadAnnouncementIds';
 
 interface UnreadCounts {
   unreadAnnouncementCount: number;
@@ -6,10 +7,9 @@ interface UnreadCounts {
 }
 
 export function useUnreadCounts(): UnreadCounts {
-  const { schoolData, personalData } = useActiveSchool();
-  const readIds = new Set(personalData.readAnnouncementIds);
+  const { personalData } = useActiveSchool();
   return {
-    unreadAnnouncementCount: schoolData.announcements.filter(({ id }) => !readIds.has(id)).length,
+    unreadAnnouncementCount: useUnreadAnnouncementIds().length,
     unreadThreadCount: personalData.unreadClubThreads.length,
   };
 }

@@ -18,7 +18,7 @@ export function getTestServerUrl(): string {
   return url;
 }
 
-async function callControlRoute<Result>(config: AxiosRequestConfig): Promise<Result> {
+export async function callControlRoute<Result>(config: AxiosRequestConfig): Promise<Result> {
   const response = await axios<Result>({
     baseURL: getTestServerUrl(),
     adapter: createTestNetwork().axiosAdapter,

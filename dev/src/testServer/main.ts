@@ -9,6 +9,7 @@ import { createAdjustableClock } from '../fakes/adjustableClock';
 import { TEST_NOW } from '../seed/sampleSchool';
 import { SCHOOL_DEFINITIONS, seedSchool } from '../seed/seedSchool';
 import { registerControlRoutes } from './controlRoutes';
+import { registerPushControlRoutes } from './pushControlRoutes';
 import { createTemporaryDatabase } from './temporaryDatabase';
 
 const database = await createTemporaryDatabase();
@@ -19,6 +20,7 @@ try {
     logger: createLogger('error', process.stderr),
   });
   registerControlRoutes(server);
+  registerPushControlRoutes(server);
   for (const definition of Object.values(SCHOOL_DEFINITIONS)) await seedSchool(server.context, definition);
   const worker = await startWorker(server.context);
   console.log(await server.app.listen({ host: '127.0.0.1', port: Number(process.env.PORT ?? 0) }));

@@ -10,6 +10,11 @@ export const announcementBodySchema = createTextSchema(1, MAX_ANNOUNCEMENT_BODY_
 export const announcementStateSchema = z.enum(['draft', 'scheduled', 'sent', 'failed']);
 export type AnnouncementState = z.infer<typeof announcementStateSchema>;
 
+/** A published announcement is in the inbox and can no longer be edited. `failed` describes only its push. */
+export function isPublishedState(state: AnnouncementState): boolean {
+  return state === 'sent' || state === 'failed';
+}
+
 /** An inbox item. */
 export const announcementSchema = z.object({
   id: idSchema,

@@ -1,1 +1,16 @@
-export const announcements = {};
+export const announcements = {
+  title: 'Announcements',
+  detailTitle: 'Announcement',
+  unread: 'Unread',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{count}} unread',
+  markAllRead: 'Mark all read',
+  showOlder: 'Show older announcements',
+  olderOffline: 'You need an internet connection to see older announcements.',
+  emptyTitle: 'No announcements yet',
+  emptyMessage: 'Messages from your school will show up here. Pull down to check for new ones.',
+  removedTitle: 'This announcement is gone',
+  removedMessage: 'Your school removed it.',
+  openInbox: 'See all announcements',
+  linkFailed: 'This link couldn’t be opened.',
+};

@@ -1,3 +1,18 @@
 import type { announcements as english } from '../en/announcements';
 
-export const announcements: typeof english = {};
+export const announcements: typeof english = {
+  title: 'Anuncios',
+  detailTitle: 'Anuncio',
+  unread: 'Sin leer',
+  unreadCount_one: '{{count}} sin leer',
+  unreadCount_other: '{{count}} sin leer',
+  markAllRead: 'Marcar como leídos',
+  showOlder: 'Ver anuncios anteriores',
+  olderOffline: 'Necesitas conexión a internet para ver anuncios anteriores.',
+  emptyTitle: 'Aún no hay anuncios',
+  emptyMessage: 'Aquí verás los mensajes de tu escuela. Desliza hacia abajo para buscar nuevos.',
+  removedTitle: 'Este anuncio ya no está',
+  removedMessage: 'Tu escuela lo eliminó.',
+  openInbox: 'Ver todos los anuncios',
+  linkFailed: 'No se pudo abrir este enlace.',
+};

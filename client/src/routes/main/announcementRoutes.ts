@@ -1,3 +1,5 @@
+import { AnnouncementDetailScreen } from '../../screens/announcements/AnnouncementDetailScreen';
+import { AnnouncementsScreen } from '../../screens/announcements/AnnouncementsScreen';
 import type { RouteRegistry } from '../routeRegistry';
 
 export type AnnouncementParamList = {
@@ -5,4 +7,7 @@ export type AnnouncementParamList = {
   AnnouncementDetail: { announcementId: string };
 };
 
-export const announcementRoutes: Partial<RouteRegistry<AnnouncementParamList>> = {};
+export const announcementRoutes: RouteRegistry<AnnouncementParamList> = {
+  Announcements: { component: AnnouncementsScreen, titleKey: 'announcements:title' },
+  AnnouncementDetail: { component: AnnouncementDetailScreen, titleKey: 'announcements:detailTitle' },
+};

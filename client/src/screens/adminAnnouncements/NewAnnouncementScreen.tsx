@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { AnnouncementForm } from './AnnouncementForm';
+
+export function NewAnnouncementScreen(): ReactElement {
+  return <AnnouncementForm />;
+}
