@@ -77,7 +77,7 @@ function listClubReminders(school: School, clubs: readonly Club[], day: SchoolDa
   });
 }
 
-function buildEventReminder(school: School, event: SchoolEvent): Reminder {
+export function buildEventReminder(school: School, event: SchoolEvent): Reminder {
   const { date, time } = event.allDay
     ? { date: event.startsOn, time: null }
     : convertToLocalDateTime(new Date(event.startsAt), school.timezone);

@@ -1,1 +1,30 @@
-export const events = {};
+export const events = {
+  list: {
+    emptyTitle: 'No upcoming events',
+    emptyMessage: 'Events appear here when your school adds them. Pull down to check again.',
+    showLater: 'Show later events',
+    shownThrough: 'Showing events through {{date}}',
+  },
+  timing: {
+    dayOfEvent: 'Day {{dayNumber}} of {{dayCount}}',
+    from: 'From {{time}}',
+    until: 'Until {{time}}',
+  },
+  detail: {
+    title: 'Event',
+    about: 'About',
+    audience: 'Who it’s for',
+    ended: 'This event has ended.',
+    remind: 'Remind me',
+    timedHint: '{{minuteCount}} minutes before it starts',
+    allDayHint: 'At {{time}} on the day it starts',
+    noSchool: 'There is no school on {{date}}, so no reminder will be sent.',
+    addToCalendar: 'Add to device calendar',
+    added: 'Added to your calendar',
+    permissionTitle: 'Calendar access is off',
+    permissionMessage: 'Allow Bellpack to use your calendar in Settings, then try again.',
+    openSettings: 'Open Settings',
+    missingTitle: 'This event is no longer listed',
+    missingMessage: 'It may have been canceled or moved. Check Events for the latest.',
+  },
+};
