@@ -381,7 +381,6 @@ CREATE TABLE "calendar_days" (
 	"no_school" boolean NOT NULL,
 	"note" text,
 	"source" "calendar_day_source" NOT NULL,
-	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "calendar_days_school_id_date_pk" PRIMARY KEY("school_id","date")
 );
 --> statement-breakpoint

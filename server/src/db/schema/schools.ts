@@ -90,7 +90,6 @@ export const calendarDays = pgTable(
     noSchool: boolean().notNull(),
     note: text(),
     source: calendarDaySourceEnum().notNull(),
-    ...versionColumn,
   },
   (table) => [primaryKey({ columns: [table.schoolId, table.date] }), index().on(table.bellScheduleId)],
 );
