@@ -53,3 +53,7 @@ export async function answerConfirmation(
   await flushRendering();
   return dialog;
 }
+
+export async function waitUntilTextIsAbsent(text: Name): Promise<void> {
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}

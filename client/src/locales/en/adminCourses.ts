@@ -96,6 +96,8 @@ export const adminCourses = {
       unknownDayType: 'Set day',
       missingPeriodGroup: 'Set period group',
     },
+    missingFromSchedules: 'Students won’t see this class until it is fixed.',
+    unconfirmedTime: 'Students won’t see the right time until a group is chosen.',
     fixTitle: 'Fix courses',
     fix: 'Fix',
     selectedCount: '{{selectedCount}} of {{totalCount}} selected',

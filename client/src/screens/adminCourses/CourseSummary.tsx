@@ -14,7 +14,7 @@ import { RecordHeading } from '../adminRoster/RecordHeading';
 import { useCourseFormatters } from './useCourseFormatters';
 
 export function CourseSummary({ course }: { course: AdminCourse }): ReactElement {
-  const { t } = useTranslation(['adminCourses', 'adminRoster', 'common']);
+  const { t } = useTranslation(['adminCourses', 'adminRoster']);
   const { formatRoom } = useFormatters();
   const { formatTitle, formatMeetings, formatProblem } = useCourseFormatters();
   const navigation = useAdminNavigation();
@@ -33,7 +33,12 @@ export function CourseSummary({ course }: { course: AdminCourse }): ReactElement
       {problem && (
         <Banner
           tone="warning"
-          message={formatProblem(problem)}
+          title={formatProblem(problem)}
+          message={t(
+            problem.kind === 'missingPeriodGroup'
+              ? 'problems.unconfirmedTime'
+              : 'problems.missingFromSchedules',
+          )}
           action={{
             label: t('problems.fix'),
             onPress: () => navigation.navigate('EditCourse', { courseId }),

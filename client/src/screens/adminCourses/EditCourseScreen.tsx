@@ -1,7 +1,7 @@
 import { courseEndpoints, type CourseOptions } from '@bellpack/domain/api/courses';
 import type { ReactElement } from 'react';
 
-import { FormQueryContent } from '../../components/feedback/FormQueryContent';
+import { QuerySnapshot } from '../../components/feedback/QuerySnapshot';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
@@ -15,9 +15,9 @@ export function EditCourseScreen({ route }: AdminScreenProps<'EditCourse'>): Rea
   function renderForm(options: CourseOptions): ReactElement {
     if (!params) return <CourseForm options={options} />;
     return (
-      <FormQueryContent query={courseQuery}>
+      <QuerySnapshot query={courseQuery}>
         {(course) => <CourseForm options={options} course={course} />}
-      </FormQueryContent>
+      </QuerySnapshot>
     );
   }
 

@@ -2,7 +2,7 @@ import { courseEndpoints, type CourseOptions, type CourseProblemGroup } from '@b
 import { isSameProblem } from '@bellpack/domain/schedule/courseProblems';
 import type { ReactElement } from 'react';
 
-import { FormQueryContent } from '../../components/feedback/FormQueryContent';
+import { QuerySnapshot } from '../../components/feedback/QuerySnapshot';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { useApiQuery } from '../../hooks/useApiQuery';
@@ -27,9 +27,7 @@ export function FixCoursesScreen({ route }: AdminScreenProps<'FixCourses'>): Rea
   return (
     <QueryContent query={optionsQuery}>
       {(options) => (
-        <FormQueryContent query={problemsQuery}>
-          {({ groups }) => renderForm(options, groups)}
-        </FormQueryContent>
+        <QuerySnapshot query={problemsQuery}>{({ groups }) => renderForm(options, groups)}</QuerySnapshot>
       )}
     </QueryContent>
   );

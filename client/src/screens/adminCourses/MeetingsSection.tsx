@@ -25,6 +25,7 @@ export function MeetingsSection({ control, options }: MeetingsSectionProps): Rea
   const { fields, append, remove } = useFieldArray({ control, name: 'meetings' });
   const [meetings, periodGroup] = useWatch({ control, name: ['meetings', 'periodGroup'] });
   const groupChoices = listGroupChoices(meetings.map(({ periodLabel }) => periodLabel));
+  const hasGroups = groupChoices.length > 0;
   const isGroupRequired = meetings.some(({ periodLabel }) =>
     isPeriodGroupMissing(options.bellSchedules, { periodLabel, periodGroup: null }),
   );
@@ -41,12 +42,12 @@ export function MeetingsSection({ control, options }: MeetingsSectionProps): Rea
           onRemove={() => remove(index)}
         />
       ))}
-      {groupChoices.length > 0 && (
+      {(hasGroups || periodGroup !== null) && (
         <SelectField
           control={control}
           name="periodGroup"
           label={t('form.periodGroup')}
-          hint={t('form.periodGroupHint')}
+          hint={hasGroups ? t('form.periodGroupHint') : undefined}
           options={
             isGroupRequired ? groupChoices : [{ value: null, label: t('common:none') }, ...groupChoices]
           }

@@ -7,7 +7,9 @@ import QRCode from 'react-native-qrcode-svg';
 import { Card } from '../../components/display/Card';
 import { Text } from '../../components/text/Text';
 
-const QR_CODE_SIZE = 200;
+const QR_CODE_SIZE = 232;
+/** The white margin that a scanner needs, in both themes. */
+const QR_QUIET_ZONE_SIZE = 32;
 
 interface CodeCardProps {
   caption: string;
@@ -30,7 +32,7 @@ export function CodeCard({ caption, code, link, footer }: CodeCardProps): ReactE
         <Text
           selectable
           variant={isJoinCode ? 'display' : 'title'}
-          className="text-center tracking-[1px]"
+          className="text-center"
           maxFontSizeMultiplier={isJoinCode ? 1 : undefined}
           accessibilityLabel={Array.from(code).join(' ')}
         >
@@ -38,9 +40,8 @@ export function CodeCard({ caption, code, link, footer }: CodeCardProps): ReactE
         </Text>
       </View>
       {link ? (
-        // The padding is the quiet zone that a scanner needs, so it is white in both themes.
-        <View accessible role="img" aria-label={t('qrCode')} className="rounded-xl bg-white p-6">
-          <QRCode value={link} size={QR_CODE_SIZE} />
+        <View accessible role="img" aria-label={t('qrCode')} className="overflow-hidden rounded-xl">
+          <QRCode value={link} size={QR_CODE_SIZE} quietZone={QR_QUIET_ZONE_SIZE} />
         </View>
       ) : null}
       {footer ? (

@@ -1,7 +1,7 @@
 import { joinCodeEndpoints } from '@bellpack/domain/api/joinCodes';
 import type { ReactElement } from 'react';
 
-import { FormQueryContent } from '../../components/feedback/FormQueryContent';
+import { QuerySnapshot } from '../../components/feedback/QuerySnapshot';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
 import { JoinCodeForm } from './JoinCodeForm';
@@ -10,7 +10,5 @@ export function EditJoinCodeScreen({ route }: AdminScreenProps<'EditJoinCode'>):
   const { params } = route;
   const query = useApiQuery(joinCodeEndpoints.getJoinCode, params ? { params } : null);
   if (!params) return <JoinCodeForm />;
-  return (
-    <FormQueryContent query={query}>{(joinCode) => <JoinCodeForm joinCode={joinCode} />}</FormQueryContent>
-  );
+  return <QuerySnapshot query={query}>{(joinCode) => <JoinCodeForm joinCode={joinCode} />}</QuerySnapshot>;
 }

@@ -31,6 +31,7 @@ export function AccountSection({ entry }: { entry: RosterEntryDetail }): ReactEl
           icon="account-check-outline"
           title={claimedBy.name}
           subtitle={claimedBy.email}
+          subtitleLineCount={1}
           onPress={() => navigation.navigate('Member', { membershipId: claimedBy.id })}
         />
         <ListRow

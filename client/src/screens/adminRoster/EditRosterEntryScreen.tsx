@@ -1,7 +1,7 @@
 import { rosterEndpoints } from '@bellpack/domain/api/roster';
 import type { ReactElement } from 'react';
 
-import { FormQueryContent } from '../../components/feedback/FormQueryContent';
+import { QuerySnapshot } from '../../components/feedback/QuerySnapshot';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
 import { RosterEntryForm } from './RosterEntryForm';
@@ -14,8 +14,6 @@ export function EditRosterEntryScreen({ route }: AdminScreenProps<'EditRosterEnt
   );
   if (!rosterEntryId) return <RosterEntryForm role={role} />;
   return (
-    <FormQueryContent query={query}>
-      {(entry) => <RosterEntryForm role={role} entry={entry} />}
-    </FormQueryContent>
+    <QuerySnapshot query={query}>{(entry) => <RosterEntryForm role={role} entry={entry} />}</QuerySnapshot>
   );
 }

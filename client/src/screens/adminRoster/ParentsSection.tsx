@@ -37,6 +37,7 @@ export function ParentsSection({ entry }: { entry: RosterEntryDetail }): ReactEl
           icon="account-child-outline"
           title={parent.name}
           subtitle={parent.email}
+          subtitleLineCount={1}
           onPress={() => navigation.navigate('Member', { membershipId: parent.id })}
           trailing={
             <IconButton

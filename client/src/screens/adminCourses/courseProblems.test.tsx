@@ -1,0 +1,93 @@
+import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
+import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
+import { courseEndpoints } from '@bellpack/domain/api/courses';
+import type { Period } from '@bellpack/domain/models/bellSchedule';
+import { screen } from '@testing-library/react-native';
+
+import { launchAppAs, openScreen } from '../../testing/launchApp';
+import { pickOption, pressControl } from '../../testing/screenActions';
+import { createClient, createSchool } from '../../testing/testServer';
+
+let school: SampleSchool;
+
+beforeEach(async () => {
+  school = await createSchool('lakeview');
+});
+
+async function launchCoursesTab() {
+  await launchAppAs(school.admin);
+  await openScreen('Admin', { screen: 'AdminConsole', params: { tab: 'courses' } });
+}
+
+async function createCourse(title: string, periodLabel?: string) {
+  const meetings = periodLabel ? [{ id: null, dayType: null, periodLabel }] : [];
+  await createClient(school.admin).callEndpoint(courseEndpoints.createCourse, {
+    body: { title, section: '', room: '', meetings, periodGroup: null, termIds: [], teacherIds: [] },
+  });
+}
+
+async function findCourse(title: string) {
+  const { items } = await createClient(school.admin).callEndpoint(courseEndpoints.listCourses, {
+    query: { search: title },
+  });
+  return items[0];
+}
+
+it('says when no course needs attention', async () => {
+  await launchCoursesTab();
+
+  await pressControl('Needs attention, None');
+
+  expect(await screen.findByText('Nothing to fix')).toBeOnTheScreen();
+});
+
+it('sets the period of all courses that have none', async () => {
+  await createCourse('Band');
+  await createCourse('Drama');
+  await launchCoursesTab();
+  await pressControl('Needs attention, 2');
+  await pressControl('No period yet, 2 courses');
+  await pickOption('Period', /^Period 7/);
+  await pressControl('Select all');
+
+  await pressControl('Set period');
+
+  await screen.findByText('Nothing to fix');
+  expect((await findCourse('Drama'))?.meetings).toMatchObject([{ periodLabel: 'Period 7', dayType: null }]);
+});
+
+it('requires a selection', async () => {
+  await createCourse('Band');
+  await launchCoursesTab();
+  await pressControl('Needs attention, 1');
+  await pressControl(/^No period yet/);
+  await pickOption('Period', /^Period 7/);
+
+  await pressControl('Set period');
+
+  expect(await screen.findByText('Choose at least one')).toBeOnTheScreen();
+});
+
+it('sets the period group of only the selected courses', async () => {
+  await createCourse('Band', 'Period 5');
+  const periods = ['Grade 6', 'Grade 7'].map((periodGroup) => ({
+    label: 'Period 5',
+    start: '12:00',
+    end: '12:45',
+    periodGroup,
+  }));
+  await createClient(school.admin).callEndpoint(bellScheduleEndpoints.createBellSchedule, {
+    body: { name: 'Assembly', periods },
+  });
+  await launchCoursesTab();
+  await pressControl('Needs attention, 2');
+  await pressControl(/^“Period 5” needs a period group/);
+  await pickOption('Period group', /^Grade 7/);
+  await pressControl(/^Choir/);
+
+  await pressControl('Set period group');
+
+  await screen.findByText('1 course');
+  expect((await findCourse('Choir'))?.periodGroup).toBe('Grade 7');
+  expect((await findCourse('Band'))?.periodGroup).toBeNull();
+});
