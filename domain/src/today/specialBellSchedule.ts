@@ -5,7 +5,7 @@ import type { SchoolDay } from '../schedule/resolveSchoolDay';
 /** Returns the bell schedule of `day` unless it is the school's default or is named after the day type. */
 export function getSpecialBellSchedule(
   { bellSchedule, dayType }: SchoolDay,
-  school: School,
+  school: Pick<School, 'defaultBellScheduleId'>,
 ): BellSchedule | null {
   const isOrdinary = bellSchedule?.id === school.defaultBellScheduleId || bellSchedule?.name === dayType;
   return isOrdinary ? null : bellSchedule;

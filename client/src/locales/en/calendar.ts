@@ -2,9 +2,11 @@ export const calendar = {
   title: 'Calendar',
   noSchool: 'No school',
   firstBell: 'First bell {{time}}',
-  events: 'Events',
+  dayOff: 'Off',
   eventCount_one: '{{count}} event',
   eventCount_other: '{{count}} events',
+  previous: { day: 'Previous day', week: 'Previous week' },
+  next: { day: 'Next day', week: 'Next week' },
   goToToday: 'Go to today',
   chooseDate: 'Choose a date',
   missingDates: {

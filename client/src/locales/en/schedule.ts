@@ -1,1 +1,10 @@
-export const schedule = {};
+export const schedule = {
+  add: 'Add to schedule',
+  edit: 'Edit schedule',
+  ownSchedule: 'My schedule',
+  emptyTitle: 'No classes this week',
+  emptyMessage: 'Try another week, or check the calendar for the next school day.',
+  openCalendar: 'Open calendar',
+  noEntriesMessage: 'Classes that the school assigns to you show here, along with any that you add.',
+  nothingScheduled: 'Nothing scheduled',
+};

@@ -4,9 +4,11 @@ export const calendar: typeof english = {
   title: 'Calendario',
   noSchool: 'Sin clases',
   firstBell: 'Primer timbre: {{time}}',
-  events: 'Eventos',
+  dayOff: 'Libre',
   eventCount_one: '{{count}} evento',
   eventCount_other: '{{count}} eventos',
+  previous: { day: 'Día anterior', week: 'Semana anterior' },
+  next: { day: 'Día siguiente', week: 'Semana siguiente' },
   goToToday: 'Ir a hoy',
   chooseDate: 'Elegir una fecha',
   missingDates: {

@@ -1,12 +1,12 @@
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
 import type { AgendaItem } from '@bellpack/domain/today/dayAgenda';
-import { isLunchLabel } from '@bellpack/domain/today/periodLabels';
 import type { ReactElement } from 'react';
 
 import { ColorBar } from '../../components/display/ColorBar';
 import { ListRow } from '../../components/lists/ListRow';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
+import { getPeriodIcon } from '../bells/getPeriodIcon';
 import { useItemPressHandler } from './useItemPressHandler';
 import { useItemTexts } from './useItemTexts';
 
@@ -25,5 +25,5 @@ export function AgendaRow({ item, date, studentId }: AgendaRowProps): ReactEleme
   if (item.kind === 'class') {
     return <ListRow {...content} leading={<ColorBar color={item.entry.color} />} onPress={handlePress} />;
   }
-  return <ListRow {...content} icon={isLunchLabel(item.label) ? 'food-apple-outline' : 'clock-outline'} />;
+  return <ListRow {...content} icon={getPeriodIcon(item.label)} />;
 }

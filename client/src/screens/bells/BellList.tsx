@@ -1,0 +1,38 @@
+import type { SchoolDay } from '@bellpack/domain/schedule/resolveSchoolDay';
+import { convertToLocalDateTime } from '@bellpack/domain/time/timezone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../components/lists/ListRow';
+import { ListSection } from '../../components/lists/ListSection';
+import { Text } from '../../components/text/Text';
+import { joinDetails } from '../../formatting/joinDetails';
+import { useFormatters } from '../../formatting/useFormatters';
+import { useActiveSchool } from '../../hooks/useActiveSchool';
+import { useNow } from '../../hooks/useNow';
+import { getPeriodIcon } from './getPeriodIcon';
+
+/** The name and periods of the bell schedule of `day`, with the running periods marked. */
+export function BellList({ day }: { day: SchoolDay }): ReactElement {
+  const { t } = useTranslation('bells');
+  const { formatPeriod, formatTimeRange } = useFormatters();
+  const now = convertToLocalDateTime(useNow('minute'), useActiveSchool().schoolData.school.timezone);
+  if (!day.bellSchedule) return <Text color="muted">{t(`noBells.${day.status}`)}</Text>;
+
+  return (
+    <ListSection title={t('scheduleName', { name: day.bellSchedule.name })}>
+      {day.bellSchedule.periods.map((period, index) => {
+        const isRunning = day.date === now.date && period.start <= now.time && now.time < period.end;
+        return (
+          <ListRow
+            key={index}
+            icon={getPeriodIcon(period.label)}
+            title={formatPeriod(period.label)}
+            subtitle={joinDetails(formatTimeRange(period), period.periodGroup)}
+            badge={isRunning ? t('now') : undefined}
+          />
+        );
+      })}
+    </ListSection>
+  );
+}

@@ -1,0 +1,44 @@
+import { layOutBlocks } from '@bellpack/domain/week/layOutBlocks';
+import type { WeekColumn } from '@bellpack/domain/week/weekColumns';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FittedText } from './FittedText';
+import { GridBlock } from './GridBlock';
+import type { GridMetrics } from './gridMetrics';
+import { PastOverlay } from './PastOverlay';
+
+const NOTE_MARGIN = 3;
+const MAX_NOTE_LINE_COUNT = 6;
+
+interface DayColumnProps {
+  column: WeekColumn;
+  metrics: GridMetrics;
+  studentId?: string;
+}
+
+export function DayColumn({
+  column: { date, day, blocks },
+  metrics,
+  studentId,
+}: DayColumnProps): ReactElement {
+  return (
+    <View style={{ width: metrics.columnWidth, height: metrics.height }}>
+      <View className="absolute -top-3 bottom-0 w-px bg-surface" />
+      {day?.status === 'closed' && day.note ? (
+        <View aria-hidden className="items-center pt-2">
+          <FittedText
+            text={day.note}
+            width={metrics.columnWidth - 2 * NOTE_MARGIN}
+            maxLineCount={MAX_NOTE_LINE_COUNT}
+            textAlign="center"
+          />
+        </View>
+      ) : null}
+      {layOutBlocks(blocks).map((layout, index) => (
+        <GridBlock key={index} layout={layout} date={date} metrics={metrics} studentId={studentId} />
+      ))}
+      <PastOverlay date={date} metrics={metrics} />
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { useEffectiveEntries } from '../../hooks/useEffectiveEntries';
+import { useAppNavigation } from '../../routes/navigation';
+import { SetupPrompts } from '../today/SetupPrompts';
+
+export function EmptyWeekState({ studentId }: { studentId?: string }): ReactElement {
+  const { t } = useTranslation(['schedule', 'entries']);
+  const navigation = useAppNavigation();
+  const hasOwnEntries = useEffectiveEntries().length > 0;
+
+  if (studentId || hasOwnEntries) {
+    return (
+      <EmptyState
+        icon="calendar-blank-outline"
+        title={t('emptyTitle')}
+        message={t('emptyMessage')}
+        action={{ label: t('openCalendar'), onPress: () => navigation.navigate('Calendar') }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <EmptyState
+        icon="calendar-plus-outline"
+        title={t('emptyTitle')}
+        message={t('noEntriesMessage')}
+        action={{ label: t('entries:list.add'), onPress: () => navigation.navigate('EditEntry') }}
+      />
+      <SetupPrompts />
+    </>
+  );
+}
