@@ -14,13 +14,15 @@ export const RATE_LIMIT_RULES = {
   passwordFailuresByAccount: { maxCount: 10, windowMinutes: 15 },
   resetFailuresByAddress: { maxCount: 5_000, windowMinutes: 60 },
   codeFailuresByAccount: { maxCount: 10, windowMinutes: 15 },
-  joinFailuresByAddress: { maxCount: 5_000, windowMinutes: 60 },
+  joinsByAddress: { maxCount: 10_000, windowMinutes: 60 },
   claimFailuresByTarget: { maxCount: 30, windowMinutes: 15 },
   resetMailByTarget: { maxCount: 5, windowMinutes: 60 },
   resetMailByAddress: { maxCount: 3_000, windowMinutes: 60 },
   verificationMailByAccount: { maxCount: 5, windowMinutes: 60 },
   claimMailByAccount: { maxCount: 5, windowMinutes: 60 },
   claimMailByTarget: { maxCount: 10, windowMinutes: 60 },
+  clubMessagesByAccount: { maxCount: 20, windowMinutes: 60 },
+  clubStaffRepliesByAccount: { maxCount: 200, windowMinutes: 60 },
 } satisfies Record<string, RateLimitRule>;
 
 export type RateLimitName = keyof typeof RATE_LIMIT_RULES;
