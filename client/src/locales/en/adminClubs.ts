@@ -1,1 +1,7 @@
-export const adminClubs = {};
+export const adminClubs = {
+  add: 'Add club',
+  allMessages: 'All club messages',
+  inactive: 'Inactive',
+  emptyTitle: 'No clubs yet',
+  emptyMessage: 'Add a club, and students can find it, join it and write to its advisor.',
+};

@@ -38,7 +38,6 @@ export const clubs = {
     message: 'Message',
     placeholder: 'What would you like to ask?',
     earlierMessages: 'Earlier messages',
-    sent: 'Message sent',
   },
   inbox: {
     title: 'Club messages',

@@ -40,7 +40,6 @@ export const clubs: typeof english = {
     message: 'Mensaje',
     placeholder: '¿Qué quieres preguntar?',
     earlierMessages: 'Mensajes anteriores',
-    sent: 'Mensaje enviado',
   },
   inbox: {
     title: 'Mensajes de clubes',

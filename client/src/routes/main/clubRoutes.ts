@@ -1,6 +1,11 @@
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
 
 import { ClubDetailScreen } from '../../screens/clubs/ClubDetailScreen';
+import { ClubInboxScreen } from '../../screens/clubs/ClubInboxScreen';
+import { ClubMembersScreen } from '../../screens/clubs/ClubMembersScreen';
+import { ClubThreadScreen } from '../../screens/clubs/ClubThreadScreen';
+import { ContactClubScreen } from '../../screens/clubs/ContactClubScreen';
+import { EditClubScreen } from '../../screens/clubs/EditClubScreen';
 import { EventDetailScreen } from '../../screens/events/EventDetailScreen';
 import { EventsScreen } from '../../screens/events/EventsScreen';
 import type { RouteRegistry } from '../routeRegistry';
@@ -18,8 +23,13 @@ export type ClubParamList = {
   EventDetail: { eventId: string; date?: CalendarDate };
 };
 
-export const clubRoutes: Partial<RouteRegistry<ClubParamList>> = {
+export const clubRoutes: RouteRegistry<ClubParamList> = {
   ClubDetail: { component: ClubDetailScreen, titleKey: 'clubs:detail.title' },
+  ClubInbox: { component: ClubInboxScreen, titleKey: 'clubs:inbox.title' },
+  ClubMembers: { component: ClubMembersScreen, titleKey: 'clubs:members.title' },
+  ClubThread: { component: ClubThreadScreen, titleKey: 'clubs:thread.title' },
+  ContactClub: { component: ContactClubScreen, titleKey: 'clubs:contact.title' },
+  EditClub: { component: EditClubScreen, titleKey: 'clubs:form.editTitle' },
   Events: { component: EventsScreen, titleKey: 'common:tabs.events' },
   EventDetail: { component: EventDetailScreen, titleKey: 'events:detail.title' },
 };
