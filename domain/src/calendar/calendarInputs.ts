@@ -43,7 +43,12 @@ export const dayEditSchema = editedRangeSchema.safeExtend({
 });
 export type DayEdit = z.infer<typeof dayEditSchema>;
 
-const patternStepSchema = z.object({ dayType: labelSchema, bellScheduleId: idSchema.nullable() });
+const patternStepSchema = z.object({
+  /** Null keeps each date's day type, so that a weekly late start can be laid over a rotation. */
+  dayType: labelSchema.nullable(),
+  /** Null selects the default bell schedule. */
+  bellScheduleId: idSchema.nullable(),
+});
 export type PatternStep = z.infer<typeof patternStepSchema>;
 
 export const fillSchema = editedRangeSchema
@@ -57,7 +62,7 @@ export const fillSchema = editedRangeSchema
       .min(0)
       .max(MAX_ROTATION_LENGTH - 1),
     replacesSpecialBells: z.boolean(),
-    /** If false, a date whose day type is not in `steps` is skipped. */
+    /** If false, a date is skipped if its day type is neither in `steps` nor the school's default. */
     replacesOtherDayTypes: z.boolean(),
   })
   .refine(

@@ -59,6 +59,18 @@ describe('a rotation', () => {
 });
 
 describe('a weekly pattern', () => {
+  it("sets a weekday's bells over a rotation if its steps have no day type", () => {
+    const source = applyFill(buildCalendarSource(), buildFill(['A', 'B']));
+    const steps = [null, 'late', null, null, null].map((bellScheduleId) => ({
+      dayType: null,
+      bellScheduleId,
+    }));
+
+    const days = planFill(source, buildFill([], { kind: 'weekly', steps }));
+
+    expect(days[1]).toMatchObject({ date: TUESDAY, dayType: 'B', bellScheduleId: 'late' });
+  });
+
   it('keeps each day type on its weekday after a day off', () => {
     const fill = buildFill(['All', 'A', 'B', 'A', 'B'], { kind: 'weekly' });
 

@@ -4,8 +4,10 @@ import { getWeekday } from '../time/calendarDate';
 import type { Fill, PatternStep } from './calendarInputs';
 import { findUsualBellScheduleId, listOpenDays } from './openDays';
 
-function hasOtherDayType({ dayType }: CalendarDay, fill: Fill): boolean {
-  return dayType !== null && !fill.steps.some((step) => step.dayType === dayType);
+function isSkipped({ dayType }: CalendarDay, fill: Fill, defaultDayType: string): boolean {
+  const patternDayTypes = fill.steps.flatMap((step) => step.dayType ?? []);
+  if (fill.replacesOtherDayTypes || patternDayTypes.length === 0) return false;
+  return dayType !== null && dayType !== defaultDayType && !patternDayTypes.includes(dayType);
 }
 
 /** Bells that the pattern uses and that belong to the date's current day type come from an earlier fill. */
@@ -25,17 +27,12 @@ function selectStep(fill: Fill, day: CalendarDay, dayIndex: number): PatternStep
 export function planFill(source: SchoolCalendarSource, fill: Fill): CalendarDay[] {
   const openDays = listOpenDays(source, fill);
   return openDays
-    .filter((day) => fill.replacesOtherDayTypes || !hasOtherDayType(day, fill))
+    .filter((day) => !isSkipped(day, fill, source.school.defaultDayType))
     .flatMap((day, dayIndex) => {
       const step = selectStep(fill, day, dayIndex);
       if (!step) return [];
       const keepsBells = !fill.replacesSpecialBells && hasSpecialBells(day, openDays, fill);
-      return [
-        {
-          ...day,
-          dayType: step.dayType,
-          bellScheduleId: keepsBells ? day.bellScheduleId : step.bellScheduleId,
-        },
-      ];
+      const bellScheduleId = keepsBells ? day.bellScheduleId : step.bellScheduleId;
+      return [{ ...day, dayType: step.dayType ?? day.dayType, bellScheduleId }];
     });
 }

@@ -45,10 +45,10 @@ function suggestRotation(dayTypes: string[], openDays: CalendarDay[]): readonly 
 export function suggestFill(calendar: AdminCalendar, kind: Fill['kind'], today: CalendarDate): Fill {
   const range = suggestRange(calendar.terms, today);
   const openDays = listOpenDays(calendar, range);
-  const dayTypes =
+  const dayTypes: readonly (string | null)[] =
     kind === 'rotation'
       ? suggestRotation(calendar.school.dayTypes, openDays)
-      : Array.from({ length: WEEKLY_PATTERN_LENGTH }, () => calendar.school.defaultDayType);
+      : Array.from({ length: WEEKLY_PATTERN_LENGTH }, () => null);
   return {
     ...range,
     kind,

@@ -6,7 +6,6 @@ export const adminCalendar = {
   firstDay: 'First day',
   lastDay: 'Last day',
   noSchool: 'No school',
-  dayOff: 'Off',
   bells: 'Bell schedule',
   defaultBells: 'Default bells',
   deleteTitle: 'Delete “{{name}}”?',
@@ -47,8 +46,9 @@ export const adminCalendar = {
     },
     kindHints: {
       rotation: 'A/B or a longer cycle. Skips days off.',
-      weekly: 'Each weekday is always the same.',
+      weekly: 'A day type or bells for each weekday.',
     },
+    keptDayType: 'Keep day type',
     pattern: 'Pattern',
     step: 'Day {{number}}',
     stepBells: '{{step}} bells',

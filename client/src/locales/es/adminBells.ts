@@ -1,7 +1,7 @@
 import type { adminBells as english } from '../en/adminBells';
 
 export const adminBells: typeof english = {
-  default: 'Predet.',
+  default: 'Predeterminado',
   listFooter:
     'El predeterminado suena todos los días de clases que no tengan sus propios timbres en el calendario.',
   emptyTitle: 'Aún no hay horarios de timbres',

@@ -8,7 +8,6 @@ export const adminCalendar: typeof english = {
   firstDay: 'Primer día',
   lastDay: 'Último día',
   noSchool: 'Sin clases',
-  dayOff: 'Libre',
   bells: 'Horario de timbres',
   defaultBells: 'Habituales',
   deleteTitle: '¿Eliminar “{{name}}”?',
@@ -52,8 +51,9 @@ export const adminCalendar: typeof english = {
     },
     kindHints: {
       rotation: 'A/B o más larga. Salta los días libres.',
-      weekly: 'Cada día de la semana es siempre igual.',
+      weekly: 'Un tipo de día o timbres por día de la semana.',
     },
+    keptDayType: 'Sin cambios',
     pattern: 'Patrón',
     step: 'Día {{number}}',
     stepBells: 'Timbres: {{step}}',
@@ -152,7 +152,7 @@ export const adminCalendar: typeof english = {
     emptyMessage: 'Aquí aparecen los feriados que caen entre semana durante un ciclo.',
     changeRegion: 'Cambiar la región',
     reopen: {
-      label: 'Abrir',
+      label: 'Reabrir',
       message: 'El {{date}} habrá clases, con el tipo de día y los timbres predeterminados.',
     },
     close: {

@@ -1,5 +1,4 @@
 import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
-import type { Period } from '@bellpack/domain/models/bellSchedule';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchAdminTab } from '../../testing/adminCalendarFixtures';

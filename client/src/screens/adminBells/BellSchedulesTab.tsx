@@ -8,6 +8,7 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
+import { joinDetails } from '../../formatting/joinDetails';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useAdminNavigation } from '../../routes/navigation';
 import { SetupReminder } from '../adminSchool/SetupReminder';
@@ -23,10 +24,9 @@ export function BellSchedulesTab(): ReactElement {
     return (
       <ListRow
         key={bellSchedule.id}
-        icon="bell-ring-outline"
+        icon={bellSchedule.isDefault ? 'star-outline' : 'bell-ring-outline'}
         title={bellSchedule.name}
-        subtitle={describeBellSchedule(bellSchedule)}
-        value={bellSchedule.isDefault ? t('default') : undefined}
+        subtitle={joinDetails(describeBellSchedule(bellSchedule), bellSchedule.isDefault && t('default'))}
         onPress={() => navigation.navigate('EditBellSchedule', { bellScheduleId: bellSchedule.id })}
       />
     );

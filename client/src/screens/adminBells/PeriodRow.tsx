@@ -1,11 +1,12 @@
 import type { BellScheduleInput } from '@bellpack/domain/api/bellSchedules';
 import type { Period } from '@bellpack/domain/models/bellSchedule';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Button } from '../../components/buttons/Button';
+import { trackMountedField } from '../../components/forms/fieldErrors';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { TextField } from '../../components/forms/TextField';
 import { TimeField } from '../../components/forms/TimeField';
@@ -37,6 +38,9 @@ export function PeriodRow({
   const { errors } = useFormState({ control });
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   if (errors.periods?.[index] && !isExpanded) setIsExpanded(true);
+
+  // The row shows its period's errors even while its fields are unmounted, so the footer must not repeat them.
+  useEffect(() => trackMountedField(control, `periods.${index}`), [control, index]);
 
   const summary = {
     title: formatPeriod(period.label) || t('newPeriod'),

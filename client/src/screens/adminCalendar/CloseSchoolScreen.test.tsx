@@ -1,4 +1,3 @@
-import type { School } from '@bellpack/domain/models/school';
 import { screen } from '@testing-library/react-native';
 
 import { launchAdminTab } from '../../testing/adminCalendarFixtures';

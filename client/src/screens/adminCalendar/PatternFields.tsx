@@ -31,7 +31,8 @@ export function PatternFields({ form, dayTypes, bellSchedules }: PatternFieldsPr
   const { fields, append, remove } = useFieldArray({ control, name: 'steps' });
   const [kind, steps] = useWatch({ control, name: ['kind', 'steps'] });
   const bellOptions = useBellScheduleOptions(bellSchedules, t('defaultBells'));
-  const dayTypeOptions = dayTypes.map((dayType) => ({ value: dayType, label: dayType }));
+  const dayTypeValues = kind === 'weekly' ? [null, ...dayTypes] : dayTypes;
+  const dayTypeOptions = dayTypeValues.map((value) => ({ value, label: value ?? t('fill.keptDayType') }));
 
   function getStepName(index: number): string {
     return kind === 'weekly' ? formatWeekday(index + 1) : t('fill.step', { number: index + 1 });
@@ -50,8 +51,10 @@ export function PatternFields({ form, dayTypes, bellSchedules }: PatternFieldsPr
 
   return (
     <>
-      <View className="-mb-2 flex-row flex-wrap items-center justify-between">
-        <Text variant="section">{t('fill.pattern')}</Text>
+      <View className="-mb-2 flex-row flex-wrap items-center">
+        <Text variant="section" className="grow">
+          {t('fill.pattern')}
+        </Text>
         <Button
           variant="text"
           className="-mr-4"

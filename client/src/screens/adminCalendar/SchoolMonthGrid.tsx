@@ -1,11 +1,12 @@
 import type { AdminCalendar } from '@bellpack/domain/api/calendar';
 import { resolveSchoolDay } from '@bellpack/domain/schedule/resolveSchoolDay';
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
+import { getSpecialBellSchedule } from '@bellpack/domain/today/specialBellSchedule';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MonthGrid } from '../../components/calendar/MonthGrid';
 import type { DayAppearance } from '../../components/calendar/MonthGridDay';
+import { useDayAppearance } from '../../components/calendar/useDayAppearance';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
 
 interface SchoolMonthGridProps {
@@ -18,20 +19,14 @@ interface SchoolMonthGridProps {
 
 /** A month of `calendar`, with a marker on each date that has special bells. */
 export function SchoolMonthGrid({ calendar, ...gridProps }: SchoolMonthGridProps): ReactElement {
-  const { t } = useTranslation('adminCalendar');
   const today = useSchoolToday();
+  const getSchoolDayAppearance = useDayAppearance(calendar.school);
 
   function getDayAppearance(date: CalendarDate): DayAppearance {
-    const { status, dayType, bellSchedule, note } = resolveSchoolDay(calendar, date);
-    const hasMarker = bellSchedule !== null && bellSchedule.id !== calendar.school.defaultBellScheduleId;
+    const day = resolveSchoolDay(calendar, date);
     return {
-      caption: status === 'closed' ? t('dayOff') : dayType?.slice(0, 1),
-      isCaptionHighlighted: status === 'closed',
-      isFilled: status === 'open',
-      hasMarker,
-      description: [dayType ?? t('noSchool'), hasMarker && bellSchedule.name, note]
-        .filter(Boolean)
-        .join(', '),
+      ...getSchoolDayAppearance(day),
+      hasMarker: Boolean(getSpecialBellSchedule(day, calendar.school)),
     };
   }
 

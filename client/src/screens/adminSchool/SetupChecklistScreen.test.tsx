@@ -21,17 +21,20 @@ it('marks a step as done after its screen saves', async () => {
   expect(screen.getByText('1 of 6 steps done')).toBeOnTheScreen();
 });
 
-it('leads to the terms', async () => {
+it.each([
+  ['Set the terms', 'No terms yet'],
+  ['Add courses', 'No courses yet'],
+])('leads from "%s" to its empty list', async (stepTitle, expectedText) => {
   await openChecklistOfNewSchool();
 
-  await pressControl(/^Set the terms/);
+  await pressControl(stepTitle);
 
-  expect(await screen.findByText('No terms yet')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it.each([
   ['Plan the calendar', 'Calendar Days'],
-  ['Add courses', 'Courses & Rosters'],
+  ['Add your students', 'Courses & Rosters'],
   ['Share a join code', 'Join Codes'],
 ])('leads from "%s" to the %s tab', async (stepTitle, tabName) => {
   await openChecklistOfNewSchool();

@@ -16,11 +16,14 @@ export function SetupChecklistScreen({ navigation }: AdminScreenProps<'SetupChec
   const { t } = useTranslation('adminSchool');
   const query = useApiQuery(schoolEndpoints.getSetupChecklist, {});
   const navigateByStep: Record<SetupStep, () => void> = {
-    bellSchedules: () => navigation.navigate('EditBellSchedule'),
+    bellSchedules: () =>
+      query.data?.bellSchedules
+        ? navigation.popTo('AdminConsole', { tab: 'bells' })
+        : navigation.navigate('EditBellSchedule'),
     terms: () => navigation.navigate('Terms'),
     calendarDays: () => navigation.popTo('AdminConsole', { tab: 'calendar' }),
-    roster: () => navigation.navigate('Import', { kind: 'roster' }),
-    courses: () => navigation.popTo('AdminConsole', { tab: 'courses' }),
+    roster: () => navigation.popTo('AdminConsole', { tab: 'courses' }),
+    courses: () => navigation.navigate('AdminCourses'),
     joinCodes: () => navigation.popTo('AdminConsole', { tab: 'joinCodes' }),
   };
 
