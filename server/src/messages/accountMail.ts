@@ -15,11 +15,11 @@ export const accountMailMessages = {
   }),
   claimCodeSubject: (schoolName: string) => ({
     en: `Your claim code for ${schoolName}`,
-    es: `Tu código personal de ${schoolName}`,
+    es: `Tu código de activación de ${schoolName}`,
   }),
   claimCodeText: (rosterName: string, code: string) => ({
     en: `This is the Bellpack claim code for ${rosterName}:\n\n${code}\n\nIt opens your classes and ID card, so don’t share it. If you didn’t ask for it, ignore this message.`,
-    es: `Este es el código personal de Bellpack de ${rosterName}:\n\n${code}\n\nDa acceso a tus clases y a tu credencial, así que no lo compartas. Si no lo pediste, ignora este mensaje.`,
+    es: `Este es el código de activación de Bellpack de ${rosterName}:\n\n${code}\n\nDa acceso a tus clases y a tu credencial, así que no lo compartas. Si no lo pediste, ignora este mensaje.`,
   }),
   adminInvitationSubject: (schoolName: string) => ({
     en: `You are an admin of ${schoolName} on Bellpack`,

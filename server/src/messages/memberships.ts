@@ -32,7 +32,7 @@ export const membershipMessages = {
   },
   noRosterRole: {
     en: 'Only students and staff have a claim code.',
-    es: 'Solo los estudiantes y el personal tienen un código personal.',
+    es: 'Solo los estudiantes y el personal tienen un código de activación.',
   },
   studentNumberRequired: { en: 'Enter your student number', es: 'Escribe tu número de estudiante' },
   wrongStudentClaim: {

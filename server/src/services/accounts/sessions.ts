@@ -14,12 +14,16 @@ export function getSessionExpiration(now: Date): Date {
   return addDays(now, SESSION_LIFETIME_DAYS);
 }
 
+/** Returns a bearer token and the values that its session's row stores. */
+export function generateSession(now: Date): { token: string; tokenHash: string; expiresAt: Date } {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  return { token, tokenHash: hashSecret(token), expiresAt: getSessionExpiration(now) };
+}
+
 /** Returns the new session's bearer token. */
 export async function createSession({ db, clock }: ServiceContext, userId: string): Promise<string> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-  await db
-    .insert(sessions)
-    .values({ userId, tokenHash: hashSecret(token), expiresAt: getSessionExpiration(clock.getNow()) });
+  const { token, tokenHash, expiresAt } = generateSession(clock.getNow());
+  await db.insert(sessions).values({ userId, tokenHash, expiresAt });
   return token;
 }
 

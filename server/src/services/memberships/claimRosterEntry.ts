@@ -14,7 +14,10 @@ import { lockOwnMembership } from './lockOwnMembership';
 export function listClaimCounters(context: MemberContext, studentNumber: string | null): RateLimitCounter[] {
   return [
     { rule: 'codeFailuresByAccount', key: context.userId },
-    { rule: 'claimFailuresByTarget', key: buildClaimTargetKey(context, studentNumber) },
+    {
+      rule: 'claimFailuresByTarget',
+      key: buildClaimTargetKey(context, getClaimTarget(context, studentNumber)),
+    },
   ];
 }
 

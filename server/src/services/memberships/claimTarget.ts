@@ -17,10 +17,7 @@ export function getClaimTarget({ roles }: MemberContext, studentNumber: string |
   return { role, studentNumber };
 }
 
-/** Returns the rate limit key of a claim's target. A teacher names no entry, so their own account is the key. */
-export function buildClaimTargetKey(
-  { schoolId, userId }: MemberContext,
-  studentNumber: string | null,
-): string {
-  return studentNumber === null ? userId : `${schoolId} ${studentNumber}`;
+/** Returns the rate limit key of a claim's target. A teacher names no entry, so their membership is the key. */
+export function buildClaimTargetKey({ schoolId, membershipId }: MemberContext, target: ClaimTarget): string {
+  return target.role === 'student' ? `${schoolId} ${target.studentNumber}` : membershipId;
 }

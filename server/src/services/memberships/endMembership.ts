@@ -2,23 +2,22 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { type MemberContext, runInTransaction, type SchoolContext } from '../../context';
 import { requireRow } from '../../db/queries';
-import { clubMembers, clubs } from '../../db/schema/clubs';
+import { clubMembers } from '../../db/schema/clubs';
 import { eventReminders } from '../../db/schema/events';
 import { memberships, parentLinks } from '../../db/schema/memberships';
 import { scheduleEntries } from '../../db/schema/scheduleEntries';
+import { unassignAdvisor } from '../clubs/clubAdvisors';
 import { assertAnotherAdminRemains } from './assertAnotherAdminRemains';
 import { invalidateMemberViews } from './invalidateMemberViews';
 
 /** Club threads remain, because they are the school's record of a conversation with its staff. */
-async function deleteMemberData({ db }: SchoolContext, membershipId: string): Promise<void> {
+async function deleteMemberData(context: SchoolContext, membershipId: string): Promise<void> {
+  const { db } = context;
   await db.delete(parentLinks).where(eq(parentLinks.parentMembershipId, membershipId));
   for (const table of [clubMembers, scheduleEntries, eventReminders]) {
     await db.delete(table).where(eq(table.membershipId, membershipId));
   }
-  await db
-    .update(clubs)
-    .set({ advisorMembershipId: null, version: sql`${clubs.version} + 1` })
-    .where(eq(clubs.advisorMembershipId, membershipId));
+  await unassignAdvisor(context, membershipId);
 }
 
 /**

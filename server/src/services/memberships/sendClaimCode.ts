@@ -21,7 +21,7 @@ import { buildClaimTargetKey, getClaimTarget } from './claimTarget';
 export async function requestClaimCode(context: MemberContext, studentNumber: string | null): Promise<void> {
   const { userId, schoolId, language } = context;
   const target = getClaimTarget(context, studentNumber);
-  const targetKey = buildClaimTargetKey(context, studentNumber);
+  const targetKey = buildClaimTargetKey(context, target);
   await limitRequests(context, [
     { rule: 'claimMailByAccount', key: userId },
     { rule: 'claimMailByTarget', key: targetKey },
