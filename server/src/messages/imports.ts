@@ -2,6 +2,7 @@ import type { ImportKind } from '@bellpack/domain/imports/importOptions';
 import type { ChangeType } from '@bellpack/domain/imports/importReport';
 import type { LocalizedText } from '@bellpack/domain/localization/localizedText';
 
+import { formatMessageDate } from './formatMessageDate';
 import type { MessageCatalog } from './messageCatalog';
 
 const IMPORT_SUBJECTS: Record<ImportKind, LocalizedText> = {
@@ -39,6 +40,10 @@ export const importMessages = {
   missingPeriods: (courseCount: number) => ({
     en: `Courses without a period don’t show in schedules. The file has ${courseCount}.`,
     es: `Los cursos sin periodo no aparecen en los horarios. El archivo tiene ${courseCount}.`,
+  }),
+  reopenedDay: (date: string, note: string | null) => ({
+    en: `${formatMessageDate(date, 'en')} is now a day off${note ? ` (${note})` : ''}. This import makes it a school day.`,
+    es: `Ahora no hay clases el ${formatMessageDate(date, 'es')}${note ? ` (${note})` : ''}. Esta importación lo convierte en día de clases.`,
   }),
   unknownPhotoNumber: (studentNumber: string) => ({
     en: `No student has the number “${studentNumber}”, so this photo is skipped.`,

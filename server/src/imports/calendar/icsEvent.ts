@@ -76,6 +76,15 @@ export function convertToAllDay(start: IcsDateTime, schoolTimezone: string): Ics
   return { date, time: null, timezone: isMidnight ? start.timezone : schoolTimezone };
 }
 
+/** True from one midnight at the school to a later one, which is how some feeds write all-day events. */
+function spansWholeDays(start: IcsDateTime, durationMinutes: number, schoolTimezone: string): boolean {
+  const bounds = getEventBounds(start, durationMinutes);
+  if (bounds.allDay || durationMinutes <= 0) return false;
+  return [bounds.startsAt, bounds.endsAt].every(
+    (instant) => convertToLocalDateTime(instant, schoolTimezone).time === '00:00',
+  );
+}
+
 export function readIcsEvent(
   entry: IcsEntry,
   resolveTimezone: TimezoneResolver,
@@ -120,13 +129,15 @@ export function readIcsEvent(
     });
   }
 
-  const isFlaggedAllDay = /^TRUE$/i.test(getValue(entry, 'X-MICROSOFT-CDO-ALLDAYEVENT'));
+  const isAllDay =
+    /^TRUE$/i.test(getValue(entry, 'X-MICROSOFT-CDO-ALLDAYEVENT')) ||
+    spansWholeDays(start, durationMinutes, schoolTimezone);
   return {
-    uid: getValue(entry, 'UID') || `${text.title} ${start.date} ${start.time}`,
+    uid: getValue(entry, 'UID').replace(/\s/g, '') || `${text.title} ${start.date} ${start.time}`,
     sequence: Number(getValue(entry, 'SEQUENCE')) || 0,
     text,
     isCancelled: /^CANCELL?ED$/i.test(getValue(entry, 'STATUS')),
-    start: isFlaggedAllDay ? convertToAllDay(start, schoolTimezone) : start,
+    start: isAllDay ? convertToAllDay(start, schoolTimezone) : start,
     durationMinutes: Math.max(0, durationMinutes),
     recurrenceId: recurrenceProperty && parseDateTime(recurrenceProperty, resolveSeriesTimezone),
     rule: findProperty(entry, 'RRULE'),

@@ -9,9 +9,19 @@ import { createInvalidValueError, getInstant, type IcsDateTime, parseDateTime } 
 
 const SUB_HOURLY_RULE_PATTERN = /FREQ=(SECONDLY|MINUTELY)|BY(SECOND|MINUTE)=\d+,/;
 const FREQUENCY_PATTERN = /^FREQ=(HOURLY|DAILY|WEEKLY|MONTHLY|YEARLY)$/;
+const RULE_PART_PATTERN =
+  /^((FREQ|UNTIL|WKST|X-[\w-]+)=.+|(COUNT|INTERVAL)=0*[1-9]\d{0,8}|BYDAY=(([+-]?\d{1,2})?(MO|TU|WE|TH|FR|SA|SU),?)+|BY(?!DAY)[A-Z]+=[\d,+-]+)$/;
 
 function formatAsUtc({ date, time }: LocalDateTime): string {
   return `${date}T${time}00Z`.replace(/[-:]/g, '');
+}
+
+/** Without these parts, the library moves a series on the 31st to the 28th from February on. */
+function listImpliedParts(ruleText: string, startDate: CalendarDate): string[] {
+  if (ruleText.includes('BY')) return [];
+  const [, month, day] = startDate.split('-').map(Number);
+  if (ruleText.includes('FREQ=YEARLY')) return [`BYMONTH=${month}`, `BYMONTHDAY=${day}`];
+  return ruleText.includes('FREQ=MONTHLY') ? [`BYMONTHDAY=${day}`] : [];
 }
 
 /** Returns the earlier of UNTIL and the end of `lastDate`, on the wall clock of `start`. */
@@ -51,7 +61,7 @@ export function expandRecurrenceRule(
   }
   const parts = ruleText.split(';').filter((part) => part !== '');
   const frequency = parts.find((part) => FREQUENCY_PATTERN.test(part));
-  if (!frequency) throw createInvalidValueError(rule);
+  if (!frequency || !parts.every((part) => RULE_PART_PATTERN.test(part))) throw createInvalidValueError(rule);
 
   const untilText = /UNTIL=([^;]+)/.exec(ruleText)?.[1];
   const lastStart = getLastStart(untilText ? { ...rule, value: untilText } : undefined, start, lastDate);
@@ -64,14 +74,14 @@ export function expandRecurrenceRule(
     'BEGIN:VEVENT',
     'UID:entry',
     `DTSTART:${formatAsUtc({ date: start.date, time: start.time ?? '00:00' })}`,
-    `RRULE:${[frequency, ...otherParts, `UNTIL=${formatAsUtc(lastStart)}`].join(';')}`,
+    `RRULE:${[frequency, ...otherParts, ...listImpliedParts(ruleText, start.date), `COUNT=${maxCount}`, `UNTIL=${formatAsUtc(lastStart)}`].join(';')}`,
     'END:VEVENT',
   ];
 
   let starts: Date[] | undefined;
   try {
     const { entry } = ical.sync.parseICS(lines.join('\n'));
-    if (entry?.type === 'VEVENT') starts = entry.rrule?.all((_, index) => index < maxCount);
+    if (entry?.type === 'VEVENT') starts = entry.rrule?.all();
   } catch {
     throw createInvalidValueError(rule);
   }

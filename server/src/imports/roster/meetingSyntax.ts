@@ -3,8 +3,9 @@ import { findWeekday } from '../values/weekdays';
 
 const LIST_SEPARATOR_PATTERN = /[,;&+]| and | y /i;
 const EXPRESSION_PATTERN = /([^()]+)\(([^()]+)\)[ ,;]*/gy;
+const DAY_WORD_PATTERN = /^(.{1,3}|[A-Z]+|\w*[Dd]ays?)$/;
 const EVERY_DAY_PATTERN =
-  /^(all( days)?|daily|every ?day|both|diario|todos( los d[ií]as)?|m ?[-–] ?f|l ?[-–] ?v|\*)$/i;
+  /^(all( days)?|daily|every ?day|both|diario|todos( los d[ií]as)?|m ?[-–] ?f|l ?[-–] ?v|mtwtf|n\/a|[-–*])$/i;
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const WEEKDAY_LETTERS_PATTERN = /^(mo?)?(tu|t(?!h))?(we?)?(th|r|h)?(fr?)?$/i;
 const MAX_RANGE_LENGTH = 12;
@@ -20,6 +21,8 @@ export interface PeriodExpression {
 export function parsePeriodExpressions(text: string): PeriodExpression[] | null {
   const matches = [...text.matchAll(EXPRESSION_PATTERN)];
   if (matches.length === 0 || matches.map(([match]) => match).join('') !== text) return null;
+  const dayWords = matches.flatMap(([, , daysText = '']) => daysText.match(/\p{L}+/gu) ?? []);
+  if (!dayWords.every((word) => DAY_WORD_PATTERN.test(word) || expandWeekdayLetters(word))) return null;
   return matches.map(([, periodsText = '', daysText = '']) => ({
     periodsText: periodsText.trim(),
     daysText: daysText.trim(),

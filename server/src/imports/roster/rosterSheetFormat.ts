@@ -15,12 +15,12 @@ const columns = [
   defineColumn(
     'firstName',
     { en: 'First name', es: 'Nombre' },
-    'student first name, legal first name, given name, first, fname, forename, nombres, primer nombre',
+    'student first name, legal first name, given name, name first, first, fname, forename, nombres, primer nombre',
   ),
   defineColumn(
     'lastName',
     { en: 'Last name', es: 'Apellidos' },
-    'student last name, legal last name, family name, last, lname, surname, apellido',
+    'student last name, legal last name, family name, name last, last, lname, surname, apellido',
   ),
   defineColumn(
     'grade',

@@ -3,6 +3,10 @@ import type { LocalizedText } from '@bellpack/domain/localization/localizedText'
 import { buildCompactKey } from '../values/matchKeys';
 import type { HeaderScorer } from './delimitedSheet';
 
+// Other hints change the meaning, as in "Name (last)" and "Email (parent)".
+const FORMAT_HINT_PATTERN =
+  /op[tc]ional|required|obligatori|if any|e\.g\.|\b[ap]m\b|h+:mm|yy|aaaa|\d\d|last\W+first|first\W+last|^\((s|[ecmp][sd]?t)\)$/i;
+
 export interface ColumnDefinition<Field extends string> {
   field: Field;
   title: LocalizedText;
@@ -10,11 +14,12 @@ export interface ColumnDefinition<Field extends string> {
   headerKeys: string[];
 }
 
-/** Ignores case, accents, punctuation, a hint in parentheses and a table prefix such as `[1]`. */
+/** Ignores case, accents, punctuation, a format hint in parentheses and a table prefix such as `[1]`. */
 export function buildHeaderKey(header: string): string {
   return buildCompactKey(
     header
-      .replace(/\([^()]*\)|\[\d+\]/g, '')
+      .replace(/\([^()]*\)/g, (hint) => (FORMAT_HINT_PATTERN.test(hint) ? '' : hint))
+      .replace(/^\[\d+\]/, '')
       .replace(/_/g, ' ')
       .replace(/#|№|\bn\.?[º°]|\b(no|n[uú]m|nbr|nr)\b/gi, 'number'),
   );

@@ -1,63 +1,65 @@
-// read-excel-file ignores number formats and allocates every cell up to the last used one. This module
-// applies zero-padding formats and checks the used range before the library reads the workbook.
+// read-excel-file drops zero padding, reads error cells as empty, and allocates every cell up to the last
+// used one. This module rewrites those cells and checks the used range before the library reads the workbook.
 import type { ImportFile } from '@bellpack/domain/imports/importUpload';
 import { strFromU8, strToU8, zipSync } from 'fflate';
 
 import type { ArchiveExtractor } from '../files/zipArchive';
 import { assertWithinLimit } from '../limits';
+import {
+  countUsedRangeCells,
+  getAttribute,
+  listMergedRanges,
+  listPaddedLengths,
+  listTags,
+  listWorksheets,
+  type MergedRange,
+} from './workbookXml';
 
-function getAttribute(tag: string, name: string): string | undefined {
-  return tag.split(` ${name}="`)[1]?.split('"')[0];
+const INTEGER_CELL_PATTERN = /(<(?:\w+:)?c [^<>]*>\s*<(?:\w+:)?v>)(\d+)(?:\.0)?(?=<)/g;
+const ERROR_CELL_PATTERN = /(<(?:\w+:)?c [^<>]*)\bt="e"/g;
+
+export interface PreparedWorkbook {
+  bytes: Uint8Array;
+  /** In tab order. */
+  layouts: { isHidden: boolean; mergedRanges: MergedRange[] }[];
 }
 
-/** Returns, for each cell style index, the digit count of its format if that is like `000000`, else 0. */
-function listPaddedLengths(stylesXml: string): number[] {
-  const formatTags = stylesXml.match(/<(?:\w+:)?numFmt [^<>]*>/g) ?? [];
-  const formatCodesById = new Map(
-    formatTags.map((tag) => [getAttribute(tag, 'numFmtId'), getAttribute(tag, 'formatCode')]),
-  );
-  const styleTags = stylesXml.split('cellXfs')[1]?.match(/<(?:\w+:)?xf\b[^<>]*>/g) ?? [];
-  return styleTags.map((tag) => {
-    const formatCode = formatCodesById.get(getAttribute(tag, 'numFmtId')) ?? '';
-    return /^00+$/.test(formatCode) ? formatCode.length : 0;
+function rewriteCells(worksheetXml: string, paddedLengths: readonly number[]): string {
+  const xml = worksheetXml.replace(ERROR_CELL_PATTERN, '$1t="str"');
+  if (paddedLengths.every((length) => length === 0)) return xml;
+  return xml.replace(INTEGER_CELL_PATTERN, (cell, tags: string, digits: string) => {
+    if ((getAttribute(tags, 't') ?? 'n') !== 'n') return cell;
+    return tags + digits.padStart(paddedLengths[Number(getAttribute(tags, 's') ?? 0)] ?? 0, '0');
   });
 }
 
-function padNumericCells(worksheetXml: string, paddedLengths: readonly number[]): string {
-  return worksheetXml.replace(
-    /(<(?:\w+:)?c [^<>]*>\s*<(?:\w+:)?v>)(\d+)(?:\.0)?(?=<)/g,
-    (cell, tags: string, digits: string) => {
-      if ((getAttribute(tags, 't') ?? 'n') !== 'n') return cell;
-      return tags + digits.padStart(paddedLengths[Number(getAttribute(tags, 's') ?? 0)] ?? 0, '0');
-    },
+export function prepareWorkbook(workbook: ImportFile, extractor: ArchiveExtractor): PreparedWorkbook {
+  const partsByPath = new Map(
+    extractor.extractFiles(workbook, /^xl\/.*\.xml(\.rels)?$/).map(({ name, bytes }) => [name, bytes]),
   );
-}
-
-function countUsedRangeCells(worksheetXml: string): number {
-  let rowCount = 0;
-  let columnCount = 1;
-  for (const [, letters = '', digits] of worksheetXml.matchAll(/\sr=["']([A-Z]*)(\d+)/g)) {
-    const columnNumber = [...letters].reduce((total, letter) => total * 26 + parseInt(letter, 36) - 9, 0);
-    rowCount = Math.max(rowCount, Number(digits));
-    columnCount = Math.max(columnCount, columnNumber);
-  }
-  return rowCount * columnCount;
-}
-
-/** Returns an uncompressed copy of `workbook` whose numeric cells have the leading zeros that Excel shows. */
-export function prepareWorkbook(workbook: ImportFile, extractor: ArchiveExtractor): Uint8Array {
-  const parts = extractor.extractFiles(workbook, /^xl\/.*\.xml(\.rels)?$/);
-  const stylesPart = parts.find((part) => part.name === 'xl/styles.xml');
-  const paddedLengths = stylesPart ? listPaddedLengths(strFromU8(stylesPart.bytes)) : [];
-  const hasPaddedStyle = paddedLengths.some((length) => length > 0);
+  const readXml = (path: string): string => strFromU8(partsByPath.get(path) ?? new Uint8Array());
+  const paddedLengths = listPaddedLengths(readXml('xl/styles.xml'));
+  const mergedRangesByPath = new Map<string, MergedRange[]>();
 
   let cellCount = 0;
-  const preparedParts = parts.map(({ name, bytes }): [string, Uint8Array] => {
-    const xml = strFromU8(bytes);
-    if (!xml.includes('sheetData')) return [name, bytes];
+  for (const path of partsByPath.keys()) {
+    const xml = readXml(path);
+    if (listTags(xml, 'sheetData').length === 0) continue;
+    const mergedRanges = listMergedRanges(xml);
     cellCount += countUsedRangeCells(xml);
+    for (const { rowIndex, lastRowIndex } of mergedRanges)
+      cellCount += lastRowIndex > rowIndex ? lastRowIndex - rowIndex : 0;
     assertWithinLimit('workbookCells', cellCount, { file: workbook.name });
-    return [name, hasPaddedStyle ? strToU8(padNumericCells(xml, paddedLengths)) : bytes];
-  });
-  return zipSync(Object.fromEntries(preparedParts), { level: 0 });
+    mergedRangesByPath.set(path, mergedRanges);
+    partsByPath.set(path, strToU8(rewriteCells(xml, paddedLengths)));
+  }
+
+  const worksheets = listWorksheets(readXml('xl/workbook.xml'), readXml('xl/_rels/workbook.xml.rels'));
+  return {
+    bytes: zipSync(Object.fromEntries(partsByPath), { level: 0 }),
+    layouts: worksheets.map(({ path, isHidden }) => ({
+      isHidden,
+      mergedRanges: mergedRangesByPath.get(path) ?? [],
+    })),
+  };
 }

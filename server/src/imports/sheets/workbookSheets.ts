@@ -5,6 +5,7 @@ import { type ArchiveExtractor, getFileStem } from '../files/zipArchive';
 import { FatalImportError } from '../problemLog';
 import { prepareWorkbook } from './prepareWorkbook';
 import { HEADER_SEARCH_ROW_COUNT, type Sheet } from './sheet';
+import type { MergedRange } from './workbookXml';
 
 /** A time without a date is stored on the workbook's epoch, in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
@@ -31,11 +32,20 @@ function formatCells(cells: readonly unknown[]): string[] {
   return cells.map((cell) => (cell instanceof Date ? formatDateCell(cell) : String(cell ?? '')));
 }
 
-/** Returns the worksheets that are not empty. */
+/** A cell merged across rows belongs to each of them. */
+function fillMergedRanges(rows: unknown[][], mergedRanges: readonly MergedRange[]): void {
+  for (const { rowIndex, columnIndex, lastRowIndex } of mergedRanges) {
+    const value = rows[rowIndex]?.[columnIndex];
+    if (value === undefined) continue;
+    for (const cells of rows.slice(rowIndex + 1, lastRowIndex + 1)) cells[columnIndex] = value;
+  }
+}
+
+/** Returns the visible worksheets that are not empty. */
 export async function readWorkbookSheets(file: ImportFile, extractor: ArchiveExtractor): Promise<Sheet[]> {
-  const workbookBytes = prepareWorkbook(file, extractor);
+  const { bytes, layouts } = prepareWorkbook(file, extractor);
   const { default: readWorkbook } = await import('read-excel-file/universal');
-  const allWorksheets = await readWorkbook(workbookBytes, { parseNumber: formatNumericCell }).catch(() => {
+  const allWorksheets = await readWorkbook(bytes, { parseNumber: formatNumericCell }).catch(() => {
     throw new FatalImportError(
       { file: file.name },
       {
@@ -45,7 +55,8 @@ export async function readWorkbookSheets(file: ImportFile, extractor: ArchiveExt
     );
   });
 
-  const worksheets = allWorksheets.filter(({ data }) => data.length > 0);
+  allWorksheets.forEach(({ data }, index) => fillMergedRanges(data, layouts[index]?.mergedRanges ?? []));
+  const worksheets = allWorksheets.filter(({ data }, index) => data.length > 0 && !layouts[index]?.isHidden);
   const hasSeveralWorksheets = worksheets.length > 1;
   return worksheets.map(({ sheet, data }) => ({
     label: hasSeveralWorksheets ? `${file.name} (${sheet})` : file.name,

@@ -12,16 +12,21 @@ import { NO_SCHOOL_OPTION } from '../../imports/calendar/closureText';
 import { type ImportedCalendar, readCalendar } from '../../imports/calendar/readCalendar';
 import type { ImportedEvent } from '../../imports/calendar/readIcsFiles';
 import type { ImportContext } from '../../imports/importContext';
+import { importMessages } from '../../messages/imports';
 import { listCalendarDays } from '../calendar/loadSchoolCalendar';
 import { combinePlans, type ImportPlan, summarizeChanges } from './importPlan';
 import { planDayTypes } from './planDayTypes';
 import { loadSchoolSetup } from './schoolSetup';
 import { hasChangedFields, planDeletes, planInserts, planUpdates, syncPushStep } from './writeSteps';
 
-type DayRow = Omit<typeof calendarDays.$inferSelect, 'version'>;
+type DayRow = typeof calendarDays.$inferSelect;
 type EventRow = Omit<typeof events.$inferSelect, 'id' | 'schoolId' | 'audienceRoles' | 'version'>;
 
-async function planDays(context: SchoolContext, { daysByDate }: ImportedCalendar): Promise<ImportPlan> {
+async function planDays(
+  context: SchoolContext,
+  { daysByDate }: ImportedCalendar,
+  { problems }: ImportContext,
+): Promise<ImportPlan> {
   const existingByDate = new Map(
     (await listCalendarDays(context, UNBOUNDED_DATE_RANGE)).map((day) => [day.date, day]),
   );
@@ -29,6 +34,8 @@ async function planDays(context: SchoolContext, { daysByDate }: ImportedCalendar
   const updated: DayRow[] = [];
   for (const [date, day] of [...daysByDate].sort(([first], [second]) => first.localeCompare(second))) {
     const existing = existingByDate.get(date);
+    if (existing?.noSchool && !day.noSchool)
+      problems.addWarning({}, importMessages.reopenedDay(date, existing.note));
     // A reopened holiday does not keep the holiday's note.
     const keptDay = existing?.noSchool === day.noSchool ? existing : undefined;
     const {
@@ -131,7 +138,7 @@ export async function planCalendarImport(
       school,
       [...calendar.daysByDate.values()].map((day) => day.dayType),
     ),
-    await planDays(context, calendar),
+    await planDays(context, calendar, importContext),
     await planEvents(context, calendar),
   );
 }
