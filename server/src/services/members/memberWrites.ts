@@ -6,6 +6,7 @@ import { requireRow } from '../../db/queries';
 import { memberships } from '../../db/schema/memberships';
 import { ApiError } from '../../http/apiError';
 import { memberMessages, promotionRefusalMessages } from '../../messages/members';
+import { unassignAdvisor } from '../clubs/clubAdvisors';
 import { assertAnotherAdminRemains } from '../memberships/assertAnotherAdminRemains';
 import { endMembership } from '../memberships/endMembership';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
@@ -42,6 +43,7 @@ export function demoteMember(context: SchoolContext, membershipId: string): Prom
     await assertAnotherAdminRemains(transaction, membershipId);
     if (roles.length === 1) await endMembership(transaction, membershipId, 'left');
     else await updateRoles(transaction, membershipId, sql`array_remove(${memberships.roles}, 'admin')`);
+    if (!roles.includes('teacher')) await unassignAdvisor(transaction, membershipId);
     await recordAuditLog(transaction, memberMessages.demoted(name));
   });
 }
