@@ -1,7 +1,8 @@
 import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
 import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
 import { courseEndpoints } from '@bellpack/domain/api/courses';
-import type { Period } from '@bellpack/domain/models/bellSchedule';
+import { importEndpoints } from '@bellpack/domain/api/imports';
+import { encodeImportUpload } from '@bellpack/domain/imports/importUpload';
 import { screen } from '@testing-library/react-native';
 
 import { launchAppAs, openScreen } from '../../testing/launchApp';
@@ -23,6 +24,17 @@ async function createCourse(title: string, periodLabel?: string) {
   const meetings = periodLabel ? [{ id: null, dayType: null, periodLabel }] : [];
   await createClient(school.admin).callEndpoint(courseEndpoints.createCourse, {
     body: { title, section: '', room: '', meetings, periodGroup: null, termIds: [], teacherIds: [] },
+  });
+}
+
+async function importRoster(csvText: string) {
+  await createClient(school.admin).callEndpoint(importEndpoints.applyImport, {
+    params: { importId: crypto.randomUUID() },
+    query: { kind: 'roster' },
+    body: encodeImportUpload({
+      files: [{ name: 'roster.csv', bytes: new TextEncoder().encode(csvText) }],
+      options: { mappings: [], terms: [], shouldDeactivateMissing: false },
+    }),
   });
 }
 
@@ -54,6 +66,19 @@ it('sets the period of all courses that have none', async () => {
 
   await screen.findByText('Nothing to fix');
   expect((await findCourse('Drama'))?.meetings).toMatchObject([{ periodLabel: 'Period 7', dayType: null }]);
+});
+
+it('replaces an imported period that no bell schedule has', async () => {
+  await importRoster('Student ID,Student Name,Course,Period\n900001,Lena Ortiz,Homeroom,HR\n');
+  await launchCoursesTab();
+  await pressControl('Needs attention, 1');
+  await pressControl(/^“HR” matches no period/);
+  await pickOption('Period', /^Period 1/);
+
+  await pressControl('Set period');
+
+  await screen.findByText('Nothing to fix');
+  expect((await findCourse('Homeroom'))?.meetings).toMatchObject([{ periodLabel: 'Period 1' }]);
 });
 
 it('requires a selection', async () => {

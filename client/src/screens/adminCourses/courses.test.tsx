@@ -1,6 +1,5 @@
 import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
 import { courseEndpoints } from '@bellpack/domain/api/courses';
-import type { Period } from '@bellpack/domain/models/bellSchedule';
 import { screen } from '@testing-library/react-native';
 
 import { launchAdminTab } from '../../testing/adminCalendarFixtures';

@@ -33,7 +33,8 @@ export function CodeCard({ caption, code, link, footer }: CodeCardProps): ReactE
           selectable
           variant={isJoinCode ? 'display' : 'title'}
           className="text-center"
-          maxFontSizeMultiplier={isJoinCode ? 1 : undefined}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           accessibilityLabel={Array.from(code).join(' ')}
         >
           {isJoinCode ? code : formatLongCode(code)}
