@@ -3,9 +3,9 @@ import { convertToLocalDateTime } from '@bellpack/domain/time/timezone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../components/feedback/Banner';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
-import { Text } from '../../components/text/Text';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
@@ -17,7 +17,7 @@ export function BellList({ day }: { day: SchoolDay }): ReactElement {
   const { t } = useTranslation('bells');
   const { formatPeriod, formatTimeRange } = useFormatters();
   const now = convertToLocalDateTime(useNow('minute'), useActiveSchool().schoolData.school.timezone);
-  if (!day.bellSchedule) return <Text color="muted">{t(`noBells.${day.status}`)}</Text>;
+  if (!day.bellSchedule) return <Banner icon="bell-off-outline" message={t(`noBells.${day.status}`)} />;
 
   return (
     <ListSection title={t('scheduleName', { name: day.bellSchedule.name })}>

@@ -56,12 +56,13 @@ export function ColumnHeader({
           {Number(date.slice(8))}
         </Text>
       </Text>
-      <FittedText text={dayType} width={textWidth} maxLineCount={2} textAlign="center" />
+      <FittedText text={dayType} width={textWidth} maxLineCount={2} prefersOneLine textAlign="center" />
       {specialSchedule && (
         <FittedText
           text={specialSchedule.name}
           width={textWidth}
           maxLineCount={2}
+          prefersOneLine
           textAlign="center"
           color="primary"
         />

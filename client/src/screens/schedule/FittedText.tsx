@@ -11,6 +11,7 @@ interface FittedTextProps {
   text: string;
   width: number;
   maxLineCount?: number;
+  prefersOneLine?: boolean;
   color?: ColorToken;
   weight?: FontWeight;
   textAlign?: 'center' | 'right';
@@ -21,12 +22,18 @@ export function FittedText({
   text,
   width,
   maxLineCount = 1,
+  prefersOneLine,
   color,
   weight,
   textAlign,
 }: FittedTextProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const { fontSize, lines } = fitText(text, { width, maxLineCount, maxFontSize: GRID_FONT_SIZE * fontScale });
+  const { fontSize, lines } = fitText(text, {
+    width,
+    maxLineCount,
+    prefersOneLine,
+    maxFontSize: GRID_FONT_SIZE * fontScale,
+  });
   const style = {
     fontSize,
     textAlign,

@@ -14,7 +14,7 @@ import { HourGutter } from './HourGutter';
 import type { WeekViewProps } from './weekViewProps';
 
 /** On opening, the now line is at most this fraction of the viewport from the top. */
-const MAX_NOW_LINE_FRACTION = 0.6;
+const MAX_NOW_LINE_FRACTION = 0.75;
 
 export function WeekGrid({ columns, studentId, notices }: WeekViewProps): ReactElement {
   const { clock } = useAdapters();

@@ -17,6 +17,8 @@ interface TextBounds {
   width: number;
   maxLineCount: number;
   maxFontSize: number;
+  /** Reduces the font size instead of wrapping, if the whole text fits at MIN_FONT_SIZE. */
+  prefersOneLine?: boolean;
 }
 
 export interface FittedLines {
@@ -33,8 +35,12 @@ function estimateWidthEm(text: string): number {
 }
 
 /** Reduces the font size until the longest word fits, down to MIN_FONT_SIZE, and wraps `text` at spaces. */
-export function fitText(text: string, { width, maxLineCount, maxFontSize }: TextBounds): FittedLines {
-  const words = text.trim().split(/\s+/);
+export function fitText(
+  text: string,
+  { width, maxLineCount, maxFontSize, prefersOneLine = false }: TextBounds,
+): FittedLines {
+  const isOneLine = maxLineCount === 1 || (prefersOneLine && estimateWidthEm(text) * MIN_FONT_SIZE <= width);
+  const words = isOneLine ? [text] : text.trim().split(/\s+/);
   const fittingSize = width / Math.max(...words.map(estimateWidthEm));
   const fontSize = Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, fittingSize));
 

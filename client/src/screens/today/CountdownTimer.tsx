@@ -14,6 +14,11 @@ import { useNow } from '../../hooks/useNow';
 
 /** The largest scale at which six digits of the display size fit on a 320-point screen. */
 const MAX_DISPLAY_FONT_SCALE = 1.15;
+const TEXT_SIZES = {
+  large: { variant: 'display', maxFontSizeMultiplier: MAX_DISPLAY_FONT_SCALE },
+  medium: { variant: 'title' },
+  small: { variant: 'heading' },
+} as const;
 
 interface CountdownTimerProps {
   countdown: Countdown;
@@ -29,25 +34,28 @@ export function CountdownTimer({
   const now = useNow('second');
   const remainingTime = getRemainingTime(targetAt, now);
   const caption = t(`countdown.captions.${target}`);
+  const hasDays = remainingTime.days > 0;
+  const leadingTextProps = isCompact ? TEXT_SIZES.medium : TEXT_SIZES.large;
 
   return (
     <View aria-hidden className="mt-1.5 gap-1.5">
       <View className="flex-row flex-wrap items-baseline gap-x-3">
-        {remainingTime.days > 0 && (
-          <Text variant="title" color="white">
+        {hasDays && (
+          <Text color="white" {...leadingTextProps}>
             {t('countdown.days', { count: remainingTime.days })}
           </Text>
         )}
-        <Text
-          testID="countdown"
-          variant={isCompact ? 'title' : 'display'}
-          color="white"
-          maxFontSizeMultiplier={isCompact ? undefined : MAX_DISPLAY_FONT_SCALE}
-          style={{ fontVariant: ['tabular-nums'] }}
-        >
-          {formatRemainingTime(remainingTime)}
-        </Text>
-        <Text color="white">{caption}</Text>
+        <View className="shrink flex-row flex-wrap items-baseline gap-x-3">
+          <Text
+            testID="countdown"
+            color="white"
+            style={{ fontVariant: ['tabular-nums'] }}
+            {...(hasDays ? TEXT_SIZES.small : leadingTextProps)}
+          >
+            {formatRemainingTime(remainingTime)}
+          </Text>
+          <Text color="white">{caption}</Text>
+        </View>
       </View>
       {originAt && (
         <ProgressBar
