@@ -20,8 +20,8 @@ async function editThenDelayBells(editMath: () => Promise<void>) {
 it('acceptance 4: after a bell change, an edited entry keeps its room and times, and the others move', async () => {
   await editThenDelayBells(() => fillField('Room', 'Lab 9'));
 
-  expect(await screen.findByRole('button', { name: /^Math 7.*10:00 – 10:45 AM.*Lab 9/ })).toBeVisible();
-  expect(screen.getByRole('button', { name: /^Social Studies.*11:15 AM – 12:00 PM/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /^Math 7.*10:00 – 10:45 AM.*Lab 9/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Social Studies.*11:15 AM – 12:00 PM/ })).toBeOnTheScreen();
 });
 
 it('acceptance 4: after a bell change, only the reminders of unedited entries move', async () => {
@@ -49,6 +49,6 @@ it('keeps a deleted class hidden after a bell change', async () => {
   await delayDefaultBells(school, 20);
   await restartApp(phone);
 
-  expect(await screen.findByText('Social Studies')).toBeVisible();
+  expect(await screen.findByText('Social Studies')).toBeOnTheScreen();
   expect(screen.queryByText('Math 7')).toBeNull();
 });

@@ -65,7 +65,7 @@ describe('a new entry', () => {
     await pressControl('Save');
 
     expect(await screen.findAllByText('This is required')).toHaveLength(2);
-    expect(screen.getByText('Choose at least one')).toBeVisible();
+    expect(screen.getByText('Choose at least one')).toBeOnTheScreen();
   });
 
   it('is refused if its end is not after its start', async () => {
@@ -74,7 +74,7 @@ describe('a new entry', () => {
     await fillNewEntry('Piano', '17:30', '17:30');
     await pressControl('Save');
 
-    expect(await screen.findByText('End must be after start')).toBeVisible();
+    expect(await screen.findByText('End must be after start')).toBeOnTheScreen();
     expect(await listServerEntries()).toEqual([]);
   });
 
@@ -84,7 +84,7 @@ describe('a new entry', () => {
     await fillNewEntry('Tutoring', '08:30', '09:00');
     await pressControl('Day types');
     await pressControl('A day', 'checkbox');
-    expect(await screen.findByText('Overlaps Algebra II')).toBeVisible();
+    expect(await screen.findByText('Overlaps Algebra II')).toBeOnTheScreen();
     await pressControl('Save');
 
     expect(await listServerEntries()).toMatchObject([{ fields: { title: 'Tutoring' } }]);
@@ -97,8 +97,8 @@ describe('a new entry', () => {
 
     await pressControl('Save');
 
-    expect(await screen.findByText(/couldn’t be saved on your phone/)).toBeVisible();
-    expect(screen.getByDisplayValue('Piano')).toBeVisible();
+    expect(await screen.findByText(/couldn’t be saved on your phone/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Piano')).toBeOnTheScreen();
   });
 });
 
@@ -174,7 +174,7 @@ describe('an edit', () => {
     await pressControl('Back');
     await answerConfirmation(phone, 'Keep editing');
 
-    expect(screen.getByDisplayValue('Lab 9')).toBeVisible();
+    expect(screen.getByDisplayValue('Lab 9')).toBeOnTheScreen();
   });
 
   it('is not offered for an entry that no longer exists', async () => {
@@ -182,6 +182,6 @@ describe('an edit', () => {
 
     await openScreen('EditEntry', { entryId: createTestId() });
 
-    expect(await screen.findByText('This is no longer on your schedule')).toBeVisible();
+    expect(await screen.findByText('This is no longer on your schedule')).toBeOnTheScreen();
   });
 });

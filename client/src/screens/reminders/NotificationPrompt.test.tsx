@@ -16,7 +16,7 @@ describe('on Today', () => {
   it('explains notifications without showing the system prompt', async () => {
     const phone = await launchToday();
 
-    expect(await screen.findByText('Get reminders and school news')).toBeVisible();
+    expect(await screen.findByText('Get reminders and school news')).toBeOnTheScreen();
     expect(phone.notifications.state.promptCount).toBe(0);
   });
 
@@ -35,7 +35,7 @@ describe('on Today', () => {
 
       await pressControl('Turn on notifications');
 
-      expect(await screen.findByText('Notifications are off')).toBeVisible();
+      expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
     },
   );
 

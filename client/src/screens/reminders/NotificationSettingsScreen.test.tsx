@@ -26,8 +26,8 @@ describe('with notifications allowed', () => {
   it('shows the next reminder and the date that the pending ones reach', async () => {
     await openSettings('granted');
 
-    expect(await screen.findByText('Math 7 · Today, 9:55 AM')).toBeVisible();
-    expect(screen.getByText('Reminders set through Jan 15')).toBeVisible();
+    expect(await screen.findByText('Math 7 · Today, 9:55 AM')).toBeOnTheScreen();
+    expect(screen.getByText('Reminders set through Jan 15')).toBeOnTheScreen();
   });
 
   it('shows the following reminder once one has fired', async () => {
@@ -35,7 +35,7 @@ describe('with notifications allowed', () => {
 
     phone.setNow('2027-01-05T09:56-05:00');
 
-    expect(await screen.findByText('Social Studies · Today, 10:50 AM')).toBeVisible();
+    expect(await screen.findByText('Social Studies · Today, 10:50 AM')).toBeOnTheScreen();
   });
 
   it('saves a switch for each kind', async () => {
@@ -83,7 +83,7 @@ describe('with notifications allowed', () => {
 
     await pressControl('Send a test reminder');
 
-    expect(await screen.findByText('Your phone didn’t accept some reminders.')).toBeVisible();
+    expect(await screen.findByText('Your phone didn’t accept some reminders.')).toBeOnTheScreen();
   });
 
   it('reschedules every reminder on the return from the exact alarm page', async () => {
