@@ -1,6 +1,6 @@
 export const auth = {
   appName: 'Bellpack',
-  tagline: 'Your classes, bells, clubs and ID in one place',
+  tagline: 'Your school day in one place',
   email: 'E-mail',
   password: 'Password',
   newPassword: 'New password',

@@ -2,7 +2,7 @@ import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
   appName: 'Bellpack',
-  tagline: 'Tus clases, timbres, clubes y credencial en un solo lugar',
+  tagline: 'Tu día escolar en un solo lugar',
   email: 'Correo electrónico',
   password: 'Contraseña',
   newPassword: 'Contraseña nueva',

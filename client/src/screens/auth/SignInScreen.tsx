@@ -1,58 +1,74 @@
-import { authEndpoints, type Credentials, signInInputSchema } from '@bellpack/domain/api/auth';
+import { authEndpoints, signInInputSchema } from '@bellpack/domain/api/auth';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/buttons/Button';
 import { AppLogo } from '../../components/display/AppLogo';
 import { Banner } from '../../components/feedback/Banner';
-import { FormScreen } from '../../components/forms/FormScreen';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { SubmitContext } from '../../components/forms/submitContext';
 import { TextField } from '../../components/forms/TextField';
+import { useFormSubmit } from '../../components/forms/useFormSubmit';
 import { useZodForm } from '../../components/forms/useZodForm';
+import { useBottomInset } from '../../components/layout/useBottomInset';
 import { Text } from '../../components/text/Text';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../providers/ServicesProvider';
 import type { AppScreenProps } from '../../routes/navigation';
 
+/** The space under the focused field that keeps the submit button above the keyboard. */
+const SUBMIT_BUTTON_CLEARANCE = 140;
+
+/** Unlike in a FormScreen, the submit button follows the fields, so that it precedes "Create an account". */
 export function SignInScreen({ navigation }: AppScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');
   const { api, session } = useServices();
+  const bottomInset = useBottomInset();
   const expiredSessionEmail = useAppStore((state) => state.account?.user.email);
   const form = useZodForm(signInInputSchema, { email: expiredSessionEmail ?? '', password: '' });
-
-  async function handleSubmit(body: Credentials): Promise<void> {
+  const submission = useFormSubmit(form, async (body) => {
     await session.startSession(await api.callEndpoint(authEndpoints.signIn, { body }));
-  }
+  });
 
   return (
-    <FormScreen form={form} onSubmit={handleSubmit} submitLabel={t('signIn.title')} confirmsDiscard={false}>
-      <View className="items-center gap-1 px-4 pb-4 pt-10">
-        <AppLogo />
-        <Text variant="display" maxFontSizeMultiplier={1}>
-          {t('appName')}
-        </Text>
-        <Text color="muted" className="text-center">
-          {t('tagline')}
-        </Text>
+    <KeyboardAwareScrollView
+      bottomOffset={SUBMIT_BUTTON_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
+    >
+      <View className="grow justify-center gap-4 px-4 py-6">
+        <View className="items-center gap-2 pb-4">
+          <AppLogo />
+          <Text variant="display" maxFontSizeMultiplier={1}>
+            {t('appName')}
+          </Text>
+          <Text color="muted" className="text-center">
+            {t('tagline')}
+          </Text>
+        </View>
+        {expiredSessionEmail !== undefined && <Banner message={t('signIn.sessionEnded')} />}
+        <TextField control={form.control} name="email" kind="email" label={t('email')} returnKeyType="next" />
+        <SubmitContext value={submission.submitForm}>
+          <TextField
+            control={form.control}
+            name="password"
+            kind="currentPassword"
+            label={t('password')}
+            returnKeyType="go"
+          />
+        </SubmitContext>
+        <View className="mt-1 gap-1">
+          <SubmitButton label={t('signIn.title')} submission={submission} />
+          <Button
+            variant="text"
+            label={t('signIn.forgotPassword')}
+            onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+          />
+        </View>
       </View>
-      {expiredSessionEmail !== undefined && <Banner message={t('signIn.sessionEnded')} />}
-      <TextField control={form.control} name="email" kind="email" label={t('email')} returnKeyType="next" />
-      <View>
-        <TextField
-          control={form.control}
-          name="password"
-          kind="currentPassword"
-          label={t('password')}
-          returnKeyType="go"
-        />
-        <Button
-          variant="text"
-          className="-mr-4 self-end"
-          label={t('signIn.forgotPassword')}
-          onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
-        />
-      </View>
-      <View className="gap-2">
+      <View className="gap-2 px-4 pb-4">
         <Text variant="secondary" className="text-center">
           {t('signIn.newUser')}
         </Text>
@@ -62,6 +78,6 @@ export function SignInScreen({ navigation }: AppScreenProps<'SignIn'>): ReactEle
           onPress={() => navigation.navigate('SignUp')}
         />
       </View>
-    </FormScreen>
+    </KeyboardAwareScrollView>
   );
 }

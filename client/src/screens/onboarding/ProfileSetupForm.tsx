@@ -1,6 +1,6 @@
 import { type ProfileInput, profileInputSchema } from '@bellpack/domain/api/memberships';
 import type { JoinLinkParams } from '@bellpack/domain/links/joinLink';
-import { hasAnyRole, MAX_GRADE, MIN_GRADE, rosterRoleSchema } from '@bellpack/domain/models/membership';
+import { GRADES, hasAnyRole, rosterRoleSchema } from '@bellpack/domain/models/membership';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,8 +21,6 @@ import { SignOutRow } from '../settings/SignOutRow';
 import { ClaimFields } from './ClaimFields';
 import { LinkCodeFields } from './LinkCodeFields';
 import { formatPrefilledCode } from './longCodes';
-
-const GRADES = Array.from({ length: MAX_GRADE - MIN_GRADE + 1 }, (_, index) => MIN_GRADE + index);
 
 interface ProfileSetupFormProps {
   linkParams: Partial<JoinLinkParams>;

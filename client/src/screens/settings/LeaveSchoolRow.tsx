@@ -25,5 +25,5 @@ export function LeaveSchoolRow(): ReactElement {
     showToast(t('leave.done', { schoolName }));
   }
 
-  return <ListRow icon="exit-run" title={t('leave.action')} isDestructive onPress={handleLeave} />;
+  return <ListRow icon="door-open" title={t('leave.action')} isDestructive onPress={handleLeave} />;
 }
