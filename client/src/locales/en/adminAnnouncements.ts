@@ -22,6 +22,8 @@ export const adminAnnouncements = {
     success: { now: 'Announcement sent', scheduled: 'Announcement scheduled', draft: 'Draft saved' },
     confirmTitle: 'Send this announcement?',
     confirmMessage: 'To: {{audience}}. You can’t edit it after it’s sent.',
+    confirmInboxOnlyMessage:
+      'To: {{audience}}. It goes to their inbox, but their phones won’t alert them. You can’t edit it after it’s sent.',
   },
   pushSetup: {
     title: 'Push notifications aren’t set up',

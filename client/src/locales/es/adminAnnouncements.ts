@@ -24,6 +24,8 @@ export const adminAnnouncements: typeof english = {
     success: { now: 'Anuncio enviado', scheduled: 'Anuncio programado', draft: 'Borrador guardado' },
     confirmTitle: '¿Enviar este anuncio?',
     confirmMessage: 'Para: {{audience}}. No podrás editarlo después de enviarlo.',
+    confirmInboxOnlyMessage:
+      'Para: {{audience}}. Llegará a su bandeja, pero sus teléfonos no avisarán. No podrás editarlo después de enviarlo.',
   },
   pushSetup: {
     title: 'Las notificaciones no están configuradas',

@@ -71,9 +71,10 @@ export function AnnouncementForm({ announcement }: { announcement?: AdminAnnounc
       formatAudience(audienceRoles),
       recipients && t('recipientCount', recipients),
     );
+    const isInboxOnly = audienceSummary?.pushPlatforms.length === 0;
     return confirmAction({
       title: t('form.confirmTitle'),
-      message: t('form.confirmMessage', { audience }),
+      message: t(isInboxOnly ? 'form.confirmInboxOnlyMessage' : 'form.confirmMessage', { audience }),
       confirmLabel: t('common:actions.send'),
       isDestructive: false,
     });
