@@ -27,7 +27,7 @@ export async function delayDefaultBells({ admin }: SampleSchool, delayMinutes: n
 export async function editCalendarDay(
   { admin }: SampleSchool,
   date: string,
-  fields: { noSchool: boolean; bellScheduleId?: string },
+  fields: { noSchool: boolean; dayType?: string; bellScheduleId?: string },
 ): Promise<void> {
   const { callEndpoint } = createClient(admin);
   const dateRange = { startsOn: date, endsOn: date };
