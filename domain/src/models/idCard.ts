@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { buildRefinementOptions } from '../localization/validationMessages';
-import { type CalendarDate, calendarDateSchema } from '../time/calendarDate';
+import { addCalendarDays, type CalendarDate, calendarDateSchema, type DateRange } from '../time/calendarDate';
 import { gradeSchema, rosterRoleSchema } from './membership';
 
 export const MAX_BARCODE_LENGTH = 32;
+const DEFAULT_VALIDITY_DAYS = 365;
 
 export const barcodeValueSchema = z
   .string()
@@ -38,4 +39,15 @@ export type IdCard = z.infer<typeof idCardSchema>;
 /** `today` is the date in the school's timezone. */
 export function isIdCardValid(card: Pick<IdCard, 'status' | 'validThrough'>, today: CalendarDate): boolean {
   return card.status === 'active' && today <= card.validThrough;
+}
+
+/** Returns the text that a card encodes, or null if it has none that Code 128 can encode. */
+export function resolveBarcodeValue(customValue: string | null, studentNumber: string | null): string | null {
+  return barcodeValueSchema.safeParse(customValue ?? studentNumber).data ?? null;
+}
+
+/** Returns the end of the last of `terms`, or a year from `today` if no term ends after `today`. */
+export function suggestValidThrough(terms: readonly DateRange[], today: CalendarDate): CalendarDate {
+  const futureEndDates = terms.map((term) => term.endsOn).filter((endsOn) => endsOn > today);
+  return futureEndDates.sort().at(-1) ?? addCalendarDays(today, DEFAULT_VALIDITY_DAYS);
 }

@@ -30,7 +30,7 @@ export function buildSearchCondition(search: string, columns: SQLWrapper[]): SQL
   return and(...words.map((word) => sql`strpos(${searchableText}, ${word}) > 0`));
 }
 
-interface PageableQuery<Row> {
+export interface PageableQuery<Row> {
   limit(rowCount: number): { offset(rowCount: number): PromiseLike<Row[]> };
 }
 

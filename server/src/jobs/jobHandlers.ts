@@ -2,6 +2,7 @@ import type { AppContext } from '../context';
 import { sendEmailCode } from '../services/accounts/sendEmailCode';
 import { deliverAnnouncements } from '../services/announcements/deliverAnnouncements';
 import { deleteExpiredRecords } from '../services/deleteExpiredRecords';
+import { sendFeedback } from '../services/feedback/sendFeedback';
 import { sendClubMessagePush } from '../services/push/sendClubMessagePush';
 import { sendSyncPush } from '../services/push/sendSyncPush';
 import { sendClaimCode } from '../services/memberships/sendClaimCode';
@@ -9,7 +10,7 @@ import { sendAdminInvitation } from '../services/schools/addAdmin';
 import { refreshHolidays } from '../services/schools/refreshHolidays';
 import type { JobName, JobPayloads } from './jobPayloads';
 
-type JobHandlers = { [Name in JobName]?: (context: AppContext, payload: JobPayloads[Name]) => Promise<void> };
+type JobHandlers = { [Name in JobName]: (context: AppContext, payload: JobPayloads[Name]) => Promise<void> };
 
 export const jobHandlers: JobHandlers = {
   refreshHolidays,
@@ -17,6 +18,7 @@ export const jobHandlers: JobHandlers = {
   sendEmailCode,
   sendAdminInvitation,
   sendClaimCode,
+  sendFeedback,
   deliverAnnouncements,
   sendSyncPush,
   sendClubMessagePush,

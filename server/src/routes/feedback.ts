@@ -1,3 +1,8 @@
-import type { Route } from '../http/route';
+import { feedbackEndpoints } from '@bellpack/domain/api/feedback';
 
-export const feedbackRoutes: Route[] = [];
+import { defineRoute } from '../http/route';
+import { createFeedback } from '../services/feedback/createFeedback';
+
+export const feedbackRoutes = [
+  defineRoute('user', feedbackEndpoints.createFeedback, (context, { body }) => createFeedback(context, body)),
+];

@@ -1,9 +1,10 @@
+import { feedbackKindSchema } from '@bellpack/domain/api/feedback';
 import { index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { userIdColumn } from './accounts';
 import { createdAtColumn, idColumn } from './columns';
 
-export const feedbackKindEnum = pgEnum('feedback_kind', ['bug', 'feature']);
+export const feedbackKindEnum = pgEnum('feedback_kind', feedbackKindSchema.enum);
 
 export const feedback = pgTable(
   'feedback',

@@ -1,4 +1,4 @@
-import { barcodeValueSchema, type IdCard, isIdCardValid } from '@bellpack/domain/models/idCard';
+import { type IdCard, isIdCardValid, resolveBarcodeValue } from '@bellpack/domain/models/idCard';
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
 import { eq } from 'drizzle-orm';
 
@@ -21,7 +21,7 @@ export async function getOwnIdCard(
   if (!row) return null;
 
   const { card, holder, photoId } = row;
-  const barcodeValue = barcodeValueSchema.safeParse(card.barcodeValue ?? holder.studentNumber).data ?? null;
+  const barcodeValue = resolveBarcodeValue(card.barcodeValue, holder.studentNumber);
   return {
     holderName: holder.name,
     role: holder.role,

@@ -23,6 +23,8 @@ export const RATE_LIMIT_RULES = {
   claimMailByTarget: { maxCount: 10, windowMinutes: 60 },
   clubMessagesByAccount: { maxCount: 20, windowMinutes: 60 },
   clubStaffRepliesByAccount: { maxCount: 200, windowMinutes: 60 },
+  feedbackByAccount: { maxCount: 10, windowMinutes: 60 },
+  feedbackByAddress: { maxCount: 300, windowMinutes: 60 },
 } satisfies Record<string, RateLimitRule>;
 
 export type RateLimitName = keyof typeof RATE_LIMIT_RULES;
