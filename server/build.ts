@@ -1,21 +1,14 @@
-// Bundles the server and the operator commands into dist/. The domain workspace is inlined, and the
-// packages under "dependencies" stay external.
+// Bundles the server and the operator commands into dist/.
 import { rm } from 'node:fs/promises';
 
 import { build } from 'esbuild';
 
-import { dependencies } from './package.json';
+import { BUNDLE_OPTIONS } from './bundleOptions';
 
 await rm('dist', { recursive: true, force: true });
 await build({
+  ...BUNDLE_OPTIONS,
   entryPoints: { main: 'src/main.ts', cli: 'src/cli/main.ts' },
   outdir: 'dist',
-  bundle: true,
-  splitting: true,
-  platform: 'node',
-  target: 'node20',
-  format: 'esm',
-  sourcemap: true,
-  external: Object.keys(dependencies),
   logLevel: 'info',
 });

@@ -18,6 +18,7 @@ export const serverConfigSchema = databaseConfigSchema.extend({
     .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
+export type ServerConfig = z.output<typeof serverConfigSchema>;
 
 /** An empty variable counts as unset. Throws an Error that names each invalid variable. */
 export function readConfig<Schema extends z.ZodType>(
