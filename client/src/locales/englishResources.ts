@@ -11,6 +11,7 @@ import { adminJoinCodes } from './en/adminJoinCodes';
 import { adminMembers } from './en/adminMembers';
 import { adminRoster } from './en/adminRoster';
 import { adminSchool } from './en/adminSchool';
+import { adminSlips } from './en/adminSlips';
 import { announcements } from './en/announcements';
 import { auth } from './en/auth';
 import { bells } from './en/bells';
@@ -43,6 +44,7 @@ export const englishResources = {
   adminMembers,
   adminRoster,
   adminSchool,
+  adminSlips,
   announcements,
   auth,
   bells,

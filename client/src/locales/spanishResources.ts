@@ -12,6 +12,7 @@ import { adminJoinCodes } from './es/adminJoinCodes';
 import { adminMembers } from './es/adminMembers';
 import { adminRoster } from './es/adminRoster';
 import { adminSchool } from './es/adminSchool';
+import { adminSlips } from './es/adminSlips';
 import { announcements } from './es/announcements';
 import { auth } from './es/auth';
 import { bells } from './es/bells';
@@ -44,6 +45,7 @@ export const spanishResources: typeof englishResources = {
   adminMembers,
   adminRoster,
   adminSchool,
+  adminSlips,
   announcements,
   auth,
   bells,

@@ -1,6 +1,7 @@
 import type { ImportKind } from '@bellpack/domain/imports/importOptions';
 
 import { ImportScreen } from '../../screens/adminImports/ImportScreen';
+import { PrintSlipsScreen } from '../../screens/adminSlips/PrintSlipsScreen';
 import type { RouteRegistry } from '../routeRegistry';
 
 export type AdminImportParamList = {
@@ -8,6 +9,7 @@ export type AdminImportParamList = {
   PrintSlips: undefined;
 };
 
-export const adminImportRoutes: Partial<RouteRegistry<AdminImportParamList>> = {
+export const adminImportRoutes: RouteRegistry<AdminImportParamList> = {
   Import: { component: ImportScreen, titleKey: 'adminImports:title' },
+  PrintSlips: { component: PrintSlipsScreen, titleKey: 'adminSlips:title' },
 };

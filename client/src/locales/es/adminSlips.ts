@@ -1,0 +1,15 @@
+import type { adminSlips as english } from '../en/adminSlips';
+
+export const adminSlips: typeof english = {
+  title: 'Fichas de registro',
+  heading: 'Imprime una ficha por estudiante',
+  message:
+    'La ficha trae los códigos que conectan al estudiante con sus clases y su credencial, y los que vinculan a su familia.',
+  grade: 'Grado',
+  allGrades: 'Todos los grados',
+  unclaimedOnly: 'Solo estudiantes que aún no se registran',
+  language: 'Idioma de las fichas',
+  privacyNotice:
+    'Entrega cada ficha solo a su estudiante. Cada PDF trae códigos nuevos; las fichas que ya imprimiste siguen funcionando.',
+  submit: 'Crear PDF',
+};
