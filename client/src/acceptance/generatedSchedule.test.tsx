@@ -7,8 +7,7 @@ import { createSchool } from '../testing/testServer';
 /** The student's Biology meets in Period 2 (10:05 to 11:35) on A days. */
 async function openScheduleWithMondayAs(dayType: string) {
   const school = await createSchool();
-  const openDay = { noSchool: false, dayType };
-  await editCalendarDay(school, '2027-01-18', openDay);
+  await editCalendarDay(school, '2027-01-18', { noSchool: false, dayType });
   setFontScale(1);
   await launchAppAs(school.student);
   await pressControl('Schedule');

@@ -1,7 +1,7 @@
 import type { Period } from '../models/bellSchedule';
 import type { EffectiveEntry } from '../schedule/effectiveEntries';
 import { type ClassOccurrence, type DaySchedule, resolveDaySchedule } from '../schedule/resolveDaySchedule';
-import type { SchoolCalendarSource, SchoolDay } from '../schedule/resolveSchoolDay';
+import type { SchoolCalendarSource } from '../schedule/resolveSchoolDay';
 import { type CalendarDate, isDateInRange } from '../time/calendarDate';
 import { compareTimeRanges } from '../time/wallClockTime';
 

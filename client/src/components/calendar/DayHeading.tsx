@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
+import { MAX_TITLE_FONT_SCALE } from '../../theme/fonts';
 import { Badge } from '../display/Badge';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
@@ -29,7 +30,7 @@ export function DayHeading({ day, title, variant = 'section' }: DayHeadingProps)
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text variant={variant} className="shrink">
+        <Text variant={variant} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} className="shrink">
           {title ?? formatLongDate(day.date)}
         </Text>
         <Badge

@@ -4,6 +4,7 @@ export const today = {
   next: 'Next',
   until: 'until {{time}}',
   ownDay: 'Your day',
+  ownName: 'You',
   upNext: 'Up next',
   laterToday: 'Later today',
   activities: 'Clubs and events',

@@ -6,6 +6,7 @@ export const today: typeof english = {
   next: 'Sigue',
   until: 'hasta {{time}}',
   ownDay: 'Tu día',
+  ownName: 'Tú',
   upNext: 'A continuación',
   laterToday: 'Más tarde',
   activities: 'Clubes y eventos',

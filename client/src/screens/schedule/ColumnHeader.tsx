@@ -3,7 +3,7 @@ import { getSpecialBellSchedule } from '@bellpack/domain/today/specialBellSchedu
 import type { WeekColumn } from '@bellpack/domain/week/weekColumns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../formatting/useFormatters';
@@ -35,38 +35,40 @@ export function ColumnHeader({
   const textWidth = width - 2 * HORIZONTAL_MARGIN;
 
   return (
-    <Pressable
-      role="button"
-      aria-label={[
-        formatLongDate(date),
-        isToday && t('common:dates.today'),
-        dayType,
-        specialSchedule?.name,
-        day?.note,
-      ]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => navigation.navigate('Bells', { date })}
-      className="min-h-11 flex-1 items-center border-l border-surface pb-1 active:opacity-60"
-    >
-      <Text variant="secondary" weight="semibold" color={dateColor} className="mb-0.5 text-center">
-        {formatWeekday(getWeekday(date), 'short')}
-        {width < SINGLE_LINE_DATE_WIDTH * fontScale ? '\n' : ' '}
-        <Text variant="secondary" weight={isToday ? 'bold' : 'regular'} color={dateColor}>
-          {Number(date.slice(8))}
+    <View style={{ width }}>
+      <Pressable
+        role="button"
+        aria-label={[
+          formatLongDate(date),
+          isToday && t('common:dates.today'),
+          dayType,
+          specialSchedule?.name,
+          day?.note,
+        ]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => navigation.navigate('Bells', { date })}
+        className="min-h-11 grow items-center border-l border-surface pb-1 active:opacity-60"
+      >
+        <Text variant="secondary" weight="semibold" color={dateColor} className="mb-0.5 text-center">
+          {formatWeekday(getWeekday(date), 'short')}
+          {width < SINGLE_LINE_DATE_WIDTH * fontScale ? '\n' : ' '}
+          <Text variant="secondary" weight={isToday ? 'bold' : 'regular'} color={dateColor}>
+            {Number(date.slice(8))}
+          </Text>
         </Text>
-      </Text>
-      <FittedText text={dayType} width={textWidth} maxLineCount={2} prefersOneLine textAlign="center" />
-      {specialSchedule && (
-        <FittedText
-          text={specialSchedule.name}
-          width={textWidth}
-          maxLineCount={2}
-          prefersOneLine
-          textAlign="center"
-          color="primary"
-        />
-      )}
-    </Pressable>
+        <FittedText text={dayType} width={textWidth} maxLineCount={2} prefersOneLine textAlign="center" />
+        {specialSchedule && (
+          <FittedText
+            text={specialSchedule.name}
+            width={textWidth}
+            maxLineCount={2}
+            prefersOneLine
+            textAlign="center"
+            color="primary"
+          />
+        )}
+      </Pressable>
+    </View>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { FittedText } from './FittedText';
 import { GridBlock } from './GridBlock';
-import type { GridMetrics } from './gridMetrics';
+import { getColumnWidth, type GridMetrics } from './gridMetrics';
 import { PastOverlay } from './PastOverlay';
 
 const NOTE_MARGIN = 3;
@@ -17,26 +17,32 @@ interface DayColumnProps {
   studentId?: string;
 }
 
-export function DayColumn({
-  column: { date, day, blocks },
-  metrics,
-  studentId,
-}: DayColumnProps): ReactElement {
+export function DayColumn({ column, metrics, studentId }: DayColumnProps): ReactElement {
+  const { date, day, blocks } = column;
+  const width = getColumnWidth(column, metrics);
+
   return (
-    <View style={{ width: metrics.columnWidth, height: metrics.height }}>
+    <View style={{ width, height: metrics.height }}>
       <View className="absolute -top-3 bottom-0 w-px bg-surface" />
       {day?.status === 'closed' && day.note ? (
         <View aria-hidden className="items-center pt-2">
           <FittedText
             text={day.note}
-            width={metrics.columnWidth - 2 * NOTE_MARGIN}
+            width={width - 2 * NOTE_MARGIN}
             maxLineCount={MAX_NOTE_LINE_COUNT}
             textAlign="center"
           />
         </View>
       ) : null}
       {layOutBlocks(blocks).map((layout, index) => (
-        <GridBlock key={index} layout={layout} date={date} metrics={metrics} studentId={studentId} />
+        <GridBlock
+          key={index}
+          layout={layout}
+          columnWidth={width}
+          date={date}
+          metrics={metrics}
+          studentId={studentId}
+        />
       ))}
       <PastOverlay date={date} metrics={metrics} />
     </View>

@@ -19,17 +19,18 @@ const HORIZONTAL_PADDING_RATIO = 0.05;
 interface GridBlockProps {
   layout: BlockLayout<WeekBlock>;
   date: CalendarDate;
+  columnWidth: number;
   metrics: GridMetrics;
   studentId?: string;
 }
 
-export function GridBlock({ layout, date, metrics, studentId }: GridBlockProps): ReactElement {
+export function GridBlock({ layout, date, columnWidth, metrics, studentId }: GridBlockProps): ReactElement {
   const { block, subcolumnIndex, subcolumnCount } = layout;
   const { t } = useTranslation('today');
   const { formatLongDate, formatRoom, formatShortTime, formatTimeRange } = useFormatters();
   const { title, room, color, isTimeConfirmed, openDetail } = useBlockContent(block, date, studentId);
 
-  const subcolumnWidth = (metrics.columnWidth - BLOCK_GAP) / subcolumnCount;
+  const subcolumnWidth = (columnWidth - BLOCK_GAP) / subcolumnCount;
   const width = subcolumnWidth - BLOCK_GAP;
   const height = Math.max(
     getDurationMinutes(block) * metrics.minuteHeight,

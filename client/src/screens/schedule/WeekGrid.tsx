@@ -9,7 +9,7 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { useAdapters } from '../../providers/AdaptersProvider';
 import { ColumnHeader } from './ColumnHeader';
 import { DayColumn } from './DayColumn';
-import { calculateGridMetrics, getTimeOffset } from './gridMetrics';
+import { calculateGridMetrics, getColumnWidth, getTimeOffset } from './gridMetrics';
 import { HourGutter } from './HourGutter';
 import type { WeekViewProps } from './weekViewProps';
 
@@ -40,7 +40,7 @@ export function WeekGrid({ columns, studentId, notices }: WeekViewProps): ReactE
     <>
       <View className="flex-row" style={{ paddingLeft: metrics.gutterWidth }}>
         {columns.map((column) => (
-          <ColumnHeader key={column.date} column={column} width={metrics.columnWidth} />
+          <ColumnHeader key={column.date} column={column} width={getColumnWidth(column, metrics)} />
         ))}
       </View>
       <ScrollView ref={scrollViewRef} refreshControl={refreshControl} onLayout={revealNowLine}>

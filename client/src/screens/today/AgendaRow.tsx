@@ -14,13 +14,14 @@ interface AgendaRowProps {
   item: AgendaItem;
   date: CalendarDate;
   studentId?: string;
+  badge?: string;
 }
 
-export function AgendaRow({ item, date, studentId }: AgendaRowProps): ReactElement {
+export function AgendaRow({ item, date, studentId, badge }: AgendaRowProps): ReactElement {
   const { formatTimeRange } = useFormatters();
   const { title, room, remark } = useItemTexts(item);
   const handlePress = useItemPressHandler(item, date, studentId);
-  const content = { title, subtitle: joinDetails(formatTimeRange(item), room, remark) };
+  const content = { title, subtitle: joinDetails(formatTimeRange(item), room, remark), badge };
 
   if (item.kind === 'class') {
     return <ListRow {...content} leading={<ColorBar color={item.entry.color} />} onPress={handlePress} />;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DayHeading } from '../../components/calendar/DayHeading';
@@ -14,6 +15,7 @@ export function NextSchoolDaySection({
   student,
   isOneOfSeveral,
 }: PersonDayProps): ReactElement | null {
+  const { t } = useTranslation('today');
   const { formatRelativeDate } = useFormatters();
   const { today, nextSchoolDay } = useDayState(schoolData, student?.rosterEntryId);
   if (!nextSchoolDay) return null;
@@ -23,7 +25,10 @@ export function NextSchoolDaySection({
     <View className="gap-2">
       <DayHeading
         day={nextSchoolDay}
-        title={joinDetails(formatRelativeDate(date, today.date), isOneOfSeveral && student?.name)}
+        title={joinDetails(
+          formatRelativeDate(date, today.date),
+          isOneOfSeveral && (student?.name ?? t('ownName')),
+        )}
       />
       <ListSection>
         {items.map((item, index) => (

@@ -107,7 +107,9 @@ describe('the day', () => {
 
     await launchApp(phone);
 
-    expect(await findButton('Studio Art, 11:40 AM – 1:45 PM · Time not confirmed')).toBeOnTheScreen();
+    expect(
+      await findButton('Studio Art, 11:40 AM – 1:45 PM · Room 12 · Time not confirmed'),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -1,8 +1,10 @@
+import { convertToLocalDateTime } from '@bellpack/domain/time/timezone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListSection } from '../../components/lists/ListSection';
 import { joinDetails } from '../../formatting/joinDetails';
+import { useNow } from '../../hooks/useNow';
 import { AgendaRow } from './AgendaRow';
 import type { PersonDayProps } from './personDayProps';
 import { useDayState } from './useDayState';
@@ -10,15 +12,17 @@ import { useDayState } from './useDayState';
 export function UpNextSection({ schoolData, student, isOneOfSeveral }: PersonDayProps): ReactElement | null {
   const { t } = useTranslation('today');
   const { today, countdown, remainingItems } = useDayState(schoolData, student?.rosterEntryId);
+  const currentTime = convertToLocalDateTime(useNow('minute'), schoolData.school.timezone).time;
   if (remainingItems.length === 0) return null;
 
   const title = t(countdown?.target === 'end' ? 'upNext' : 'laterToday');
   return (
-    <ListSection title={joinDetails(title, isOneOfSeveral && student?.name)}>
+    <ListSection title={joinDetails(title, isOneOfSeveral && (student?.name ?? t('ownName')))}>
       {remainingItems.map((item) => (
         <AgendaRow
           key={today.items.indexOf(item)}
           item={item}
+          badge={item.start <= currentTime ? t('now') : undefined}
           date={today.date}
           studentId={student?.rosterEntryId}
         />
