@@ -1,6 +1,5 @@
 import { groupUpcomingEvents } from '@bellpack/domain/events/upcomingEvents';
-import type { SchoolEvent } from '@bellpack/domain/models/event';
-import { addCalendarDays, type CalendarDate } from '@bellpack/domain/time/calendarDate';
+import { addCalendarDays } from '@bellpack/domain/time/calendarDate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,23 +9,20 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { SyncFooter } from '../../components/feedback/SyncFooter';
 import { TimezoneBanner } from '../../components/feedback/TimezoneBanner';
 import { GroupedList } from '../../components/lists/GroupedList';
-import { ListRow } from '../../components/lists/ListRow';
 import { Text } from '../../components/text/Text';
-import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useNow } from '../../hooks/useNow';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
-import { useAppNavigation } from '../../routes/navigation';
+import { DayEventRow } from '../today/DayEventRow';
 import { useEventFormatters } from './useEventFormatters';
 import { useListedEvents } from './useListedEvents';
 
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation('events');
-  const navigation = useAppNavigation();
-  const { formatFullDate, formatRelativeDate, formatRoom } = useFormatters();
-  const { formatDay, formatTimesOnDate } = useEventFormatters();
+  const { formatFullDate, formatRelativeDate } = useFormatters();
+  const { formatDay } = useEventFormatters();
   const getErrorMessage = useErrorMessage();
   const { timezone } = useActiveSchool().schoolData.school;
   const now = useNow('minute');
@@ -37,17 +33,6 @@ export function EventsScreen(): ReactElement {
     title: date <= addCalendarDays(today, 1) ? formatRelativeDate(date, today) : formatDay(date),
     items: events.map((event) => ({ event, date })),
   }));
-
-  function renderEvent({ event, date }: { event: SchoolEvent; date: CalendarDate }): ReactElement {
-    return (
-      <ListRow
-        icon="calendar-star"
-        title={event.title}
-        subtitle={joinDetails(formatTimesOnDate(event, date), formatRoom(event.location))}
-        onPress={() => navigation.navigate('EventDetail', { eventId: event.id, date })}
-      />
-    );
-  }
 
   const footer = (
     <>
@@ -71,7 +56,7 @@ export function EventsScreen(): ReactElement {
     <GroupedList
       sections={sections}
       getItemKey={({ event }) => event.id}
-      renderItem={renderEvent}
+      renderItem={({ event, date }) => <DayEventRow event={event} date={date} />}
       header={<TimezoneBanner />}
       footer={footer}
       emptyState={
