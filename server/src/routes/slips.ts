@@ -1,8 +1,11 @@
 import { slipEndpoints } from '@bellpack/domain/api/slips';
 
 import { defineRoute } from '../http/route';
-import { createSlipsPdf } from '../services/slips/createSlipsPdf';
 
 export const slipRoutes = [
-  defineRoute('admin', slipEndpoints.createSlips, (context, { body }) => createSlipsPdf(context, body)),
+  defineRoute('admin', slipEndpoints.createSlips, async (context, { body }) => {
+    // pdfkit is slow to load, and only this route needs it.
+    const { createSlipsPdf } = await import('../services/slips/createSlipsPdf');
+    return createSlipsPdf(context, body);
+  }),
 ];

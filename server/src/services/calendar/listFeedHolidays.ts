@@ -12,7 +12,7 @@ export async function listFeedHolidays(context: SchoolContext): Promise<FeedHoli
   const today = getLocalDate(context.clock.getNow(), context.timezone);
   const year = Number(today.slice(0, 4));
   const calendar = await loadSchoolCalendar(context, { startsOn: today, endsOn: MAX_CALENDAR_DATE });
-  const holidays = listHolidays(calendar.school, [year - 1, year, year + 1]);
+  const holidays = await listHolidays(calendar.school, [year - 1, year, year + 1]);
   const defaultCalendar = { ...calendar, calendarDays: [] };
 
   return calendar.calendarDays.flatMap((calendarDay) => {

@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 import { ApiError } from '../../http/apiError';
 import { imageMessages } from '../../messages/images';
 
@@ -16,19 +14,14 @@ export interface EncodedImage {
   bytes: Buffer;
 }
 
-// sharp's other decoders, such as SVG, never see an upload.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
-});
-sharp.cache(false);
-
 /** Re-encodes a JPEG, PNG or WebP upload upright, scaled down and without metadata. Throws `invalid_file` for anything else. */
 export async function encodeImage(
   upload: Uint8Array,
   purpose: keyof typeof ENCODINGS,
 ): Promise<EncodedImage> {
   const { maxSize, format } = ENCODINGS[purpose];
+  // sharp is slow to load, and few requests need it.
+  const { sharp } = await import('./restrictedSharp');
   try {
     const bytes = await sharp(upload, {
       limitInputPixels: MAX_INPUT_MEGAPIXELS * 1_000_000,

@@ -22,7 +22,7 @@ export async function createSchool(
   newSchool: NewSchool,
   adminEmail: string,
 ): Promise<{ schoolId: string }> {
-  assertKnownHolidayRegion(newSchool);
+  await assertKnownHolidayRegion(newSchool);
 
   return runInTransaction(context, async (transaction) => {
     const school = requireRow(

@@ -1,5 +1,5 @@
 import { addCalendarDays, type CalendarDate } from '@bellpack/domain/time/calendarDate';
-import Holidays from 'date-holidays';
+import type Holidays from 'date-holidays';
 import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { ApiError } from '../../http/apiError';
@@ -19,17 +19,23 @@ export interface Holiday {
   name: string;
 }
 
+/** date-holidays is slow to load, and few requests and commands need it. */
+async function createFeed(): Promise<Holidays> {
+  const { default: HolidayFeed } = await import('date-holidays');
+  return new HolidayFeed();
+}
+
 /** Returns region names by region code. */
-export function getHolidayRegions(countryCode: string): Record<string, string> {
-  return new Holidays().getStates(countryCode) ?? {};
+export async function getHolidayRegions(countryCode: string): Promise<Record<string, string>> {
+  return (await createFeed()).getStates(countryCode) ?? {};
 }
 
 /** date-holidays accepts an unknown region and returns the country's holidays, so this checks the codes. */
-export function assertKnownHolidayRegion({ countryCode, regionCode }: HolidayRegion): void {
-  if (!Object.hasOwn(new Holidays().getCountries(), countryCode)) {
+export async function assertKnownHolidayRegion({ countryCode, regionCode }: HolidayRegion): Promise<void> {
+  if (!Object.hasOwn((await createFeed()).getCountries(), countryCode)) {
     throw new ApiError('validation_failed', holidayMessages.unknownCountry(countryCode), 'countryCode');
   }
-  if (regionCode !== null && !Object.hasOwn(getHolidayRegions(countryCode), regionCode)) {
+  if (regionCode !== null && !Object.hasOwn(await getHolidayRegions(countryCode), regionCode)) {
     throw new ApiError(
       'validation_failed',
       holidayMessages.unknownRegion(regionCode, countryCode),
@@ -39,11 +45,12 @@ export function assertKnownHolidayRegion({ countryCode, regionCode }: HolidayReg
 }
 
 /** Returns one item for each whole date of the public and school holidays of `years`. A half day is omitted. */
-export function listHolidays({ countryCode, regionCode }: HolidayRegion, years: number[]): Holiday[] {
-  const feed = new Holidays(
-    { country: countryCode, state: regionCode ?? undefined },
-    { types: ['public', 'school'] },
-  );
+export async function listHolidays(
+  { countryCode, regionCode }: HolidayRegion,
+  years: number[],
+): Promise<Holiday[]> {
+  const feed = await createFeed();
+  feed.init({ country: countryCode, state: regionCode ?? undefined }, { types: ['public', 'school'] });
   const namesByDate = new Map<CalendarDate, string>();
   for (const holiday of years.flatMap((year) => feed.getHolidays(year))) {
     const durationHours = differenceInHours(holiday.end, holiday.start);

@@ -14,7 +14,7 @@ export async function refreshSchoolHolidays(context: ServiceContext, schoolId: s
     await db.select().from(schools).where(eq(schools.id, schoolId)).for('no key update'),
   );
   const firstYear = clock.getNow().getUTCFullYear() - 1;
-  const holidays = listHolidays(school, [firstYear, firstYear + 1, firstYear + 2]);
+  const holidays = await listHolidays(school, [firstYear, firstYear + 1, firstYear + 2]);
 
   const isSchoolDay = eq(calendarDays.schoolId, schoolId);
   const feedDays = await db

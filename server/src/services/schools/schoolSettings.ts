@@ -17,7 +17,7 @@ import { refreshSchoolHolidays } from './refreshHolidays';
 
 export async function getSchoolSettings(context: SchoolContext): Promise<SchoolSettings> {
   const school = await getSchool(context);
-  const regions = Object.entries(getHolidayRegions(school.countryCode))
+  const regions = Object.entries(await getHolidayRegions(school.countryCode))
     .map(([code, name]) => ({ code, name }))
     .sort((first, second) => first.name.localeCompare(second.name, context.language));
   return { ...school, regions };
@@ -49,7 +49,7 @@ export function updateSchoolSettings(context: SchoolContext, input: SchoolSettin
   return runAdminTransaction(context, async (transaction) => {
     const school = await getSchool(transaction);
     assertVersion(school, input.version);
-    assertKnownHolidayRegion({ countryCode: school.countryCode, regionCode: input.regionCode });
+    await assertKnownHolidayRegion({ countryCode: school.countryCode, regionCode: input.regionCode });
 
     await transaction.db
       .update(schools)
