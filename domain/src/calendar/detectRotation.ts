@@ -4,6 +4,9 @@ import { getWeekday } from '../time/calendarDate';
 import { MIN_ROTATION_LENGTH } from './calendarInputs';
 import { findMostFrequent } from './findMostFrequent';
 
+// Kept rotations and restarts cause a few mismatches. More mean a pattern that repeats a day type, such as AABB.
+const MAX_MISMATCH_RATIO = 0.25;
+
 /** Distinct day types in the order that they repeat. */
 export type Rotation = readonly string[];
 
@@ -59,5 +62,6 @@ export function detectRotation(openDays: readonly CalendarDay[], dayType: string
   const cycle = findCycle(openDays, dayType);
   if (!cycle) return null;
   const days = filterRotationDays(openDays, cycle);
-  return countWeeklyMismatches(days) < countRotationMismatches(days, cycle) ? null : cycle;
+  const maxMismatchCount = Math.min(countWeeklyMismatches(days), days.length * MAX_MISMATCH_RATIO);
+  return countRotationMismatches(days, cycle) <= maxMismatchCount ? cycle : null;
 }

@@ -124,6 +124,10 @@ describe('shifts nothing', () => {
     expect(planRotationShift(source, TUESDAY)).toEqual([]);
   });
 
+  it.each(['ABBA', 'ABAC'])('in the rotation %s, which repeats a day type', (pattern) => {
+    expect(planRotationShift(fillSemester([...pattern]), TUESDAY)).toEqual([]);
+  });
+
   it.each(['ABABA', 'CABAB', 'ABCDE'])('in the weekly pattern %s', (pattern) => {
     const source = fillSemester([...pattern], [buildClosedDay('2027-02-11')], { kind: 'weekly' });
 

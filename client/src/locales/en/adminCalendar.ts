@@ -32,6 +32,7 @@ export const adminCalendar = {
       'Closes {{count}} school days. Later days keep their day types until you fill the rotation again.',
     editedCount_one: 'Changes {{count}} school day. Weekends, holidays and breaks stay closed.',
     editedCount_other: 'Changes {{count}} school days. Weekends, holidays and breaks stay closed.',
+    noSchoolDays: 'These dates have no school day',
     reset: 'Reset to the default',
     resetTitle: 'Reset {{dates}}?',
     resetMessage: 'Day types, special bells, notes and breaks are removed. Public holidays come back.',

@@ -36,6 +36,7 @@ export const adminCalendar: typeof english = {
       'Cambia {{count}} día de clases. Los fines de semana, feriados y vacaciones siguen sin clases.',
     editedCount_other:
       'Cambian {{count}} días de clases. Los fines de semana, feriados y vacaciones siguen sin clases.',
+    noSchoolDays: 'En estas fechas no hay clases',
     reset: 'Restablecer',
     resetTitle: '¿Restablecer {{dates}}?',
     resetMessage:

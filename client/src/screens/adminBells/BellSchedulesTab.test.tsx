@@ -1,6 +1,7 @@
 import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '../../routes/navigation';
 import { launchAdminTab } from '../../testing/adminCalendarFixtures';
 import { answerConfirmation, fillField, pickDateOrTime, pressControl } from '../../testing/screenActions';
 
@@ -170,4 +171,12 @@ it('keeps the form offline and saves it after reconnecting', async () => {
   await saveForm();
 
   expect(await screen.findByText('Short day')).toBeOnTheScreen();
+});
+
+it('links to the bells import', async () => {
+  await launchAdminTab('bells');
+
+  await pressControl('Import a bells file');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Import', params: { kind: 'bells' } });
 });

@@ -1,6 +1,7 @@
 import { calendarEndpoints } from '@bellpack/domain/api/calendar';
 import { screen } from '@testing-library/react-native';
 
+import { navigationRef } from '../../routes/navigation';
 import { launchAdminTab } from '../../testing/adminCalendarFixtures';
 import { answerConfirmation, fillField, pickDateOrTime, pressControl } from '../../testing/screenActions';
 import type { TestPhone } from '../../testing/testPhone';
@@ -96,4 +97,12 @@ describe('holidays', () => {
 
     expect(await screen.findByText('Jan 18, 2027 · No school')).toBeOnTheScreen();
   });
+});
+
+it('links to the calendar import', async () => {
+  await launchAdminTab('calendar');
+
+  await pressControl('Import a calendar file');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Import', params: { kind: 'calendar' } });
 });

@@ -48,10 +48,20 @@ export function DateRangeForm({ calendar, firstDate, isBreak }: DateRangeFormPro
   const [startsOn, endsOn, noSchool] = useWatch({ control, name: ['startsOn', 'endsOn', 'noSchool'] });
   const range = editedRangeSchema.safeParse({ startsOn, endsOn }).data;
 
+  async function handleSubmit(values: DayEdit): Promise<boolean> {
+    // The API would treat a range of one day off as a request to open it.
+    if (!values.noSchool && listOpenDays(calendar, values).length === 0) {
+      form.setError('endsOn', { message: t('days.noSchoolDays') });
+      return false;
+    }
+    await saveEdit(buildRangeEdit(values, calendar.school));
+    return true;
+  }
+
   return (
     <FormScreen
       form={form}
-      onSubmit={(values) => saveEdit(buildRangeEdit(values, calendar.school))}
+      onSubmit={handleSubmit}
       destructiveAction={range && !isBreak ? buildResetAction(range) : undefined}
     >
       <FieldRow>

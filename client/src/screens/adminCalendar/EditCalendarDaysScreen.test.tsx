@@ -92,3 +92,14 @@ it("changes a range's bells and keeps its day types and days off", async () => {
   expect(await screen.findByLabelText(/^Tuesday, Jan 19, B day.*Half day/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Monday, Jan 18, No school/)).toBeOnTheScreen();
 });
+
+it('refuses a range that is only a holiday', async () => {
+  await launchAdminTab('calendar');
+
+  await pressControl('Edit several days');
+  await pickDateOrTime('First day', '2027-01-18');
+  await pickDateOrTime('Last day', '2027-01-18');
+  await pressControl('Save');
+
+  expect(await screen.findByText('These dates have no school day')).toBeOnTheScreen();
+});

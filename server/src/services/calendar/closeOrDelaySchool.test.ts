@@ -1,4 +1,5 @@
 import { calendarEndpoints } from '@bellpack/domain/api/calendar';
+import { deviceEndpoints } from '@bellpack/domain/api/devices';
 import { describe, expect, it } from 'vitest';
 
 import { createCalendarFixture } from '../../testing/calendarFixture';
@@ -52,6 +53,21 @@ describe('closing school', () => {
       });
     },
   );
+
+  it("pushes the announcement and a silent sync request to a student's phone", async () => {
+    const fixture = await createCalendarFixture(server);
+    const pushToken = 'ab'.repeat(32);
+    await server.runDelayedJobs();
+    await fixture.student.callEndpoint(deviceEndpoints.registerDevice, {
+      body: { pushToken, platform: 'ios', language: 'en' },
+    });
+
+    await sendClosure(fixture, TUESDAY, SHIFT);
+    await server.runDelayedJobs();
+
+    const alerts = server.pushGateway.listPushes(pushToken).map(({ message }) => message.alert);
+    expect(alerts).toEqual(expect.arrayContaining([expect.objectContaining(announcement), null]));
+  });
 
   it('carries the missed day type over two snow days', async () => {
     const fixture = await createCalendarFixture(server);
