@@ -1,4 +1,6 @@
-import { type ReactElement, useSyncExternalStore } from 'react';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactElement, useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { AppErrorBoundary } from './components/feedback/AppErrorBoundary';
@@ -9,15 +11,23 @@ import { RefusalNotifier } from './providers/RefusalNotifier';
 import { ThemeProvider } from './providers/ThemeProvider';
 import { RootNavigator } from './routes/RootNavigator';
 import type { Services } from './services/createServices';
+import { FONT_ASSETS } from './theme/fonts';
 
 export function App({ services }: { services: Services }): ReactElement | null {
   const { store, preferences } = services;
   const isLoaded = useStore(store, (state) => state.isLoaded);
   const theme = useStore(store, (state) => state.preferences.theme);
   const language = useSyncExternalStore(store.subscribe, preferences.getLanguage);
+  const [hasLoadedFonts, fontError] = useFonts(FONT_ASSETS);
+  // After a font error, text falls back to the system font.
+  const isReady = isLoaded && (hasLoadedFonts || fontError !== null);
 
   // The splash screen stays until the first frame can show cached data in the saved theme.
-  if (!isLoaded) return null;
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
 
   return (
     <DataProviders services={services}>

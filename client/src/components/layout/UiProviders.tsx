@@ -1,33 +1,19 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useFonts } from 'expo-font';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { FONT_ASSETS } from '../../theme/fonts';
 import { ToastHost } from '../feedback/ToastHost';
+import { SheetProvider } from '../sheets/SheetProvider';
 
 /** Sheets render in a portal here, so a provider that their content reads must be an ancestor of this one. */
-export function UiProviders({ children }: { children: ReactNode }): ReactElement | null {
-  const [hasLoadedFonts, fontError] = useFonts(FONT_ASSETS);
-  // After a font error, text falls back to the system font.
-  const isReady = hasLoadedFonts || fontError !== null;
-
-  useEffect(() => {
-    if (isReady) hideSplashScreen();
-  }, [isReady]);
-
-  if (!isReady) return null;
+export function UiProviders({ children }: { children: ReactNode }): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <View className="flex-1 overflow-hidden">
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-          </View>
+        {/* Preloading opens a hidden keyboard during an iOS launch, and most launches involve no typing. */}
+        <KeyboardProvider preload={false}>
+          <SheetProvider>{children}</SheetProvider>
           <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>
