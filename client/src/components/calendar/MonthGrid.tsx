@@ -64,7 +64,12 @@ export function MonthGrid({
           accessibilityLabel={t('dates.previousMonth')}
           onPress={() => onMonthChange(getMonthStart(month, -1))}
         />
-        <Text variant="label" accessibilityRole="header" aria-live="polite" className="flex-1 text-center">
+        <Text
+          variant="label"
+          accessibilityRole="header"
+          accessibilityLiveRegion="polite"
+          className="flex-1 text-center"
+        >
           {formatMonth(month)}
         </Text>
         <IconButton

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { Icon, type IconName } from '../icons/Icon';
+import { useBottomInset } from '../layout/useBottomInset';
 import { Text } from '../text/Text';
 import type { ToastType } from './showToast';
 
@@ -29,6 +29,7 @@ const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
 };
 
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  // The library's own keyboard avoidance works only on iOS.
+  const bottomOffset = useBottomInset() + BOTTOM_OFFSET;
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />;
 }

@@ -38,7 +38,7 @@ export function StepperField<Values extends FieldValues, Output>({
           isDisabled={currentValue <= minimum}
           onPress={() => onChange(Math.max(minimum, currentValue - step))}
         />
-        <Text variant="label" aria-live="polite" className="flex-1 text-center">
+        <Text variant="label" accessibilityLiveRegion="polite" className="flex-1 text-center">
           {formatValue(currentValue)}
         </Text>
         <IconButton

@@ -1,11 +1,14 @@
 import { type ReactElement, type Ref, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/fonts';
 import { Text } from '../text/Text';
 import { getBorderClass } from './borderClass';
 
 const CODE_LENGTH = 6;
+
+/** Android's default keyboard composes words, and repeats the letters that the app converts to uppercase. */
+const ALPHANUMERIC_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 export interface CodeInputProps {
   accessibilityLabel: string;
@@ -68,9 +71,10 @@ export function CodeInput({
         autoComplete="one-time-code"
         autoCorrect={false}
         caretHidden
-        keyboardType={isNumeric ? 'number-pad' : 'ascii-capable'}
-        // iOS delivers no touch to a view whose opacity is 0.01 or less.
-        className="absolute inset-0 text-transparent opacity-[0.02]"
+        keyboardType={isNumeric ? 'number-pad' : ALPHANUMERIC_KEYBOARD_TYPE}
+        // iOS delivers no touch to a view whose opacity is 0.01 or less. The text is small so that a tap
+        // on any box puts the hidden cursor after the last character.
+        className="absolute inset-0 text-[1px] text-transparent opacity-[0.02]"
       />
     </View>
   );

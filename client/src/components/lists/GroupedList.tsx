@@ -69,6 +69,7 @@ export function GroupedList<Item>({
       // A filter or a new first row must not move the scroll position.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomInset }}
       {...listProps}
     />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/buttons/Button';
 import { AppLogo } from '../../components/display/AppLogo';
@@ -12,7 +13,6 @@ import { SubmitContext } from '../../components/forms/submitContext';
 import { TextField } from '../../components/forms/TextField';
 import { useFormSubmit } from '../../components/forms/useFormSubmit';
 import { useZodForm } from '../../components/forms/useZodForm';
-import { useBottomInset } from '../../components/layout/useBottomInset';
 import { Text } from '../../components/text/Text';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../providers/ServicesProvider';
@@ -25,7 +25,7 @@ const SUBMIT_BUTTON_CLEARANCE = 140;
 export function SignInScreen({ navigation }: AppScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');
   const { api, session } = useServices();
-  const bottomInset = useBottomInset();
+  const insets = useSafeAreaInsets();
   const expiredSessionEmail = useAppStore((state) => state.account?.user.email);
   const form = useZodForm(signInInputSchema, { email: expiredSessionEmail ?? '', password: '' });
   const submission = useFormSubmit(form, async (body) => {
@@ -36,7 +36,7 @@ export function SignInScreen({ navigation }: AppScreenProps<'SignIn'>): ReactEle
     <KeyboardAwareScrollView
       bottomOffset={SUBMIT_BUTTON_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
     >
       <View className="grow justify-center gap-4 px-4 py-6">
         <View className="items-center gap-2 pb-4">

@@ -31,6 +31,8 @@ export function ThreadContent({ thread }: { thread: ClubThread }): ReactElement 
           keyExtractor={(message) => message.id}
           renderItem={({ item }) => <MessageBubble message={item} />}
           keyboardShouldPersistTaps="handled"
+          // On Android, text in a row that has been clipped can no longer be selected.
+          removeClippedSubviews={false}
           ListHeaderComponent={<View className="h-2" />}
           ListFooterComponent={
             <Text variant="secondary" className="p-4 text-center">
