@@ -31,7 +31,7 @@ const headerSchema = z.object({
   options: importOptionsSchema,
 });
 
-export function countFileBytes(files: readonly ImportFile[]): number {
+function countFileBytes(files: readonly ImportFile[]): number {
   return files.reduce((byteCount, file) => byteCount + file.bytes.length, 0);
 }
 

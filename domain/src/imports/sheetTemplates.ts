@@ -10,7 +10,7 @@ const TEMPLATE_LINES: Record<SheetKind, Record<Language, string[]>> = {
       '100001,Example Student,9,student@example.org,Biology,2,Example Teacher,Lab 2,2,A day,,Lunch A',
     ],
     es: [
-      'Número de estudiante,Nombre completo,Grado,Correo electrónico,Curso,Sección,Docente,Salón,Periodo,Días,Periodo académico,Grupo',
+      'Número de estudiante,Nombre completo,Grado,Correo electrónico,Curso,Sección,Docente,Salón,Período,Días,Ciclo,Grupo',
       '100001,Estudiante de ejemplo,9,estudiante@example.org,Álgebra I,1,Docente de ejemplo,108,1,,,',
       '100001,Estudiante de ejemplo,9,estudiante@example.org,Biología,2,Docente de ejemplo,Lab 2,2,Día A,,Almuerzo A',
     ],
@@ -24,11 +24,11 @@ const TEMPLATE_LINES: Record<SheetKind, Record<Language, string[]>> = {
       'Late start,Period 1,10:00 AM,11:00 AM,',
     ],
     es: [
-      'Horario,Periodo,Inicio,Fin,Grupo',
-      'Normal,Periodo 1,8:25 AM,9:55 AM,',
-      'Normal,Periodo 2,11:40 AM,1:10 PM,Almuerzo A',
-      'Normal,Periodo 2,11:00 AM,12:30 PM,Almuerzo B',
-      'Entrada tarde,Periodo 1,10:00 AM,11:00 AM,',
+      'Horario,Período,Inicio,Fin,Grupo',
+      'Normal,Período 1,8:25 AM,9:55 AM,',
+      'Normal,Período 2,11:40 AM,1:10 PM,Almuerzo A',
+      'Normal,Período 2,11:00 AM,12:30 PM,Almuerzo B',
+      'Entrada tarde,Período 1,10:00 AM,11:00 AM,',
     ],
   },
   calendar: {

@@ -19,11 +19,11 @@ export const importMessages = {
   }),
   undatedTerm: (name: string) => ({
     en: `The school has no term “${name}”, and the file gives no dates for it. Its classes show all year unless you choose a term or set its dates.`,
-    es: `La escuela no tiene el periodo académico “${name}” y el archivo no indica sus fechas. Sus clases aparecerán todo el año, salvo que elijas otro o definas sus fechas.`,
+    es: `La escuela no tiene el ciclo “${name}” y el archivo no indica sus fechas. Sus clases aparecerán todo el año, salvo que elijas otro o definas sus fechas.`,
   }),
   endedTerm: (name: string) => ({
     en: `The school’s term “${name}” is over, so its classes don’t show. Set new dates if the file is for a later one.`,
-    es: `El periodo académico “${name}” ya terminó, así que sus clases no aparecen. Define fechas nuevas si el archivo es de uno posterior.`,
+    es: `El ciclo “${name}” ya terminó, así que sus clases no aparecen. Define fechas nuevas si el archivo es de uno posterior.`,
   }),
   droppedZeros: (name: string, fileNumber: string, rosterNumber: string) => ({
     en: `“${fileNumber}” is read as ${name}’s number “${rosterNumber}”, which differs only in leading zeros.`,
@@ -34,12 +34,12 @@ export const importMessages = {
     es: `Este número pertenece a ${rosterName}. Ese registro, con su cuenta y credencial, pasa a llamarse ${fileName}.`,
   }),
   missingGroup: (title: string, periodLabel: string) => ({
-    en: `“${title}” has no group, and ${periodLabel} is split by group. It shows “Time not confirmed” until you choose one.`,
-    es: `“${title}” no tiene grupo y ${periodLabel} se divide por grupos. Mostrará “Hora sin confirmar” hasta que elijas uno.`,
+    en: `${periodLabel} is split by group, and “${title}” has none of its groups. Its time isn’t confirmed until you choose one.`,
+    es: `${periodLabel} se divide por grupos y “${title}” no tiene ninguno de ellos. Su hora queda sin confirmar hasta que elijas uno.`,
   }),
   missingPeriods: (courseCount: number) => ({
     en: `Courses without a period don’t show in schedules. The file has ${courseCount}.`,
-    es: `Los cursos sin periodo no aparecen en los horarios. El archivo tiene ${courseCount}.`,
+    es: `Los cursos sin período no aparecen en los horarios. El archivo tiene ${courseCount}.`,
   }),
   reopenedDay: (date: string, note: string | null) => ({
     en: `${formatMessageDate(date, 'en')} is now a day off${note ? ` (${note})` : ''}. This import makes it a school day.`,

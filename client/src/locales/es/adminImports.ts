@@ -48,12 +48,12 @@ export const adminImports: typeof english = {
     rosterSheet: {
       title: 'Una hoja de cálculo',
       description:
-        'Una fila por estudiante y clase. Necesita Número de estudiante y Nombre, y puede incluir Grado, Correo, Curso, Sección, Docente, Salón, Periodo, Días, Periodo académico y Grupo.',
+        'Una fila por estudiante y clase. Necesita Número de estudiante y Nombre, y puede incluir Grado, Correo, Curso, Sección, Docente, Salón, Período, Días, Ciclo y Grupo.',
     },
     bellSheet: {
       title: 'Una hoja de cálculo',
       description:
-        'Una fila por periodo, con Horario, Periodo, Inicio y Fin. Agrega Grupo para turnos de almuerzo o timbres por grado.',
+        'Una fila por período, con Horario, Período, Inicio y Fin. Agrega Grupo para turnos de almuerzo o timbres por grado.',
     },
     calendarSheet: {
       title: 'Una hoja de cálculo',
@@ -97,7 +97,7 @@ export const adminImports: typeof english = {
     teachers: 'Docentes',
     courses: 'Cursos',
     enrollments: 'Inscripciones',
-    terms: 'Periodos académicos',
+    terms: 'Ciclos',
     dayTypes: 'Tipos de día',
     bellSchedules: 'Horarios de timbres',
     calendarDays: 'Días del calendario',
@@ -126,10 +126,10 @@ export const adminImports: typeof english = {
     studentNumberColumn: 'Columna del número de estudiante',
     dateOrder: 'Orden de las fechas',
     column: 'Columnas',
-    period: 'Periodos',
+    period: 'Períodos',
     day: 'Días',
     group: 'Grupos',
-    term: 'Periodos académicos',
+    term: 'Ciclos',
     bellSchedule: 'Horarios de timbres',
     allDayTitle: 'Entradas de todo el día',
     allDayTitleHint: 'Elige un título para convertir sus fechas en un tipo de día o en días sin clases.',

@@ -55,6 +55,7 @@ export function ImportFlow({ kind, selection, onChooseFiles }: ImportFlowProps):
         <ErrorState error={preview.error} onRetry={preview.refetch} />
       ) : (
         <ImportPreview
+          files={selection.files}
           report={preview.data}
           options={options}
           isUpdating={preview.isFetching}

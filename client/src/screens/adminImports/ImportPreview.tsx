@@ -1,5 +1,6 @@
 import type { ImportOptions } from '@bellpack/domain/imports/importOptions';
 import type { ImportReport } from '@bellpack/domain/imports/importReport';
+import type { ImportFile } from '@bellpack/domain/imports/importUpload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import { ProblemSection } from './ProblemSection';
 import { PromptSections } from './PromptSections';
 
 interface ImportPreviewProps {
+  files: readonly ImportFile[];
   report: ImportReport;
   options: ImportOptions;
   /** True while `report` does not yet reflect `options`. */
@@ -21,6 +23,7 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({
+  files,
   report,
   options,
   isUpdating,
@@ -30,6 +33,7 @@ export function ImportPreview({
   const { t } = useTranslation('adminImports');
   const confirmAction = useConfirm();
   const { changes, errors, warnings, missingStudents, prompts } = report;
+  const impliedFileName = files.length === 1 ? files[0]?.name : undefined;
 
   function confirmDeactivation(): Promise<boolean> {
     return confirmAction({
@@ -46,12 +50,12 @@ export function ImportPreview({
 
   return (
     <>
-      <ProblemSection severity="errors" list={errors} />
+      <ProblemSection severity="errors" list={errors} impliedFileName={impliedFileName} />
       {changes.length > 0 && <ChangeList title={t('changesTitle')} changes={changes} />}
       {changes.length === 0 && errors.count === 0 && (
         <Banner icon="check-circle-outline" title={t('noChangesTitle')} message={t('noChangesMessage')} />
       )}
-      <ProblemSection severity="warnings" list={warnings} />
+      <ProblemSection severity="warnings" list={warnings} impliedFileName={impliedFileName} />
       <PromptSections prompts={prompts} options={options} onOptionsChange={onOptionsChange} />
       <MissingStudents
         students={missingStudents}

@@ -13,9 +13,15 @@ const INITIAL_PROBLEM_COUNT = 3;
 interface ProblemSectionProps {
   severity: 'errors' | 'warnings';
   list: ProblemList;
+  /** The name of the only selected file, which the rows need not repeat. */
+  impliedFileName: string | undefined;
 }
 
-export function ProblemSection({ severity, list }: ProblemSectionProps): ReactElement | null {
+export function ProblemSection({
+  severity,
+  list,
+  impliedFileName,
+}: ProblemSectionProps): ReactElement | null {
   const { t } = useTranslation('adminImports');
   if (list.count === 0) return null;
 
@@ -32,7 +38,10 @@ export function ProblemSection({ severity, list }: ProblemSectionProps): ReactEl
             color={isError ? 'primary' : 'foreground'}
           />
         }
-        title={joinDetails(file, row !== undefined && t('row', { row }), column) || t('wholeImport')}
+        title={
+          joinDetails(file !== impliedFileName && file, row !== undefined && t('row', { row }), column) ||
+          t('wholeImport')
+        }
         subtitle={message}
       />
     );

@@ -12,7 +12,7 @@ export const bellSheetFormat: SheetFormat<BellField> = {
     ),
     defineColumn(
       'period',
-      { en: 'Period', es: 'Periodo' },
+      { en: 'Period', es: 'Período' },
       'period name, period label, class period, period number, label, block, per, pd, hour, name, bloque',
     ),
     defineColumn(

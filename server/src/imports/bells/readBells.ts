@@ -41,7 +41,7 @@ function readTime(row: TableRow<BellField>, field: 'start' | 'end'): TimeReading
 function buildPeriods(periodRows: readonly PeriodRow[]): Period[] {
   periodRows[MAX_PERIOD_COUNT]?.row.addError('period', {
     en: `A bell schedule can have at most ${MAX_PERIOD_COUNT} periods.`,
-    es: `Un horario de timbres puede tener como máximo ${MAX_PERIOD_COUNT} periodos.`,
+    es: `Un horario de timbres puede tener como máximo ${MAX_PERIOD_COUNT} períodos.`,
   });
   const results = resolvePeriodTimes(periodRows);
   return periodRows.flatMap(({ row, label, periodGroup }, index) => {

@@ -1,7 +1,7 @@
 export const NO_SCHOOL_OPTION = { target: 'No school', label: { en: 'No school', es: 'Sin clases' } };
 
 const CLOSURE_PATTERN =
-  /^(no[ _-]?school( day| for students)?|no class(es)?|(school )?closed|holiday|sin clases?|no hay (clases?|escuela)|cerrad[oa]|feriado)[.!]?(?: ?[-–—:,(] ?(?<reason>.+?)\)?)?$/i;
+  /^(no[ _-]?school( day| for students)?|no class(es)?|(school )?closed|holiday|sin clases?|no hay (clases?|escuela)|cerrad[oa]|feriado)[.!]?(?: ?[-–—:,(/] ?(?<reason>.+?)\)?)?$/i;
 /** A reason such as "seniors only" means that school is open for others. */
 const PARTIAL_CLOSURE_PATTERN =
   /\b(only|except|half|[ap]m|after|grades?|p?k|kindergarten|seniors|freshmen|elementary|solo|excepto|grados?)\b/i;

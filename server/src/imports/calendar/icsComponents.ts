@@ -6,7 +6,7 @@ import { decodeText } from '../files/decodeText';
 import { assertWithinLimit } from '../limits';
 import { FatalImportError, type ProblemLocation } from '../problemLog';
 
-const CONTENT_LINE_PATTERN = /^([\w-]+)((?:;(?:"[^"]*"|:\/\/|:(?=\d\d\))|[^";:])*)*):(.*)$/s;
+const CONTENT_LINE_PATTERN = /^([\w-]+)((?:;(?:"[^"]*"|:\/\/|:(?=\d\d\))|[^";:]){0,2000}){0,100}):(.*)$/s;
 
 export interface IcsProperty {
   name: string;
@@ -47,7 +47,7 @@ function repairSplitCharacters({ name, bytes }: ImportFile): ImportFile {
 function* readProperties(file: ImportFile): Generator<IcsProperty> {
   let lineNumber = 1;
   for (const [foldedLine] of decodeText(repairSplitCharacters(file)).matchAll(
-    /[^\n]*(?:\n[ \t][^\n]*)*\n?/g,
+    /[^\n]*(?:\n[ \t][^\n]*){0,100000}\n?/g,
   )) {
     const [, rawName, parameters = '', value = ''] =
       CONTENT_LINE_PATTERN.exec(foldedLine.replace(/\n[ \t]/g, '').trim()) ?? [];

@@ -44,7 +44,7 @@ describe('date order', () => {
 });
 
 describe('day type', () => {
-  it.each(['No school', 'NO SCHOOL.', 'no-school', 'Sin clases', 'No school - Snow'])(
+  it.each(['No school', 'NO SCHOOL.', 'no-school', 'Sin clases', 'No school - Snow', 'NO SCHOOL/Labor Day'])(
     '%s closes school',
     async (text) => {
       expect((await readRows([`2027-03-04,${text}`])).days['2027-03-04']?.noSchool).toBe(true);

@@ -6,7 +6,7 @@ import { FatalImportError } from '../problemLog';
 
 const SYSTEM_FILE_PATTERN = /(^|[/\\])(__MACOSX[/\\]|\.[^./\\]|~\$|thumbs\.db$|desktop\.ini$)/i;
 
-export function isZipArchive({ bytes }: ImportFile): boolean {
+function isZipArchive({ bytes }: ImportFile): boolean {
   return bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 0x03 || bytes[2] === 0x05);
 }
 

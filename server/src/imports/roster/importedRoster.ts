@@ -1,4 +1,4 @@
-import type { CourseMeeting } from '@bellpack/domain/models/course';
+import type { MeetingSlot } from '@bellpack/domain/schedule/courseProblems';
 import type { CalendarDate, DateRange } from '@bellpack/domain/time/calendarDate';
 
 import type { ProblemLocation } from '../problemLog';
@@ -19,8 +19,6 @@ export interface ImportedTerm {
   location: ProblemLocation;
 }
 
-export type ImportedMeeting = Omit<CourseMeeting, 'id'>;
-
 /** Null is unbounded. */
 export interface EnrollmentDates {
   startsOn: CalendarDate | null;
@@ -36,7 +34,7 @@ export interface ImportedCourse {
   room: string;
   periodGroup: string | null;
   terms: ImportedTerm[];
-  meetings: ImportedMeeting[];
+  meetings: MeetingSlot[];
   teachers: ImportedPerson[];
   enrollments: Map<ImportedPerson, EnrollmentDates>;
 }
@@ -50,10 +48,10 @@ export interface ImportedRoster {
   hasEnrollmentDates: boolean;
 }
 
-export function buildMeetingKey({ dayType, periodLabel }: ImportedMeeting): string {
+export function buildMeetingKey({ dayType, periodLabel }: MeetingSlot): string {
   return `${dayType ?? ''}\n${periodLabel}`;
 }
 
-export function listDistinctMeetings(meetings: readonly ImportedMeeting[]): ImportedMeeting[] {
+export function listDistinctMeetings(meetings: readonly MeetingSlot[]): MeetingSlot[] {
   return [...new Map(meetings.map((meeting) => [buildMeetingKey(meeting), meeting])).values()];
 }

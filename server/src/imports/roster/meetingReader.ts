@@ -1,5 +1,6 @@
 import { NO_TARGET } from '@bellpack/domain/imports/importOptions';
 import type { LocalizedText } from '@bellpack/domain/localization/localizedText';
+import type { MeetingSlot } from '@bellpack/domain/schedule/courseProblems';
 
 import { getOrInsert } from '../collections';
 import type { ImportContext } from '../importContext';
@@ -8,7 +9,7 @@ import { type ProblemLocation, quoteValue } from '../problemLog';
 import { describeExcessLength, MAX_LABEL_LENGTH, type TableRow } from '../sheets/tableRow';
 import { removeZeroFraction } from '../values/cleanText';
 import { buildLabelKey, createLabelMatcher, type LabelMatcher } from '../values/labels';
-import { type ImportedMeeting, listDistinctMeetings } from './importedRoster';
+import { listDistinctMeetings } from './importedRoster';
 import { expandWeekdayLetters, parsePeriodExpressions, splitDays, splitPeriods } from './meetingSyntax';
 
 type MeetingLabelKind = 'period' | 'day' | 'group';
@@ -17,7 +18,7 @@ type MeetingLabelKind = 'period' | 'day' | 'group';
 export type SchoolLabels = Record<MeetingLabelKind, string[]>;
 
 const NO_TARGET_LABELS: Record<MeetingLabelKind, LocalizedText> = {
-  period: { en: 'No period', es: 'Sin periodo' },
+  period: { en: 'No period', es: 'Sin período' },
   day: { en: 'Every day', es: 'Todos los días' },
   group: { en: 'No group', es: 'Sin grupo' },
 };
@@ -25,7 +26,7 @@ const NO_TARGET_LABELS: Record<MeetingLabelKind, LocalizedText> = {
 const UNMATCHED_LABEL_MESSAGES: Record<MeetingLabelKind, (label: string) => LocalizedText> = {
   period: (label) => ({
     en: `No bell schedule has the period ${label}. It is imported as written, and its classes show once one does.`,
-    es: `Ningún horario de timbres tiene el periodo ${label}. Se importa tal cual y sus clases aparecerán cuando alguno lo tenga.`,
+    es: `Ningún horario de timbres tiene el período ${label}. Se importa tal cual y sus clases aparecerán cuando alguno lo tenga.`,
   }),
   day: (label) => ({
     en: `${label} is a new day type. Its classes show only on calendar days of that type.`,
@@ -33,7 +34,7 @@ const UNMATCHED_LABEL_MESSAGES: Record<MeetingLabelKind, (label: string) => Loca
   }),
   group: (label) => ({
     en: `No bell schedule has the group ${label}. It is imported as written, and its classes don’t show in periods split by group.`,
-    es: `Ningún horario de timbres tiene el grupo ${label}. Se importa tal cual y sus clases no aparecen en los periodos divididos por grupo.`,
+    es: `Ningún horario de timbres tiene el grupo ${label}. Se importa tal cual y sus clases no aparecen en los períodos divididos por grupo.`,
   }),
 };
 
@@ -42,7 +43,7 @@ export class MeetingReader {
   private readonly matchers: Record<MeetingLabelKind, LabelMatcher>;
   private readonly labelsByText = new Map<string, string>();
   private readonly unmatchedLabelsByKey = new Map<string, string>();
-  private readonly meetingsByText = new Map<string, ImportedMeeting[]>();
+  private readonly meetingsByText = new Map<string, MeetingSlot[]>();
 
   constructor(
     private readonly schoolLabels: SchoolLabels,
@@ -62,7 +63,7 @@ export class MeetingReader {
     row: TableRow<Field>,
     periodField: Field,
     daysField?: Field,
-  ): ImportedMeeting[] {
+  ): MeetingSlot[] {
     const periodCell = removeZeroFraction(row.getText(periodField));
     const daysCell = daysField ? removeZeroFraction(row.getText(daysField)) : '';
     return getOrInsert(this.meetingsByText, `${periodCell}\n${daysCell}`, () => {

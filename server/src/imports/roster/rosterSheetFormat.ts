@@ -35,7 +35,7 @@ const columns = [
   defineColumn(
     'course',
     { en: 'Course', es: 'Curso' },
-    'course name, course title, class name, class title, subject, class, nombre del curso, materia, asignatura, clase',
+    'course name, course title, class name, class title, course description, subject, class, nombre del curso, materia, asignatura, clase',
   ),
   defineColumn(
     'section',
@@ -45,7 +45,7 @@ const columns = [
   defineColumn(
     'teacher',
     { en: 'Teacher', es: 'Docente' },
-    'teacher name, teachers, primary teacher, instructor, instructor name, staff name, maestro, maestra, profesor, profesora',
+    'teacher name, teachers, primary teacher, instructor, instructor name, staff name, teacher last name, maestro, maestra, profesor, profesora',
   ),
   defineColumn(
     'room',
@@ -54,7 +54,7 @@ const columns = [
   ),
   defineColumn(
     'period',
-    { en: 'Period', es: 'Periodo' },
+    { en: 'Period', es: 'Período' },
     'expression, periods, class period, period number, period name, exp, per, pd, block, hour, bloque',
   ),
   defineColumn(
@@ -64,20 +64,16 @@ const columns = [
   ),
   defineColumn(
     'term',
-    { en: 'Term', es: 'Periodo académico' },
-    'term name, terms, semester, trimester, quarter, marking period, sem, semestre, trimestre, ciclo',
+    { en: 'Term', es: 'Ciclo' },
+    'term name, terms, semester, trimester, quarter, marking period, sem, semestre, trimestre, período académico',
   ),
   defineColumn(
     'group',
     { en: 'Group', es: 'Grupo' },
     'period group, lunch group, lunch wave, lunch, wave, almuerzo',
   ),
-  defineColumn(
-    'termStart',
-    { en: 'Term start', es: 'Inicio del periodo académico' },
-    'term start date, term begin date',
-  ),
-  defineColumn('termEnd', { en: 'Term end', es: 'Fin del periodo académico' }, 'term end date'),
+  defineColumn('termStart', { en: 'Term start', es: 'Inicio del ciclo' }, 'term start date, term begin date'),
+  defineColumn('termEnd', { en: 'Term end', es: 'Fin del ciclo' }, 'term end date'),
   defineColumn('school', { en: 'School', es: 'Escuela' }, 'school name, school code, campus'),
 ];
 

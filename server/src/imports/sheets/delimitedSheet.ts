@@ -18,7 +18,7 @@ export type HeaderScorer = (cells: readonly string[]) => number;
 /** In `a, "b, c"` the parser would read the quotes as text and split the second field. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   if (!text.includes(' "')) return text;
-  return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*") *`, 'gm'), '$1$2');
+  return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*){0,1000}") *`, 'gm'), '$1$2');
 }
 
 function parseLeadingRows(text: string, delimiter: string): string[][] {

@@ -51,7 +51,8 @@ export function prepareWorkbook(workbook: ImportFile, extractor: ArchiveExtracto
       cellCount += lastRowIndex > rowIndex ? lastRowIndex - rowIndex : 0;
     assertWithinLimit('workbookCells', cellCount, { file: workbook.name });
     mergedRangesByPath.set(path, mergedRanges);
-    partsByPath.set(path, strToU8(rewriteCells(xml, paddedLengths)));
+    const rewrittenXml = rewriteCells(xml, paddedLengths);
+    if (rewrittenXml !== xml) partsByPath.set(path, strToU8(rewrittenXml));
   }
 
   const worksheets = listWorksheets(readXml('xl/workbook.xml'), readXml('xl/_rels/workbook.xml.rels'));

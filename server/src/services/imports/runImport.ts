@@ -80,21 +80,27 @@ function applyImport(
   });
 }
 
+/** Also sorts by file, then row. */
+function localizeProblems(problems: readonly Problem[], language: Language): ImportProblem[] {
+  return problems
+    .map((problem) => ({ ...problem, message: problem.message[language] }))
+    .sort(
+      (first, second) =>
+        (first.file ?? '').localeCompare(second.file ?? '') || (first.row ?? 0) - (second.row ?? 0),
+    );
+}
+
 function buildReport(
   plan: ImportPlan | undefined,
   { problems, mappings }: ImportContext,
   language: Language,
 ): ImportReport {
   const validPlan = problems.errorCount === 0 ? plan : undefined;
-  const localizeProblem = (problem: Problem): ImportProblem => ({
-    ...problem,
-    message: problem.message[language],
-  });
   return {
     changes: validPlan?.changes ?? [],
     missingStudents: validPlan?.missingStudents ?? { count: 0, records: [] },
-    errors: { count: problems.errorCount, problems: problems.errors.map(localizeProblem) },
-    warnings: { count: problems.warningCount, problems: problems.warnings.map(localizeProblem) },
+    errors: { count: problems.errorCount, problems: localizeProblems(problems.errors, language) },
+    warnings: { count: problems.warningCount, problems: localizeProblems(problems.warnings, language) },
     prompts: mappings.listPrompts().map((prompt) => ({
       ...prompt,
       options: prompt.options.map(({ target, label }) => ({

@@ -1,7 +1,7 @@
 import type { ImportReport } from '@bellpack/domain/imports/importReport';
 import { decodeImportUpload } from '@bellpack/domain/imports/importUpload';
-import { addHours } from 'date-fns/addHours';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { addSeconds } from 'date-fns/addSeconds';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
 
 import type { MemberContext } from '../../context';
 import { importProgress } from '../../db/schema/imports';
@@ -10,6 +10,8 @@ import { commonMessages } from '../../messages/common';
 import { type ImportRequest, runImport } from './runImport';
 
 const MIN_PROGRESS_INCREMENT = 0.02;
+// A killed server cannot delete its progress row, so a row that stops changing expires.
+const PROGRESS_LIFETIME_SECONDS = 60;
 
 interface UploadedImport extends Pick<ImportRequest, 'kind' | 'isDryRun'> {
   importId: string;
@@ -25,17 +27,21 @@ async function saveProgress(
   importId: string,
   fraction: number,
 ): Promise<void> {
+  const values = { fraction, expiresAt: addSeconds(clock.getNow(), PROGRESS_LIFETIME_SECONDS) };
   await db
     .insert(importProgress)
-    .values({ schoolId, importId, fraction, expiresAt: addHours(clock.getNow(), 1) })
-    .onConflictDoUpdate({ target: [importProgress.schoolId, importProgress.importId], set: { fraction } });
+    .values({ schoolId, importId, ...values })
+    .onConflictDoUpdate({ target: [importProgress.schoolId, importProgress.importId], set: values });
 }
 
 export async function getImportProgress(
-  { db, schoolId }: MemberContext,
+  { db, schoolId, clock }: MemberContext,
   importId: string,
 ): Promise<{ fraction: number | null }> {
-  const [row] = await db.select().from(importProgress).where(buildProgressCondition(schoolId, importId));
+  const [row] = await db
+    .select()
+    .from(importProgress)
+    .where(and(buildProgressCondition(schoolId, importId), gt(importProgress.expiresAt, clock.getNow())));
   return { fraction: row?.fraction ?? null };
 }
 

@@ -1,9 +1,9 @@
-import { getLocalDate } from '@bellpack/domain/time/timezone';
-import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
 import type { BellSchedule } from '@bellpack/domain/models/bellSchedule';
+import { listSchoolPeriodGroups, listSchoolPeriodLabels } from '@bellpack/domain/schedule/courseProblems';
+import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
+import { getLocalDate } from '@bellpack/domain/time/timezone';
 
 import type { SchoolContext } from '../../context';
-import { listDistinct } from '../../imports/collections';
 import { loadSchoolCalendar, type SchoolCalendar } from '../calendar/loadSchoolCalendar';
 
 export interface SchoolSetup extends Omit<SchoolCalendar, 'calendarDays'> {
@@ -18,9 +18,6 @@ export async function loadSchoolSetup(context: SchoolContext): Promise<SchoolSet
 export function listBellLabels(
   bellSchedules: readonly Pick<BellSchedule, 'periods'>[],
 ): Record<'period' | 'group', string[]> {
-  const periods = bellSchedules.flatMap((bellSchedule) => bellSchedule.periods);
-  return {
-    period: listDistinct(periods.map(({ label }) => label)),
-    group: listDistinct(periods.flatMap(({ periodGroup }) => periodGroup ?? [])),
-  };
+  const period = listSchoolPeriodLabels(bellSchedules);
+  return { period, group: listSchoolPeriodGroups(bellSchedules, period) };
 }

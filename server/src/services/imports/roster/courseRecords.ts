@@ -1,4 +1,5 @@
 import type { CourseMeeting } from '@bellpack/domain/models/course';
+import type { MeetingSlot } from '@bellpack/domain/schedule/courseProblems';
 import { eq } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../../context';
@@ -15,7 +16,6 @@ import { listDistinct } from '../../../imports/collections';
 import type {
   EnrollmentDates,
   ImportedCourse,
-  ImportedMeeting,
   ImportedPerson,
   ImportedTerm,
 } from '../../../imports/roster/importedRoster';
@@ -32,7 +32,7 @@ export interface ListedCourse {
   /** The text key of a term without dates, or empty. */
   undatedTermName: string;
   teacherIds: string[];
-  meetings: ImportedMeeting[];
+  meetings: MeetingSlot[];
   enrollmentsByStudentId: Map<string, EnrollmentDates>;
 }
 

@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CourseMeeting } from '@bellpack/domain/models/course';
+import type { MeetingSlot } from '@bellpack/domain/schedule/courseProblems';
 
-import {
-  buildMeetingKey,
-  type ImportedMeeting,
-  listDistinctMeetings,
-} from '../../../imports/roster/importedRoster';
+import { buildMeetingKey, listDistinctMeetings } from '../../../imports/roster/importedRoster';
 import { removeLeadingZeros } from '../../../imports/values/cleanText';
 import { buildLabelKey } from '../../../imports/values/labels';
 import { RecordMatcher } from '../recordMatcher';
@@ -14,7 +11,7 @@ import type { ListedCourse, StoredCourse } from './courseRecords';
 
 /** Reuses the stored ids, because students' customizations refer to them. */
 function assignMeetingIds(
-  meetings: readonly ImportedMeeting[],
+  meetings: readonly MeetingSlot[],
   storedMeetings: readonly CourseMeeting[],
 ): CourseMeeting[] {
   const matcher = new RecordMatcher(meetings, storedMeetings);
@@ -37,9 +34,9 @@ function assignMeetingIds(
 
 /** A file without days keeps the days that an admin set for each of its periods. */
 function applyStoredDays(
-  meetings: readonly ImportedMeeting[],
+  meetings: readonly MeetingSlot[],
   storedMeetings: readonly CourseMeeting[],
-): ImportedMeeting[] {
+): MeetingSlot[] {
   return meetings.flatMap((meeting) => {
     const periodMeetings = storedMeetings.filter(({ periodLabel }) => periodLabel === meeting.periodLabel);
     return meeting.dayType === null && periodMeetings.length > 0 ? periodMeetings : [meeting];

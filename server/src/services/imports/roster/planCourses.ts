@@ -35,10 +35,17 @@ function isUpdated({ course, stored }: CourseRevision): boolean {
   );
 }
 
-function summarizeCourse({ title, meetings, room }: StoredCourse): RecordSummary {
+function summarizeCourse(
+  { title, meetings, room, teacherIds }: StoredCourse,
+  teacherNamesById: ReadonlyMap<string, string>,
+): RecordSummary {
   const periods = listDistinct(meetings.map(({ periodLabel }) => periodLabel)).join(', ');
   const dayTypes = listDistinct(meetings.flatMap(({ dayType }) => dayType ?? [])).join(', ');
-  return { label: title, detail: [periods, dayTypes, room].filter((text) => text !== '').join(' · ') };
+  const teachers = teacherIds.flatMap((id) => teacherNamesById.get(id) ?? []).join(', ');
+  return {
+    label: title,
+    detail: [periods, dayTypes, teachers, room].filter((text) => text !== '').join(' · '),
+  };
 }
 
 function planMeetingWrites(revisions: readonly CourseRevision[]): WriteStep[] {
@@ -68,6 +75,7 @@ export function planCourses(
   schoolId: string,
   revisions: readonly CourseRevision[],
   removed: readonly StoredCourse[],
+  teacherNamesById: ReadonlyMap<string, string>,
 ): ImportPlan {
   const changedRevisions = revisions.filter((revision) => !revision.stored || isUpdated(revision));
   const created = changedRevisions.filter(({ stored }) => !stored).map(({ course }) => course);
@@ -82,7 +90,9 @@ export function planCourses(
     course.teacherIds.map((rosterEntryId) => ({ courseId: course.id, rosterEntryId })),
   );
   return {
-    changes: summarizeChanges('courses', { created, updated, removed }, summarizeCourse),
+    changes: summarizeChanges('courses', { created, updated, removed }, (course) =>
+      summarizeCourse(course, teacherNamesById),
+    ),
     steps: [
       ...planDeletes(
         courses,

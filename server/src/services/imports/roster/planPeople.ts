@@ -22,6 +22,7 @@ type PersonMatcher = RecordMatcher<ImportedPerson, PersonRow>;
 
 export interface PeoplePlan extends ImportPlan {
   rowsByPerson: Map<ImportedPerson, PersonRow>;
+  namesById: Map<string, string>;
   /** The active entries that the file does not list. */
   missingRows: PersonRow[];
 }
@@ -134,6 +135,7 @@ export async function planPeople(
   const removed = role === 'student' && options.shouldDeactivateMissing ? missingRows : [];
   return {
     rowsByPerson,
+    namesById: new Map([...rowsByPerson.values()].map(({ id, name }) => [id, name])),
     missingRows,
     changes: summarizeChanges(`${role}s`, { created, updated, removed }, summarizePerson),
     steps: [

@@ -1,9 +1,9 @@
 import type { ImportFile } from '@bellpack/domain/imports/importUpload';
 import type { BellSchedule } from '@bellpack/domain/models/bellSchedule';
-import { listPeriodGroups } from '@bellpack/domain/schedule/matchPeriods';
+import { isPeriodGroupMissing } from '@bellpack/domain/schedule/courseProblems';
 
 import type { SchoolContext } from '../../../context';
-import { listDistinct } from '../../../imports/collections';
+import { getOrInsert, listDistinct } from '../../../imports/collections';
 import type { ImportContext } from '../../../imports/importContext';
 import type { ProblemLog } from '../../../imports/problemLog';
 import { readRoster } from '../../../imports/roster/readRoster';
@@ -28,15 +28,14 @@ function warnOfUncertainTimes(
   const unscheduledCount = courses.filter(({ meetings }) => meetings.length === 0).length;
   if (unscheduledCount > 0) problems.addWarning({}, importMessages.missingPeriods(unscheduledCount));
 
-  const splitLabels = new Set(
-    bellSchedules.flatMap(({ periods }) =>
-      periods.map(({ label }) => label).filter((label) => listPeriodGroups(periods, label).length > 1),
-    ),
-  );
+  const resultsByReference = new Map<string, boolean>();
   for (const { title, meetings, periodGroup } of courses) {
-    const splitMeeting = meetings.find(({ periodLabel }) => splitLabels.has(periodLabel));
-    if (splitMeeting && periodGroup === null)
-      problems.addWarning({}, importMessages.missingGroup(title, splitMeeting.periodLabel));
+    const splitMeeting = meetings.find(({ periodLabel }) =>
+      getOrInsert(resultsByReference, `${periodLabel}\n${periodGroup ?? ''}`, () =>
+        isPeriodGroupMissing(bellSchedules, { periodLabel, periodGroup }),
+      ),
+    );
+    if (splitMeeting) problems.addWarning({}, importMessages.missingGroup(title, splitMeeting.periodLabel));
   }
 }
 
@@ -68,7 +67,6 @@ export async function planRosterImport(
     importContext,
   );
   const rowsByPerson = new Map([...studentPlan.rowsByPerson, ...teacherPlan.rowsByPerson]);
-  const studentNamesById = new Map([...studentPlan.rowsByPerson.values()].map(({ id, name }) => [id, name]));
 
   const listedCourses = roster.courses.map((course) =>
     buildListedCourse(course, rowsByPerson, termPlan.termIdsByTerm),
@@ -84,7 +82,7 @@ export async function planRosterImport(
   });
   const courses = revisions.map(({ course }) => course);
   const unlistedCourses = [...matcher.unmatchedExisting].filter(termScope.isInListedTerms);
-  const abandonedCourses = unlistedCourses.filter((course) => isAbandoned(course, studentNamesById));
+  const abandonedCourses = unlistedCourses.filter((course) => isAbandoned(course, studentPlan.namesById));
   warnOfUncertainTimes(courses, setup.bellSchedules, importContext.problems);
 
   const plan = combinePlans(
@@ -95,8 +93,8 @@ export async function planRosterImport(
       setup.school,
       courses.flatMap(({ meetings }) => meetings.map(({ dayType }) => dayType)),
     ),
-    planCourses(context.schoolId, revisions, abandonedCourses),
-    planEnrollments(revisions, unlistedCourses, studentNamesById, roster.hasEnrollmentDates),
+    planCourses(context.schoolId, revisions, abandonedCourses, teacherPlan.namesById),
+    planEnrollments(revisions, unlistedCourses, studentPlan.namesById, roster.hasEnrollmentDates),
   );
   return { ...plan, missingStudents: summarizeRecords(studentPlan.missingRows, summarizePerson) };
 }
