@@ -4,7 +4,10 @@ import { File } from 'expo-file-system';
 export interface PickedDocument {
   name: string;
   sizeBytes: number;
-  /** Reading is separate, so that the caller can refuse a file by `sizeBytes` before it is in memory. */
+  /**
+   * Reading is separate, so that the caller can refuse a file by `sizeBytes` before it is in memory.
+   * It works once: it deletes the app's cached copy, which may hold students' personal data.
+   */
   readBytes(): Promise<Uint8Array>;
 }
 
@@ -19,7 +22,7 @@ export const nativeDocumentPicker: DocumentPickerAdapter = {
     const { assets } = await getDocumentAsync({ multiple: allowsMultiple, copyToCacheDirectory: true });
     return (assets ?? []).map(({ name, uri }) => {
       const file = new File(uri);
-      return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
+      return { name, sizeBytes: file.size, readBytes: () => file.bytes().finally(() => file.delete()) };
     });
   },
 };
