@@ -60,7 +60,7 @@ if ((await server.context.db.$count(schools)) === 0) {
   for (const definition of definitions) await seedSchool(server.context, definition);
 }
 const shutdownSignal = waitForShutdownSignal();
-const worker = await startWorker(server.context);
+const worker = startWorker(server.context);
 await server.app.listen({ host: '0.0.0.0', port: API_PORT });
 
 // The projects start one after the other, because loading either Metro config clears NativeWind's shared cache.

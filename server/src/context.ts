@@ -5,7 +5,7 @@ import type { Clock } from '@bellpack/domain/time/clock';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 
-import type { Database } from './db/database';
+import { type Database, runTransaction } from './db/database';
 import type { Mailer } from './mail/mailer';
 import type { PushGateway } from './push/pushGateway';
 
@@ -57,5 +57,5 @@ export function runInTransaction<Context extends ServiceContext, Result>(
   action: (transactionContext: Context) => Promise<Result>,
   options?: Parameters<Database['transaction']>[1],
 ): Promise<Result> {
-  return context.db.transaction((db) => action({ ...context, db }), options);
+  return runTransaction(context.db, (db) => action({ ...context, db }), options);
 }

@@ -31,7 +31,7 @@ export async function startServer(config: ServerConfig, pushConfig: PushConfig):
 
   await migrateDatabase(pool);
   const app = await createServer(context, { trustedProxies: config.TRUSTED_PROXIES });
-  const worker = await startWorker(context);
+  const worker = startWorker(context);
   return {
     url: await app.listen({ host: config.HOST, port: config.PORT }),
     async stop() {

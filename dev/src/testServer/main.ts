@@ -22,7 +22,7 @@ try {
   registerControlRoutes(server);
   registerPushControlRoutes(server);
   for (const definition of Object.values(SCHOOL_DEFINITIONS)) await seedSchool(server.context, definition);
-  const worker = await startWorker(server.context);
+  const worker = startWorker(server.context);
   console.log(await server.app.listen({ host: '127.0.0.1', port: Number(process.env.PORT ?? 0) }));
 
   await waitForShutdownSignal();

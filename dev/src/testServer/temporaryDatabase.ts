@@ -15,10 +15,10 @@ export interface TemporaryDatabase {
 
 /** Returns the name of a database with the current migrations applied, creating it on first use. */
 async function prepareTemplate(client: pg.PoolClient): Promise<string> {
-  const migrationHashes = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(
-    (migration) => migration.hash,
+  const migrationIds = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(
+    (migration) => `${migration.folderMillis}:${migration.hash}`,
   );
-  const templateName = `bellpack_template_${hash('sha256', migrationHashes.join()).slice(0, 12)}`;
+  const templateName = `bellpack_template_${hash('sha256', migrationIds.join()).slice(0, 12)}`;
 
   await client.query(`select pg_advisory_lock(hashtext('bellpack_template'))`);
   if (!(await hasDatabase(client, templateName))) {

@@ -1,6 +1,7 @@
 import { type ErrorBody, STATUS_BY_ERROR_CODE } from '@bellpack/domain/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { isDatabaseUnavailable } from '../db/postgresErrors';
 import { commonMessages } from '../messages/common';
 import { ApiError } from './apiError';
 import { getRequestLanguage } from './requestLanguage';
@@ -17,6 +18,7 @@ function convertToApiError(error: FastifyError | ApiError, request: FastifyReque
     return new ApiError('validation_failed', commonMessages.malformedRequest);
   }
   request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  if (isDatabaseUnavailable(error)) return new ApiError('unavailable', commonMessages.unavailable);
   return new ApiError('internal_error', commonMessages.internalError);
 }
 

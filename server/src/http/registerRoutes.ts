@@ -2,14 +2,22 @@ import { type Endpoint, fileSchema, successSchema } from '@bellpack/domain/api/e
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { AppContext } from '../context';
+import { isConcurrencyConflict } from '../db/postgresErrors';
 import { createAuthorizer } from './authorizer';
 import { buildRouteSchema } from './openApi';
 import type { Route } from './route';
 import { sendVersionedDocument, VersionedDocument } from './versionedDocument';
 
-declare module 'fastify' {
-  interface FastifyRequest {
-    runHandler: () => unknown;
+const MAX_ATTEMPT_COUNT = 3;
+
+/** A conflict rolls an attempt back. The next one sees the other transaction's result, and succeeds or is refused. */
+async function retryOnConflict(runAttempt: () => Promise<unknown>): Promise<unknown> {
+  for (let attemptNumber = 1; ; attemptNumber += 1) {
+    try {
+      return await runAttempt();
+    } catch (error) {
+      if (attemptNumber === MAX_ATTEMPT_COUNT || !isConcurrencyConflict(error)) throw error;
+    }
   }
 }
 
@@ -17,8 +25,8 @@ async function sendResult(
   endpoint: Endpoint,
   request: FastifyRequest,
   reply: FastifyReply,
+  result: unknown,
 ): Promise<FastifyReply> {
-  const result = await request.runHandler();
   // Keeps responses out of proxy caches and the phone's HTTP cache, which sign-out cannot clear.
   reply.header('cache-control', 'no-store');
   if (result instanceof VersionedDocument) return sendVersionedDocument(request, reply, result);
@@ -40,20 +48,20 @@ export function registerRoutes(app: FastifyInstance, context: AppContext, routes
   app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
   );
-  app.decorateRequest('runHandler');
 
   for (const route of routes) {
-    const { endpoint } = route;
+    const { access, endpoint } = route;
     app.route({
       method: endpoint.method,
       url: endpoint.path,
       bodyLimit: endpoint.maxBodyBytes,
       schema: buildRouteSchema(route),
-      // Authorization precedes body parsing, so an unauthorized upload is never buffered.
-      onRequest: async (request) => {
-        request.runHandler = await route.authorizeRequest(authorizer, request);
+      // An unauthorized upload is never buffered. The handler authorizes again, because access can end meanwhile.
+      onRequest: endpoint.maxBodyBytes ? [authorizer[access]] : [],
+      handler: async (request, reply) => {
+        const result = await retryOnConflict(() => route.handleRequest(authorizer, request));
+        return sendResult(endpoint, request, reply, result);
       },
-      handler: (request, reply) => sendResult(endpoint, request, reply),
     });
   }
 }

@@ -12,8 +12,8 @@ type HandlerResult<E extends Endpoint> =
 export interface Route {
   access: Access;
   endpoint: Endpoint;
-  /** Authorizes `request` from its headers, and returns the function that handles it once its body is read. */
-  authorizeRequest(authorizer: Authorizer, request: FastifyRequest): Promise<() => unknown>;
+  /** Authorizes and validates `request`, and returns its handler's result. */
+  handleRequest(authorizer: Authorizer, request: FastifyRequest): Promise<unknown>;
 }
 
 function parseRequest<E extends Endpoint>(endpoint: E, request: FastifyRequest): ParsedRequest<E> {
@@ -35,9 +35,9 @@ export function defineRoute<Level extends Access, E extends Endpoint>(
   return {
     access,
     endpoint,
-    async authorizeRequest(authorizer, request) {
+    async handleRequest(authorizer, request) {
       const context = await authorizer[access](request);
-      return () => handler(context, parseRequest(endpoint, request));
+      return handler(context, parseRequest(endpoint, request));
     },
   };
 }

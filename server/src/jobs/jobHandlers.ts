@@ -8,6 +8,7 @@ import { sendSyncPush } from '../services/push/sendSyncPush';
 import { sendClaimCode } from '../services/memberships/sendClaimCode';
 import { sendAdminInvitation } from '../services/schools/addAdmin';
 import { refreshHolidays } from '../services/schools/refreshHolidays';
+import { unlockAbandonedJobs } from './jobMaintenance';
 import type { JobName, JobPayloads } from './jobPayloads';
 
 type JobHandlers = { [Name in JobName]: (context: AppContext, payload: JobPayloads[Name]) => Promise<void> };
@@ -15,6 +16,7 @@ type JobHandlers = { [Name in JobName]: (context: AppContext, payload: JobPayloa
 export const jobHandlers: JobHandlers = {
   refreshHolidays,
   deleteExpiredRecords,
+  unlockAbandonedJobs,
   sendEmailCode,
   sendAdminInvitation,
   sendClaimCode,
@@ -27,6 +29,7 @@ export const jobHandlers: JobHandlers = {
 /** In graphile-worker's crontab format, in UTC. */
 export const CRONTAB = `
 * * * * * deliverAnnouncements ?max=1&jobKey=deliverAnnouncements
+* * * * * unlockAbandonedJobs ?max=1&jobKey=unlockAbandonedJobs
 20 8 * * * deleteExpiredRecords
 40 8 * * 0 refreshHolidays ?fill=1w
 `;

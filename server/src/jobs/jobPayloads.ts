@@ -2,17 +2,18 @@ import type { Language } from '@bellpack/domain/localization/localizedText';
 
 type NoPayload = Record<string, never>;
 
-/** Each job's payload by name. Payloads are stored in plain text, so they hold no code or token. */
+/** Each job's payload by name. A payload can outlive an account, so it holds no code, token or personal data. */
 export interface JobPayloads {
   refreshHolidays: NoPayload;
   deleteExpiredRecords: NoPayload;
-  sendEmailCode: { email: string; purpose: 'password_reset' | 'email_verification'; language: Language };
-  sendAdminInvitation: { membershipId: string };
-  sendClaimCode: {
-    schoolId: string;
-    entry: { role: 'student'; studentNumber: string } | { role: 'teacher'; email: string };
+  unlockAbandonedJobs: NoPayload;
+  sendEmailCode: {
+    userId: string | null;
+    purpose: 'password_reset' | 'email_verification';
     language: Language;
   };
+  sendAdminInvitation: { membershipId: string };
+  sendClaimCode: { rosterEntryId: string | null; language: Language };
   sendFeedback: { feedbackId: string };
   deliverAnnouncements: NoPayload;
   sendSyncPush: { schoolId: string };

@@ -1,9 +1,17 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { Logger, run, type Runner, type RunnerOptions, runOnce, type Task } from 'graphile-worker';
 
 import type { AppContext } from '../context';
 import { CRONTAB, jobHandlers } from './jobHandlers';
 
 const JOB_CONCURRENCY = 4;
+const RESTART_DELAY_MILLISECONDS = 2000;
+
+export interface Worker {
+  /** Resolves when the running jobs have finished. */
+  stop(): Promise<void>;
+}
 
 function createTask(
   context: AppContext,
@@ -26,6 +34,8 @@ function buildRunnerOptions(context: AppContext): RunnerOptions {
   return {
     pgPool: context.pool,
     noHandleSignals: true,
+    // Without batching, nothing awaits the query that records a job's result, so its failure ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(
       () => (level, message) => context.logger[level === 'error' ? 'warn' : 'debug'](message),
     ),
@@ -38,8 +48,39 @@ function buildRunnerOptions(context: AppContext): RunnerOptions {
   };
 }
 
-export function startWorker(context: AppContext): Promise<Runner> {
-  return run({ ...buildRunnerOptions(context), concurrency: JOB_CONCURRENCY, crontab: CRONTAB });
+/** Resolves once `runner` has stopped: because `signal` aborted, or because it could not record a job's result. */
+async function waitUntilStopped(runner: Runner, signal: AbortSignal): Promise<void> {
+  // `stop` rejects if the runner is already stopping.
+  const stopRunner = (): void => void runner.stop().catch(() => undefined);
+  if (signal.aborted) stopRunner();
+  signal.addEventListener('abort', stopRunner);
+  await runner.promise.finally(() => signal.removeEventListener('abort', stopRunner));
+}
+
+async function runJobsUntilAborted(context: AppContext, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      const options = { ...buildRunnerOptions(context), concurrency: JOB_CONCURRENCY, crontab: CRONTAB };
+      await waitUntilStopped(await run(options), signal);
+    } catch (error) {
+      context.logger.error({ err: error }, 'job worker failed');
+    }
+    if (signal.aborted) return;
+    context.logger.warn('job worker stopped; restarting');
+    await setTimeout(RESTART_DELAY_MILLISECONDS);
+  }
+}
+
+/** Runs jobs in the background, and resumes after a database outage. */
+export function startWorker(context: AppContext): Worker {
+  const controller = new AbortController();
+  const exitPromise = runJobsUntilAborted(context, controller.signal);
+  return {
+    stop() {
+      controller.abort();
+      return exitPromise;
+    },
+  };
 }
 
 /** Runs jobs until none is due. */

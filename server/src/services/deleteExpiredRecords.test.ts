@@ -30,3 +30,17 @@ it('deletes expired sessions and codes', async () => {
 
   expect(await countRows()).toEqual([0, 0, 0, 0]);
 });
+
+it('deletes a job after its last attempt, and not before', async () => {
+  const { pool } = server.context;
+  await pool.query(`
+    select graphile_worker.add_job('sendFeedback', job_key => key) from unnest('{failed,pending}'::text[]) as key;
+    select graphile_worker.permanently_fail_jobs(array(select id from graphile_worker.jobs where key = 'failed'))`);
+
+  await deleteExpiredRecords(server.context);
+
+  const { rows } = await pool.query(
+    `select key from graphile_worker.jobs where task_identifier = 'sendFeedback'`,
+  );
+  expect(rows).toEqual([{ key: 'pending' }]);
+});

@@ -9,4 +9,4 @@ const clock = { getNow: () => new Date(process.env.FIXED_NOW!) };
 const apns = { ...readPushConfig(process.env).apns!, origin: process.env.MOCK_APNS_ORIGIN! };
 const pushGateway = createPushGateway({ apns, fcm: null, timeoutMilliseconds: 600_000 }, clock);
 const { context } = await createDevServer({ databaseUrl: process.env.DATABASE_URL!, clock });
-await startWorker({ ...context, pushGateway });
+startWorker({ ...context, pushGateway });

@@ -22,13 +22,15 @@ export interface TestRequest {
   remoteAddress?: string;
 }
 
-export function createTestClient(app: FastifyInstance, { token, schoolId }: Actor = {}) {
+export type RequestTarget = Pick<FastifyInstance, 'inject'>;
+
+export function createTestClient(target: RequestTarget, { token, schoolId }: Actor = {}) {
   /** Returns the raw response, whatever its status. */
   function sendRequest(
     endpoint: Endpoint,
     { params, query = {}, body, headers, remoteAddress }: TestRequest = {},
   ) {
-    return app.inject({
+    return target.inject({
       method: endpoint.method,
       url: buildEndpointPath(endpoint, { schoolId, ...params }),
       query: Object.fromEntries(Object.entries(query).map(([name, value]) => [name, String(value)])),

@@ -18,28 +18,35 @@ const MAIL_BY_PURPOSE = {
   },
 };
 
-/** Only the job looks the account up, so a request does the same work whether or not it exists. */
-export function enqueueEmailCode(
+/** An unknown address also gets a job, so a request does the same work whether or not the account exists. */
+export async function enqueueEmailCode(
   context: RequestContext,
   email: string,
   purpose: EmailCodePurpose,
 ): Promise<void> {
-  return enqueueJob(
+  const [user] = await context.db.select({ id: users.id }).from(users).where(eq(users.email, email));
+  const userId = user?.id ?? null;
+  await enqueueJob(
     context,
     'sendEmailCode',
-    { email, purpose, language: context.language },
-    { jobKey: `sendEmailCode:${purpose}:${email}` },
+    { userId, purpose, language: context.language },
+    { jobKey: `sendEmailCode:${purpose}:${userId}` },
   );
 }
 
 export async function sendEmailCode(
   context: AppContext,
-  { email, purpose, language }: JobPayloads['sendEmailCode'],
+  { userId, purpose, language }: JobPayloads['sendEmailCode'],
 ): Promise<void> {
-  const [user] = await context.db.select({ id: users.id }).from(users).where(eq(users.email, email));
+  if (userId === null) return;
+  const [user] = await context.db.select({ email: users.email }).from(users).where(eq(users.id, userId));
   if (!user) return;
 
-  const code = await issueEmailCode(context, user.id, purpose);
+  const code = await issueEmailCode(context, userId, purpose);
   const { subject, buildText } = MAIL_BY_PURPOSE[purpose];
-  await context.mailer.sendMail({ to: email, subject: subject[language], text: buildText(code)[language] });
+  await context.mailer.sendMail({
+    to: user.email,
+    subject: subject[language],
+    text: buildText(code)[language],
+  });
 }

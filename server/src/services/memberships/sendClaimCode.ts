@@ -12,35 +12,52 @@ import { accountMailMessages } from '../../messages/accountMail';
 import { getOwnEmail } from '../accounts/emailVerification';
 import { issueRosterCodes } from '../codes/issueRosterCodes';
 import { limitRequests } from '../rateLimits/rateLimits';
-import { buildClaimTargetKey, getClaimTarget } from './claimTarget';
+import { buildClaimTargetKey, type ClaimTarget, getClaimTarget } from './claimTarget';
 
-/**
- * A student's entry is found by `studentNumber`, and a teacher's by their account's address. Only the job
- * looks it up, so a request does the same work whether or not it exists.
- */
+/** A student's entry is found by its number, and a teacher's by their account's address. */
+async function findRosterEntryId(context: MemberContext, target: ClaimTarget): Promise<string | null> {
+  const isTarget =
+    target.role === 'student'
+      ? eq(rosterEntries.studentNumber, target.studentNumber)
+      : eq(rosterEntries.email, await getOwnEmail(context));
+  const [entry] = await context.db
+    .select({ id: rosterEntries.id })
+    .from(rosterEntries)
+    .where(
+      and(
+        eq(rosterEntries.schoolId, context.schoolId),
+        eq(rosterEntries.role, target.role),
+        rosterEntries.active,
+        isTarget,
+      ),
+    );
+  return entry?.id ?? null;
+}
+
+/** An unknown target also gets a job, so a request does the same work whether or not the entry exists. */
 export async function requestClaimCode(context: MemberContext, studentNumber: string | null): Promise<void> {
-  const { userId, schoolId, language } = context;
+  const { userId, language } = context;
   const target = getClaimTarget(context, studentNumber);
-  const targetKey = buildClaimTargetKey(context, target);
   await limitRequests(context, [
     { rule: 'claimMailByAccount', key: userId },
-    { rule: 'claimMailByTarget', key: targetKey },
+    { rule: 'claimMailByTarget', key: buildClaimTargetKey(context, target) },
   ]);
 
-  const entry = target.role === 'student' ? target : { ...target, email: await getOwnEmail(context) };
+  const rosterEntryId = await findRosterEntryId(context, target);
   await enqueueJob(
     context,
     'sendClaimCode',
-    { schoolId, entry, language },
-    { jobKey: `sendClaimCode:${targetKey}` },
+    { rosterEntryId, language },
+    { jobKey: `sendClaimCode:${rosterEntryId}` },
   );
 }
 
 /** Sends nothing unless the entry is active, is unclaimed and has an address. */
 export async function sendClaimCode(
   context: AppContext,
-  { schoolId, entry, language }: JobPayloads['sendClaimCode'],
+  { rosterEntryId, language }: JobPayloads['sendClaimCode'],
 ): Promise<void> {
+  if (rosterEntryId === null) return;
   const [recipient] = await context.db
     .select({
       id: rosterEntries.id,
@@ -51,17 +68,7 @@ export async function sendClaimCode(
     .from(rosterEntries)
     .innerJoin(schools, eq(schools.id, rosterEntries.schoolId))
     .leftJoin(memberships, eq(memberships.rosterEntryId, rosterEntries.id))
-    .where(
-      and(
-        eq(rosterEntries.schoolId, schoolId),
-        eq(rosterEntries.role, entry.role),
-        entry.role === 'student'
-          ? eq(rosterEntries.studentNumber, entry.studentNumber)
-          : eq(rosterEntries.email, entry.email),
-        rosterEntries.active,
-        isNull(memberships.id),
-      ),
-    );
+    .where(and(eq(rosterEntries.id, rosterEntryId), rosterEntries.active, isNull(memberships.id)));
   if (!recipient?.email) return;
 
   const { code } = requireRow(await issueRosterCodes(context, 'claim', [recipient.id]));

@@ -5,6 +5,7 @@ import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import type { AppContext } from '../../context';
+import { DriverError } from '../../db/postgresErrors';
 import { ApiError } from '../../http/apiError';
 import { accountMessages } from '../../messages/accounts';
 import { hashSecret } from '../codes/secrets';
@@ -39,7 +40,7 @@ export async function limitRequests(context: AppContext, counters: RateLimitCoun
     try {
       await createLimiter(context, rule).consume(hashSecret(key));
     } catch (error) {
-      if (!(error instanceof RateLimiterRes)) throw error;
+      if (!(error instanceof RateLimiterRes)) throw new DriverError(error);
       const minuteCount = Math.max(1, Math.ceil(error.msBeforeNext / MILLISECONDS_PER_MINUTE));
       throw new ApiError('rate_limited', accountMessages.rateLimited(minuteCount));
     }
@@ -47,7 +48,11 @@ export async function limitRequests(context: AppContext, counters: RateLimitCoun
 }
 
 async function decrementCounters(context: AppContext, counters: RateLimitCounter[]): Promise<void> {
-  for (const { rule, key } of counters) await createLimiter(context, rule).reward(hashSecret(key));
+  try {
+    for (const { rule, key } of counters) await createLimiter(context, rule).reward(hashSecret(key));
+  } catch (error) {
+    throw new DriverError(error);
+  }
 }
 
 /**
