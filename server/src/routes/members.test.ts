@@ -130,6 +130,19 @@ describe('demoteMember', () => {
     expect(await listRoles(member)).toEqual([]);
   });
 
+  it('releases the staff roster entry of a member who remains only a parent', async () => {
+    const member = await fixture.addMember(
+      ['parent', 'admin'],
+      fixture.school.unclaimedTeacher.rosterEntryId,
+    );
+
+    await callMemberEndpoint('demoteMember', member);
+
+    expect((await server.createClient(member).getAccount()).memberships).toMatchObject([
+      { rosterEntryId: null },
+    ]);
+  });
+
   it('lets a former admin rejoin by code', async () => {
     const member = await fixture.addMember(['admin']);
     await callMemberEndpoint('demoteMember', member);

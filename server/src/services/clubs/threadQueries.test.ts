@@ -1,4 +1,5 @@
 import { clubMessageEndpoints } from '@bellpack/domain/api/clubMessages';
+import { syncEndpoints } from '@bellpack/domain/api/sync';
 import { addMinutes } from 'date-fns/addMinutes';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
@@ -137,4 +138,16 @@ describe('listSchoolThreads', () => {
       status: 403,
     });
   });
+});
+
+it("changes another admin's ETag when an admin reads a thread that they share", async () => {
+  const fixture = await createClubFixture(server);
+  const otherAdmin = server.createClient(await fixture.addMember(['admin']));
+  const threadId = await fixture.contactClub(fixture.school.student, { clubId: fixture.unadvisedClubId });
+  const getEtag = async () => (await otherAdmin.sendRequest(syncEndpoints.getPersonalData)).headers.etag;
+  const initialEtag = await getEtag();
+
+  await fixture.admin.sendMutation({ type: 'markClubThreadRead', threadId, messageCount: 1 });
+
+  expect(await getEtag()).not.toBe(initialEtag);
 });

@@ -9,6 +9,7 @@ import { memberMessages, promotionRefusalMessages } from '../../messages/members
 import { unassignAdvisor } from '../clubs/clubAdvisors';
 import { assertAnotherAdminRemains } from '../memberships/assertAnotherAdminRemains';
 import { endMembership } from '../memberships/endMembership';
+import { releaseClaim } from '../roster/rosterAccess';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
 import { getMember } from './memberQueries';
 
@@ -38,12 +39,15 @@ export function promoteMember(context: SchoolContext, membershipId: string): Pro
 /** A member with no other role leaves the school instead of gaining a role, and may rejoin by code. */
 export function demoteMember(context: SchoolContext, membershipId: string): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
-    const { name, roles } = await getMember(transaction, membershipId);
+    const { name, roles, rosterEntry } = await getMember(transaction, membershipId);
     if (!roles.includes('admin')) return;
     await assertAnotherAdminRemains(transaction, membershipId);
+    if (!roles.includes('teacher')) {
+      await unassignAdvisor(transaction, membershipId);
+      if (rosterEntry) await releaseClaim(transaction, { rosterEntryId: rosterEntry.id, membershipId });
+    }
     if (roles.length === 1) await endMembership(transaction, membershipId, 'left');
     else await updateRoles(transaction, membershipId, sql`array_remove(${memberships.roles}, 'admin')`);
-    if (!roles.includes('teacher')) await unassignAdvisor(transaction, membershipId);
     await recordAuditLog(transaction, memberMessages.demoted(name));
   });
 }

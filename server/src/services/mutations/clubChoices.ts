@@ -1,11 +1,13 @@
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { MemberContext } from '../../context';
 import { clubMembers, clubs, clubThreads } from '../../db/schema/clubs';
+import { memberships } from '../../db/schema/memberships';
 import { ApiError } from '../../http/apiError';
 import { mutationMessages } from '../../messages/mutations';
 import { buildClubStaffCondition } from '../clubs/listUnreadClubThreads';
+import { incrementMembershipRevisions } from '../schools/revisions';
 
 function buildClubMemberCondition(membershipId: string, clubId: string): SQL | undefined {
   return and(eq(clubMembers.membershipId, membershipId), eq(clubMembers.clubId, clubId));
@@ -36,12 +38,24 @@ export async function setClubReminder(
   await db.update(clubMembers).set({ remind }).where(buildClubMemberCondition(membershipId, clubId));
 }
 
+/** The admins share one read count for a club without an advisor. */
+async function incrementAdminRevisions(context: MemberContext): Promise<void> {
+  const admins = await context.db
+    .select({ id: memberships.id })
+    .from(memberships)
+    .where(and(eq(memberships.schoolId, context.schoolId), arrayContains(memberships.roles, ['admin'])));
+  await incrementMembershipRevisions(
+    context,
+    admins.map(({ id }) => id),
+  );
+}
+
 export async function markClubThreadRead(
   context: MemberContext,
   threadId: string,
   messageCount: number,
 ): Promise<void> {
-  const { db, membershipId } = context;
+  const { db, membershipId, roles } = context;
   const buildReadCount = (column: PgColumn): SQL =>
     sql`greatest(${column}, least(${messageCount}, ${clubThreads.messageCount}))`;
   await db
@@ -50,8 +64,9 @@ export async function markClubThreadRead(
     .where(and(eq(clubThreads.id, threadId), eq(clubThreads.membershipId, membershipId)));
 
   const staffedClubIds = db.select({ id: clubs.id }).from(clubs).where(buildClubStaffCondition(context));
-  await db
+  const { rowCount } = await db
     .update(clubThreads)
     .set({ staffReadCount: buildReadCount(clubThreads.staffReadCount) })
     .where(and(eq(clubThreads.id, threadId), inArray(clubThreads.clubId, staffedClubIds)));
+  if (rowCount === 1 && roles.includes('admin')) await incrementAdminRevisions(context);
 }

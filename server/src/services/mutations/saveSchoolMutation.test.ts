@@ -96,3 +96,9 @@ it("marks as read only the announcements in the member's inbox", async () => {
 
   expect((await student.getPersonalData()).readAnnouncementIds).toEqual([inboxItemId]);
 });
+
+it("refuses a reminder for an event outside the member's audience", async () => {
+  const mutation = { type: 'setEventReminder', eventId: school.ids['Staff meeting'], remind: true };
+
+  await expect(student.sendMutation(mutation)).rejects.toMatchObject({ code: 'not_found' });
+});

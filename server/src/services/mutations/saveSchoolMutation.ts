@@ -1,5 +1,5 @@
 import type { SchoolMutation } from '@bellpack/domain/mutations/schoolMutations';
-import { and, eq } from 'drizzle-orm';
+import { and, arrayOverlaps, eq } from 'drizzle-orm';
 
 import type { MemberContext } from '../../context';
 import { isAnyOf } from '../../db/queries';
@@ -8,13 +8,14 @@ import { eventReminders, events } from '../../db/schema/events';
 import { ApiError } from '../../http/apiError';
 import { mutationMessages } from '../../messages/mutations';
 import { buildInboxCondition } from '../announcements/listInbox';
+import { lockOwnMembership } from '../memberships/lockOwnMembership';
 import { incrementMembershipRevisions } from '../schools/revisions';
 import { markClubThreadRead, setClubMembership, setClubReminder } from './clubChoices';
 import { runMutationOnce } from './runMutationOnce';
 import { saveEntryMutation } from './scheduleEntries';
 
 async function setEventReminder(
-  { db, schoolId, membershipId }: MemberContext,
+  { db, schoolId, membershipId, roles }: MemberContext,
   eventId: string,
   remind: boolean,
 ): Promise<void> {
@@ -24,7 +25,10 @@ async function setEventReminder(
       .where(and(eq(eventReminders.membershipId, membershipId), eq(eventReminders.eventId, eventId)));
     return;
   }
-  const eventCount = await db.$count(events, and(eq(events.id, eventId), eq(events.schoolId, schoolId)));
+  const eventCount = await db.$count(
+    events,
+    and(eq(events.id, eventId), eq(events.schoolId, schoolId), arrayOverlaps(events.audienceRoles, roles)),
+  );
   if (eventCount === 0) throw new ApiError('not_found', mutationMessages.eventRemoved);
   await db.insert(eventReminders).values({ membershipId, eventId }).onConflictDoNothing();
 }
@@ -65,7 +69,8 @@ export function saveSchoolMutation(
   mutation: SchoolMutation,
 ): Promise<void> {
   return runMutationOnce(context, mutationId, async (transaction) => {
-    // This locks the membership first, so mutations from two phones apply one at a time.
+    // With this lock, mutations from two phones apply one at a time.
+    await lockOwnMembership(transaction);
     await incrementMembershipRevisions(transaction, [context.membershipId]);
     await writeMutation(transaction, mutation);
   });
