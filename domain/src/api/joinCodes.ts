@@ -20,8 +20,12 @@ export type JoinCodeInput = z.infer<typeof joinCodeInputSchema>;
 const joinCodeUpdateSchema = joinCodeInputSchema.omit({ role: true }).extend({ version: versionSchema });
 export type JoinCodeUpdate = z.infer<typeof joinCodeUpdateSchema>;
 
-const joinCodeSchema = joinCodeInputSchema.extend({
+/** A timezone change or a batch of slips can move `validThrough` or `maxUses` past the input's maximum. */
+const joinCodeSchema = z.object({
   id: idSchema,
+  role: joinRoleSchema,
+  validThrough: z.iso.date(),
+  maxUses: z.int(),
   version: versionSchema,
   code: z.string(),
   uses: z.int(),

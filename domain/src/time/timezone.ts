@@ -17,6 +17,11 @@ export interface LocalDateTime {
 /** An ISO 8601 UTC timestamp. */
 export const instantSchema = z.iso.datetime().regex(/^(19|20|21)/);
 
+/** A UTC offset can move the first or last supported date into a year that `instantSchema` rejects. */
+export function isSupportedInstant(instant: Date): boolean {
+  return instantSchema.safeParse(instant.toISOString()).success;
+}
+
 export const timezoneSchema = z
   .string()
   .max(64)

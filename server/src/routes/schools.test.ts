@@ -1,9 +1,12 @@
 import { seedEmptySchool } from '@bellpack/dev/seed/seedEmptySchool';
 import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
+import { eventEndpoints } from '@bellpack/domain/api/events';
+import { joinCodeEndpoints } from '@bellpack/domain/api/joinCodes';
 import { PAGE_SIZE } from '@bellpack/domain/api/paging';
 import { schoolEndpoints } from '@bellpack/domain/api/schools';
 import { syncEndpoints } from '@bellpack/domain/api/sync';
 import { buildBellSchedule } from '@bellpack/domain/testing/builders';
+import { MAX_CALENDAR_DATE } from '@bellpack/domain/time/calendarDate';
 import { convertToLocalDateTime } from '@bellpack/domain/time/timezone';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -62,6 +65,36 @@ describe('school settings', () => {
     await updateSettings(admin, { timezone: 'America/New_York' });
 
     expect(await getLocalStart()).toEqual(expectedStart);
+  });
+
+  it('still lists an event on the last supported date in a new timezone', async () => {
+    const { admin } = await createCalendarFixture(server);
+    const content = { title: 'Last', description: '', location: '', audienceRoles: ['admin'], allDay: false };
+    await admin.callEndpoint(eventEndpoints.createEvent, {
+      body: {
+        ...content,
+        startsOn: MAX_CALENDAR_DATE,
+        endsOn: MAX_CALENDAR_DATE,
+        start: '15:00',
+        end: '15:30',
+      },
+    });
+
+    await updateSettings(admin, { timezone: 'Pacific/Honolulu' });
+
+    expect((await admin.callEndpoint(eventEndpoints.listEvents)).items.at(-1).title).toBe('Last');
+  });
+
+  it('still lists a join code that is valid through the last supported date in a new timezone', async () => {
+    const { admin } = await createCalendarFixture(server);
+    const { id } = await admin.callEndpoint(joinCodeEndpoints.createJoinCode, {
+      body: { role: 'parent', validThrough: MAX_CALENDAR_DATE, maxUses: 1 },
+    });
+
+    await updateSettings(admin, { timezone: 'America/New_York' });
+
+    const { items } = await admin.callEndpoint(joinCodeEndpoints.listJoinCodes);
+    expect(items).toContainEqual(expect.objectContaining({ id }));
   });
 
   it.each([

@@ -1,6 +1,6 @@
 import type { EventUpdate } from '@bellpack/domain/api/events';
 import type { EventInput } from '@bellpack/domain/events/eventInput';
-import { convertToInstant, instantSchema } from '@bellpack/domain/time/timezone';
+import { convertToInstant, isSupportedInstant } from '@bellpack/domain/time/timezone';
 import { eq } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../context';
@@ -14,9 +14,8 @@ import { getEvent } from './eventQueries';
 
 type EventValues = Omit<typeof events.$inferInsert, 'schoolId'>;
 
-/** The UTC offset can move the first or last supported date into a year that `instantSchema` rejects. */
 function assertSupportedInstant(instant: Date, fieldName: keyof EventInput): void {
-  if (!instantSchema.safeParse(instant.toISOString()).success) {
+  if (!isSupportedInstant(instant)) {
     throw new ApiError('validation_failed', eventMessages.unsupportedDate, fieldName);
   }
 }

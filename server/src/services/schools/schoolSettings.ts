@@ -1,5 +1,5 @@
 import type { SchoolSettings, SchoolSettingsInput } from '@bellpack/domain/api/schools';
-import { convertToInstant, convertToLocalDateTime } from '@bellpack/domain/time/timezone';
+import { convertToInstant, convertToLocalDateTime, isSupportedInstant } from '@bellpack/domain/time/timezone';
 import { and, eq, gte } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../context';
@@ -38,6 +38,7 @@ async function moveEventsToTimezone(
     const { date, time } = convertToLocalDateTime(event.startsAt, oldTimezone);
     const startsAt = convertToInstant(date, time, newTimezone);
     const endsAt = new Date(startsAt.getTime() + event.endsAt.getTime() - event.startsAt.getTime());
+    if (!isSupportedInstant(startsAt) || !isSupportedInstant(endsAt)) continue;
     await db
       .update(events)
       .set({ startsAt, endsAt, version: event.version + 1 })
