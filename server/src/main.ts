@@ -1,4 +1,5 @@
 import { readConfig, serverConfigSchema } from './config';
+import { describeFailure } from './describeFailure';
 import { readPushConfig } from './push/pushConfig';
 import { waitForShutdownSignal } from './shutdownSignal';
 import { startServer } from './startServer';
@@ -10,6 +11,6 @@ async function main(): Promise<void> {
 }
 
 main().catch((error: unknown) => {
-  console.error(error instanceof Error && error.message ? error.message : error);
+  console.error(describeFailure(error));
   process.exit(1);
 });
