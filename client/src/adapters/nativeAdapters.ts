@@ -18,6 +18,7 @@ import { nativeImagePicker } from './imagePicker';
 import { nativeIncomingLinks } from './incomingLinks';
 import { nativeKeyValueStore } from './keyValueStore';
 import { nativeLocale } from './locale';
+import { sendNativeRequest } from './nativeTransport';
 import { nativeNotifications } from './notifications';
 import { nativeSecureStore } from './secureStore';
 import { nativeSharing } from './sharing';
@@ -36,7 +37,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     dialogs: nativeDialogs,
     documentPicker: nativeDocumentPicker,
     externalLinks: nativeExternalLinks,
-    http: { apiUrl },
+    http: { apiUrl, axiosAdapter: sendNativeRequest },
     ids: nativeIds,
     imagePicker: nativeImagePicker,
     incomingLinks: nativeIncomingLinks,
