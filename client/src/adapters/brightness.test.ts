@@ -1,3 +1,4 @@
+import { getBrightnessAsync } from 'expo-brightness';
 import { Platform } from 'react-native';
 
 import { nativeBrightness } from './brightness';
@@ -5,7 +6,7 @@ import { nativeBrightness } from './brightness';
 let mockBrightness: number | 'system' = 0.4;
 
 jest.mock('expo-brightness', () => ({
-  getBrightnessAsync: async () => mockBrightness,
+  getBrightnessAsync: jest.fn(async () => mockBrightness),
   setBrightnessAsync: async (value: number) => (mockBrightness = value),
   restoreSystemBrightnessAsync: async () => (mockBrightness = 'system'),
 }));
@@ -21,6 +22,14 @@ it('raises the brightness to the maximum', async () => {
   await nativeBrightness.raiseBrightness();
 
   expect(mockBrightness).toBe(1);
+});
+
+it('reads the system brightness only on iOS', async () => {
+  jest.mocked(getBrightnessAsync).mockClear();
+
+  await nativeBrightness.raiseBrightness();
+
+  expect(getBrightnessAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
 
 it('restores the original brightness after two raises', async () => {

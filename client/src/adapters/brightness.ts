@@ -9,20 +9,21 @@ export interface BrightnessAdapter {
 }
 
 const mutex = new Mutex();
-let originalBrightness: number | null = null;
+
+// iOS changes the system setting and has no reset call. Android overrides only the window's brightness,
+// and its getBrightnessAsync throws on a phone without the `screen_auto_brightness_adj` setting.
+let originalIosBrightness: number | null = null;
 
 export const nativeBrightness: BrightnessAdapter = {
   raiseBrightness: () =>
     mutex.runExclusive(async () => {
-      originalBrightness ??= await Brightness.getBrightnessAsync();
+      if (Platform.OS === 'ios') originalIosBrightness ??= await Brightness.getBrightnessAsync();
       await Brightness.setBrightnessAsync(1);
     }),
   restoreBrightness: () =>
     mutex.runExclusive(async () => {
-      if (originalBrightness === null) return;
-      // Android overrides the window's brightness. iOS changes the system setting and has no reset call.
       if (Platform.OS === 'android') await Brightness.restoreSystemBrightnessAsync();
-      else await Brightness.setBrightnessAsync(originalBrightness);
-      originalBrightness = null;
+      if (originalIosBrightness !== null) await Brightness.setBrightnessAsync(originalIosBrightness);
+      originalIosBrightness = null;
     }),
 };

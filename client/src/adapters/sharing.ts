@@ -3,6 +3,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+/** The characters that are reserved in a file name or in its `file:` URI. */
+const RESERVED_CHARACTER_PATTERN = /[/\\:*?"<>|#%[\]^]/g;
+
 export interface SharedFile extends FileContent {
   /** Includes the extension, from which iOS derives the type. */
   fileName: string;
@@ -22,7 +25,7 @@ export const nativeSharing: SharingAdapter = {
     const directory = new Directory(Paths.cache, 'shared');
     if (directory.exists) directory.delete();
     directory.create();
-    const file = new File(directory, fileName.replace(/[/\\:]/g, '-'));
+    const file = new File(directory, fileName.replace(RESERVED_CHARACTER_PATTERN, '-'));
     file.create();
     file.write(bytes);
     await shareAsync(file.uri, { mimeType: contentType });

@@ -8,7 +8,7 @@ export interface FakeImagePicker extends ImagePickerAdapter {
 export function createFakeImagePicker(): FakeImagePicker {
   const picker: FakeImagePicker = {
     selectedBytes: null,
-    pickImage: async () => picker.selectedBytes && { bytes: picker.selectedBytes, uri: 'file:///picked.jpg' },
+    pickImage: async () => picker.selectedBytes && { bytes: picker.selectedBytes },
   };
   return picker;
 }

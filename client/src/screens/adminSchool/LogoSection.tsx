@@ -27,7 +27,10 @@ export function LogoSection(): ReactElement {
   const logoUri = useCachedImage(logoUrl);
 
   async function chooseLogo(): Promise<void> {
-    const image = await imagePicker.pickImage({ maxDimension: MAX_UPLOAD_DIMENSION });
+    const image = await imagePicker.pickImage({
+      maxDimension: MAX_UPLOAD_DIMENSION,
+      keepsTransparency: true,
+    });
     if (!image) return;
     await setLogo.mutateAsync({ body: image.bytes });
     showToast(t('logo.saved'));
