@@ -74,8 +74,8 @@ export const adminIdCards = {
     success_one: '{{count}} card issued',
     success_other: '{{count}} cards issued',
     duplicates_one:
-      '{{count}} person was skipped because their number is on another card. Find them under “No card” and enter a different barcode value.',
+      '{{count}} person is left out because their number is on another card. Find them under “No card” and enter a different barcode value.',
     duplicates_other:
-      '{{count}} people were skipped because their numbers are on other cards. Find them under “No card” and enter different barcode values.',
+      '{{count}} people are left out because their numbers are on other cards. Find them under “No card” and enter different barcode values.',
   },
 };

@@ -78,8 +78,8 @@ export const adminIdCards: typeof english = {
     success_one: '{{count}} credencial emitida',
     success_other: '{{count}} credenciales emitidas',
     duplicates_one:
-      'Se omitió a {{count}} persona porque su número está en otra credencial. Búscala en “Sin emitir” y escribe otro valor para su código.',
+      'Se omite a {{count}} persona porque su número está en otra credencial. Búscala en “Sin emitir” y escribe otro valor para su código.',
     duplicates_other:
-      'Se omitió a {{count}} personas porque sus números están en otras credenciales. Búscalas en “Sin emitir” y escribe otros valores para sus códigos.',
+      'Se omite a {{count}} personas porque sus números están en otras credenciales. Búscalas en “Sin emitir” y escribe otros valores para sus códigos.',
   },
 };

@@ -16,6 +16,7 @@ import { TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useSchoolToday } from '../../hooks/useSchoolToday';
 import { useAdminNavigation } from '../../routes/navigation';
 import { RecordHeading } from '../adminRoster/RecordHeading';
 import { useRosterDetails } from '../adminRoster/useRosterDetails';
@@ -26,6 +27,7 @@ export function IdCardForm({ holder }: { holder: Cardholder }): ReactElement {
   const { t } = useTranslation('adminIdCards');
   const navigation = useAdminNavigation();
   const formatDetails = useRosterDetails();
+  const today = useSchoolToday();
   const suggestedValidThrough = useSuggestedValidThrough();
   const { rosterEntryId, card } = holder;
   const action = CARD_ACTIONS[holder.state];
@@ -36,7 +38,7 @@ export function IdCardForm({ holder }: { holder: Cardholder }): ReactElement {
   const defaultValue = resolveBarcodeValue(null, holder.studentNumber);
   const form = useZodForm(idCardInputSchema, {
     barcodeValue: card?.barcodeValue ?? null,
-    validThrough: card && action === 'edit' ? card.validThrough : suggestedValidThrough,
+    validThrough: card && card.validThrough >= today ? card.validThrough : suggestedValidThrough,
   });
 
   async function handleSubmit(input: IdCardInput): Promise<void> {

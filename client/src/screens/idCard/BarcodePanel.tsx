@@ -27,8 +27,6 @@ export function BarcodePanel({ value }: { value: string }): ReactElement {
       onPress={() => navigation.navigate('FullScreenBarcode')}
       className="items-center gap-1 rounded-xl bg-white pb-2 pt-4 active:opacity-60"
     >
-      {layout.bars.length > 0 && <Barcode layout={layout} barHeight={BAR_HEIGHT} />}
-      <BarcodeCaption value={value} />
       {!layout.isScannable && (
         <View className="flex-row items-center gap-1.5 px-3 pb-1">
           <Icon name="arrow-expand" size={18} color="brand" />
@@ -37,6 +35,8 @@ export function BarcodePanel({ value }: { value: string }): ReactElement {
           </Text>
         </View>
       )}
+      {layout.bars.length > 0 && <Barcode layout={layout} barHeight={BAR_HEIGHT} />}
+      <BarcodeCaption value={value} />
     </Pressable>
   );
 }

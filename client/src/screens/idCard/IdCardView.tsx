@@ -15,6 +15,7 @@ import { IdPhoto } from './IdPhoto';
 /** Below this window height, a smaller photo keeps the barcode visible without scrolling. */
 const COMPACT_WINDOW_HEIGHT = 700;
 const PHOTO_WIDTHS = { compact: 88, regular: 132 };
+const NO_BREAK_SPACE = '\u00a0';
 
 export function IdCardView({ card, isValid }: { card: IdCard; isValid: boolean }): ReactElement {
   const { t } = useTranslation('idCard');
@@ -23,7 +24,8 @@ export function IdCardView({ card, isValid }: { card: IdCard; isValid: boolean }
   const { height } = useWindowDimensions();
   const photoWidth = height < COMPACT_WINDOW_HEIGHT ? PHOTO_WIDTHS.compact : PHOTO_WIDTHS.regular;
   const { role, grade, studentNumber, barcodeValue } = card;
-  const date = formatFullDate(card.validThrough);
+  const date = formatFullDate(card.validThrough).replaceAll(' ', NO_BREAK_SPACE);
+  const details = joinDetails(grade !== null && formatGrade(grade), isValid && t('validThrough', { date }));
   const isNumberInBarcode = isValid && barcodeValue === studentNumber;
 
   function renderBarcode(): ReactElement {
@@ -47,9 +49,11 @@ export function IdCardView({ card, isValid }: { card: IdCard; isValid: boolean }
           <Text variant="title" className="mt-3 text-center">
             {card.holderName}
           </Text>
-          <Text color="muted" className="text-center">
-            {joinDetails(grade !== null && formatGrade(grade), isValid && t('validThrough', { date }))}
-          </Text>
+          {details !== '' && (
+            <Text color="muted" className="text-center">
+              {details}
+            </Text>
+          )}
           {studentNumber !== null && !isNumberInBarcode && (
             <Text color="muted" className="text-center">
               {t(`number.${role}`, { number: studentNumber })}
