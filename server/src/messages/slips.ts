@@ -14,7 +14,7 @@ export const slipMessages = {
     if (grade < 0) return { en: 'Pre-K', es: 'Prekínder' };
     return grade === 0
       ? { en: 'Kindergarten', es: 'Kínder' }
-      : { en: `Grade ${grade}`, es: `Grado ${grade}` };
+      : { en: `Grade ${grade}`, es: `${grade}.º grado` };
   },
   studentHeading: { en: 'For the student', es: 'Para el estudiante' },
   studentInstructions: {
@@ -25,7 +25,7 @@ export const slipMessages = {
   parentHeading: { en: 'For parents and guardians', es: 'Para padres y tutores' },
   parentInstructions: {
     en: 'Install Bellpack and join as a parent. Each adult uses one linked-student code.',
-    es: 'Instala Bellpack y únete como familiar. Cada adulto usa un código de vinculación.',
+    es: 'Instala Bellpack y únete como padre o madre. Cada adulto usa un código de vinculación.',
   },
   joinCode: { en: 'Join code', es: 'Código de acceso' },
   studentNumber: { en: 'Student number', es: 'Número de estudiante' },

@@ -27,7 +27,7 @@ export const onboarding: typeof english = {
     title: 'Código de activación',
     heading: 'Tus clases y tu credencial',
     message:
-      'El código de activación conecta esta cuenta con tu registro escolar. Está en la hoja que te dio la oficina.',
+      'El código de activación conecta esta cuenta con tu registro escolar. Está en la ficha que te dio la oficina.',
     studentNumber: 'Número de estudiante',
     code: 'Código de activación',
     codeHint: '{{length}} caracteres; te lo da la oficina escolar',
