@@ -14,6 +14,7 @@ CREATE TYPE "public"."id_card_status" AS ENUM('active', 'revoked');--> statement
 CREATE TYPE "public"."roster_role" AS ENUM('student', 'teacher');--> statement-breakpoint
 CREATE TYPE "public"."entry_color" AS ENUM('purple', 'blue', 'green', 'orange', 'teal', 'pink', 'red', 'gray');--> statement-breakpoint
 CREATE TYPE "public"."calendar_day_source" AS ENUM('admin', 'holiday_feed');--> statement-breakpoint
+CREATE TYPE "public"."name_kind" AS ENUM('periodLabel', 'periodGroup', 'dayType');--> statement-breakpoint
 CREATE TABLE "applied_mutations" (
 	"user_id" uuid NOT NULL,
 	"mutation_id" uuid NOT NULL,
@@ -384,6 +385,14 @@ CREATE TABLE "calendar_days" (
 	CONSTRAINT "calendar_days_school_id_date_pk" PRIMARY KEY("school_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "former_names" (
+	"school_id" uuid NOT NULL,
+	"kind" "name_kind" NOT NULL,
+	"former_name" text NOT NULL,
+	"current_name" text NOT NULL,
+	CONSTRAINT "former_names_school_id_kind_former_name_pk" PRIMARY KEY("school_id","kind","former_name")
+);
+--> statement-breakpoint
 CREATE TABLE "schools" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -463,6 +472,7 @@ ALTER TABLE "schedule_entries" ADD CONSTRAINT "schedule_entries_meeting_id_cours
 ALTER TABLE "bell_schedules" ADD CONSTRAINT "bell_schedules_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_days" ADD CONSTRAINT "calendar_days_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_days" ADD CONSTRAINT "calendar_days_bell_schedule_id_bell_schedules_id_fk" FOREIGN KEY ("bell_schedule_id") REFERENCES "public"."bell_schedules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_names" ADD CONSTRAINT "former_names_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schools" ADD CONSTRAINT "schools_default_bell_schedule_id_bell_schedules_id_fk" FOREIGN KEY ("default_bell_schedule_id") REFERENCES "public"."bell_schedules"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terms" ADD CONSTRAINT "terms_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

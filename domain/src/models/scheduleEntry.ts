@@ -12,10 +12,10 @@ export const MAX_LEAD_MINUTES = 30;
 export const entryColorSchema = z.enum(['purple', 'blue', 'green', 'orange', 'teal', 'pink', 'red', 'gray']);
 export type EntryColor = z.infer<typeof entryColorSchema>;
 
-/** A period's times in one bell schedule. `timeRanges` has two items if the label occurs twice. */
+/** A period's times in one bell schedule: two if the label occurs twice, none if the schedule lacks it. */
 export const savedPeriodTimesSchema = z.object({
   bellScheduleId: idSchema,
-  timeRanges: z.array(timeRangeSchema.refine(isEndAfterStart)).min(1).max(MAX_PERIOD_COUNT),
+  timeRanges: z.array(timeRangeSchema.refine(isEndAfterStart)).max(MAX_PERIOD_COUNT),
 });
 export type SavedPeriodTimes = z.infer<typeof savedPeriodTimesSchema>;
 

@@ -2,7 +2,7 @@ import type { NotificationData } from '../links/notificationData';
 import type { Club } from '../models/club';
 import type { SchoolEvent } from '../models/event';
 import type { School } from '../models/school';
-import type { SchoolSnapshot } from '../models/syncData';
+import type { SchoolData, SchoolSnapshot } from '../models/syncData';
 import type { ReminderKind } from '../models/user';
 import { listClubOccurrences } from '../schedule/clubOccurrences';
 import { type EffectiveEntry, listEffectiveEntries } from '../schedule/effectiveEntries';
@@ -36,7 +36,9 @@ function subtractMinutes(instant: Date, minuteCount: number): Date {
   return new Date(instant.getTime() - minuteCount * MILLISECONDS_PER_MINUTE);
 }
 
-function listClassReminders(school: School, entry: EffectiveEntry, day: SchoolDay): Reminder[] {
+function listClassReminders(schoolData: SchoolData, entry: EffectiveEntry, day: SchoolDay): Reminder[] {
+  const { school } = schoolData;
+
   function buildClassReminder(kind: ReminderKind, time: WallClockTime): Reminder {
     const fireAt = subtractMinutes(convertToInstant(day.date, time, school.timezone), entry.leadMinutes);
     return {
@@ -53,7 +55,7 @@ function listClassReminders(school: School, entry: EffectiveEntry, day: SchoolDa
   }
 
   const reminders: Reminder[] = [];
-  for (const { start, end } of listEntryOccurrences(entry, day)) {
+  for (const { start, end } of listEntryOccurrences(schoolData, entry, day)) {
     if (entry.remindStart) reminders.push(buildClassReminder('class_start', start));
     if (entry.remindEnd) reminders.push(buildClassReminder('class_end', end));
   }
@@ -120,7 +122,7 @@ export function listSchoolReminders(
     .filter((reminder) => days.some((day) => day.date === reminder.date));
   for (const day of days) {
     if (day.status === 'outOfTerm') continue;
-    for (const entry of entries) reminders.push(...listClassReminders(school, entry, day));
+    for (const entry of entries) reminders.push(...listClassReminders(schoolData, entry, day));
     reminders.push(...listClubReminders(school, clubs, day));
   }
   return reminders;

@@ -1,6 +1,7 @@
 import type { Course, CourseMeeting } from '../models/course';
 import {
   type EntryColor,
+  type EntryDays,
   type EntryFields,
   entryFieldsSchema,
   type ScheduleEntry,
@@ -21,6 +22,8 @@ export interface EffectiveEntry extends EntryFields {
   courseId: string | null;
   /** The period that the school assigned. Null for a personal entry. */
   schoolPeriod: PeriodReference | null;
+  /** The days that the school assigned. Null for a personal entry. */
+  schoolDays: EntryDays | null;
   dateRanges: DateRange[];
   isCustomized: boolean;
 }
@@ -55,20 +58,20 @@ function assignCourseColors(courses: readonly Course[], terms: readonly Term[]):
 
 function generateEntry({ course, dateRanges, color }: ColoredCourse, meeting: CourseMeeting): EffectiveEntry {
   const schoolPeriod = { periodLabel: meeting.periodLabel, periodGroup: course.periodGroup };
+  const schoolDays: EntryDays =
+    meeting.dayType === null ? { kind: 'everySchoolDay' } : { kind: 'dayTypes', dayTypes: [meeting.dayType] };
   return {
     id: meeting.id,
     courseId: course.id,
     schoolPeriod,
+    schoolDays,
     dateRanges,
     isCustomized: false,
     title: course.title,
     room: course.room,
     teacherName: course.teacherNames.join(', '),
     color,
-    days:
-      meeting.dayType === null
-        ? { kind: 'everySchoolDay' }
-        : { kind: 'dayTypes', dayTypes: [meeting.dayType] },
+    days: schoolDays,
     timing: { kind: 'period', ...schoolPeriod, savedTimes: [] },
     ...DEFAULT_ENTRY_REMINDERS,
   };
@@ -80,6 +83,7 @@ export function createPersonalEntry(id: string, fields: EntryFields): EffectiveE
     id,
     courseId: null,
     schoolPeriod: null,
+    schoolDays: null,
     dateRanges: [UNBOUNDED_DATE_RANGE],
     isCustomized: true,
   };
@@ -106,4 +110,16 @@ export function listEffectiveEntries(
     .filter((entry) => entry.meetingId === null)
     .map((entry) => createPersonalEntry(entry.id, entryFieldsSchema.parse(entry.fields)));
   return [...generatedEntries, ...personalEntries];
+}
+
+/** Returns the meetings of `courses` that the user has deleted, as they would be once restored. */
+export function listDeletedEntries(
+  courses: readonly Course[],
+  entries: readonly ScheduleEntry[],
+  terms: readonly Term[],
+): EffectiveEntry[] {
+  const overrides = entries.filter(({ deleted }) => deleted).map((entry) => ({ ...entry, deleted: false }));
+  return listEffectiveEntries(courses, overrides, terms).filter((entry) =>
+    overrides.some(({ id }) => id === entry.id),
+  );
 }

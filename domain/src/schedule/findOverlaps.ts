@@ -27,10 +27,10 @@ export function findOverlaps(
   const overlapsById = new Map<string, EntryOverlap>();
   for (const date of listDatesInRange({ startsOn, endsOn: addCalendarDays(startsOn, SEARCH_DAY_COUNT) })) {
     const day = resolveSchoolDay(source, date);
-    const editedOccurrences = editedEntries.flatMap((entry) => listEntryOccurrences(entry, day));
+    const editedOccurrences = editedEntries.flatMap((entry) => listEntryOccurrences(source, entry, day));
     if (editedOccurrences.length === 0) continue;
 
-    const uneditedOccurrences = uneditedEntries.flatMap((entry) => listEntryOccurrences(entry, day));
+    const uneditedOccurrences = uneditedEntries.flatMap((entry) => listEntryOccurrences(source, entry, day));
     for (const occurrence of [...uneditedOccurrences, ...editedOccurrences]) {
       const id = occurrence.entry.courseId ?? occurrence.entry.id;
       const isOverlapping = editedOccurrences.some(

@@ -54,12 +54,12 @@ export function capturePeriodTiming(
 ): PeriodTiming {
   const savedTimes = bellSchedules.flatMap((bellSchedule) => {
     const { timeRanges, isTimeConfirmed } = matchPeriods(bellSchedule.periods, reference);
-    return isTimeConfirmed && timeRanges.length > 0 ? [{ bellScheduleId: bellSchedule.id, timeRanges }] : [];
+    return isTimeConfirmed ? [{ bellScheduleId: bellSchedule.id, timeRanges }] : [];
   });
   return {
     kind: 'period',
     periodLabel: reference.periodLabel,
     periodGroup: reference.periodGroup,
-    savedTimes,
+    savedTimes: savedTimes.some(({ timeRanges }) => timeRanges.length > 0) ? savedTimes : [],
   };
 }

@@ -3,6 +3,7 @@ import { type CalendarDate, getWeekday, isDateInRange } from '../time/calendarDa
 import { compareTimeRanges, type TimeRange } from '../time/wallClockTime';
 import type { EffectiveEntry } from './effectiveEntries';
 import { matchPeriods, type PeriodMatch, type PeriodReference } from './matchPeriods';
+import { replaceObsoleteFields } from './replaceObsoleteFields';
 import { resolveSchoolDay, type SchoolCalendarSource, type SchoolDay } from './resolveSchoolDay';
 
 export interface ClassOccurrence extends TimeRange {
@@ -44,7 +45,7 @@ function resolveEntryTimes({ timing }: EffectiveEntry, day: SchoolDay): Omit<Per
   const match = matchDayPeriods(day, timing);
   const savedTimes = timing.savedTimes.find(({ bellScheduleId }) => bellScheduleId === day.bellSchedule?.id);
   // Saved times do not restore a period that the day's bell schedule no longer has.
-  return savedTimes && match.timeRanges.length > 0
+  return savedTimes && savedTimes.timeRanges.length > 0 && match.timeRanges.length > 0
     ? { timeRanges: savedTimes.timeRanges, isTimeConfirmed: true }
     : match;
 }
@@ -63,8 +64,13 @@ function findDifferingSchoolTimes(
   return serializeTimeRanges(schoolTimes) === serializeTimeRanges(timeRanges) ? null : schoolTimes;
 }
 
-/** Returns the occurrences of `entry` on `day`: none, one, or several if its period label repeats. */
-export function listEntryOccurrences(entry: EffectiveEntry, day: SchoolDay): ClassOccurrence[] {
+/** Returns the occurrences of `savedEntry` on `day`: none, one, or several if its period label repeats. */
+export function listEntryOccurrences(
+  source: SchoolCalendarSource,
+  savedEntry: EffectiveEntry,
+  day: SchoolDay,
+): ClassOccurrence[] {
+  const entry = replaceObsoleteFields(source, savedEntry, day);
   if (!isEntryScheduled(entry, day)) return [];
   const { timeRanges, isTimeConfirmed } = resolveEntryTimes(entry, day);
   const periodLabel = entry.timing.kind === 'period' ? entry.timing.periodLabel : null;
@@ -98,6 +104,8 @@ export function resolveDaySchedule(
   date: CalendarDate,
 ): DaySchedule {
   const day = resolveSchoolDay(source, date);
-  const classes = entries.flatMap((entry) => listEntryOccurrences(entry, day)).sort(compareTimeRanges);
+  const classes = entries
+    .flatMap((entry) => listEntryOccurrences(source, entry, day))
+    .sort(compareTimeRanges);
   return { ...day, classes, freePeriods: listFreePeriods(day, classes) };
 }

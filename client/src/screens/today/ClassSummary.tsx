@@ -23,7 +23,7 @@ export function ClassSummary({ entry, date }: { entry: EffectiveEntry; date: Cal
   const { formatLongDate, formatTimeRange } = useFormatters();
   const { schoolData, missingDatesQuery } = useCalendarRange({ startsOn: date, endsOn: date });
   const day = missingDatesQuery ? null : resolveSchoolDay(schoolData, date);
-  const occurrences = day ? listEntryOccurrences(entry, day) : [];
+  const occurrences = day ? listEntryOccurrences(schoolData, entry, day) : [];
   const [firstOccurrence] = occurrences;
 
   return (

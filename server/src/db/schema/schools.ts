@@ -93,3 +93,17 @@ export const calendarDays = pgTable(
   },
   (table) => [primaryKey({ columns: [table.schoolId, table.date] }), index().on(table.bellScheduleId)],
 );
+
+export const nameKindEnum = pgEnum('name_kind', ['periodLabel', 'periodGroup', 'dayType']);
+
+/** Renames, kept for the edits that a phone queued before it learned of them. */
+export const formerNames = pgTable(
+  'former_names',
+  {
+    ...schoolIdColumn,
+    kind: nameKindEnum().notNull(),
+    formerName: text().notNull(),
+    currentName: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.schoolId, table.kind, table.formerName] })],
+);

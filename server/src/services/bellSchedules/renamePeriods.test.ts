@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
-import { buildPersonalEntry } from '@bellpack/domain/testing/builders';
+import { buildEntryFields, buildPersonalEntry } from '@bellpack/domain/testing/builders';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
@@ -54,6 +56,15 @@ describe.each([
 
   it("reaches a student's own entries", async () => {
     expect((await student.getPersonalData()).entries[0].fields.timing).toMatchObject(expectedTiming);
+  });
+
+  it('reaches an entry that was queued offline before it', async () => {
+    const entryId = randomUUID();
+
+    await student.sendMutation({ type: 'createEntry', entryId, fields: buildEntryFields({ timing }) });
+
+    const { entries } = await student.getPersonalData();
+    expect(entries.find(({ id }) => id === entryId).fields.timing).toMatchObject(expectedTiming);
   });
 
   it('increments the version of a changed course', async () => {

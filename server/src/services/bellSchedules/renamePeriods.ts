@@ -8,6 +8,7 @@ import { scheduleEntries } from '../../db/schema/scheduleEntries';
 import { bellSchedules } from '../../db/schema/schools';
 import { ApiError } from '../../http/apiError';
 import { bellScheduleMessages } from '../../messages/bellSchedules';
+import { recordFormerName } from '../calendar/formerNames';
 import { renameInCourseMeetings, updateScheduleEntries } from '../calendar/nameReferences';
 import { recordAuditLog } from '../schools/adminTransaction';
 
@@ -37,6 +38,7 @@ async function renameLabelReferences(
 ): Promise<void> {
   await renameInCourseMeetings(context, 'periodLabel', oldName, newName);
   await updateScheduleEntries(context, { periodLabel: newName }, eq(scheduleEntries.periodLabel, oldName));
+  await recordFormerName(context, 'periodLabel', oldName, newName);
 }
 
 async function renameGroupReferences(
@@ -48,6 +50,7 @@ async function renameGroupReferences(
     .set({ periodGroup: newName, version: sql`${courses.version} + 1` })
     .where(and(eq(courses.schoolId, context.schoolId), eq(courses.periodGroup, oldName)));
   await updateScheduleEntries(context, { periodGroup: newName }, eq(scheduleEntries.periodGroup, oldName));
+  await recordFormerName(context, 'periodGroup', oldName, newName);
 }
 
 /** Applies `renames` to every bell schedule, course and schedule entry. Call it in an admin transaction. */

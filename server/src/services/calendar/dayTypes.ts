@@ -10,6 +10,7 @@ import { ApiError } from '../../http/apiError';
 import { dayTypeMessages } from '../../messages/calendar';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
 import { assertUnused } from './assertUnused';
+import { recordFormerName } from './formerNames';
 import { getSchool } from './loadSchoolCalendar';
 import { renameInCourseMeetings, updateScheduleEntries } from './nameReferences';
 import { recordScheduleChange } from './recordScheduleChange';
@@ -61,6 +62,7 @@ async function renameDayType(
     { dayTypes: sql`array_replace(${scheduleEntries.dayTypes}, ${oldName}, ${newName})` },
     arrayContains(scheduleEntries.dayTypes, [oldName]),
   );
+  await recordFormerName(context, 'dayType', oldName, newName);
   await recordScheduleChange(context, dayTypeMessages.renamed(oldName, newName));
 }
 

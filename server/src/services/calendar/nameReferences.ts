@@ -34,12 +34,16 @@ export async function updateScheduleEntries(
   values: PgUpdateSetSource<typeof scheduleEntries>,
   ...conditions: SQL[]
 ): Promise<void> {
-  const membershipIds = db
+  // A mutation locks its membership, so it commits either before this update or after this transaction.
+  const members = await db
     .select({ id: memberships.id })
     .from(memberships)
-    .where(eq(memberships.schoolId, schoolId));
+    .where(eq(memberships.schoolId, schoolId))
+    .orderBy(memberships.id)
+    .for('share');
+  const membershipIds = members.map(({ id }) => id);
   await db
     .update(scheduleEntries)
     .set(values)
-    .where(and(inArray(scheduleEntries.membershipId, membershipIds), ...conditions));
+    .where(and(isAnyOf(scheduleEntries.membershipId, membershipIds), ...conditions));
 }

@@ -8,6 +8,7 @@ import { isAnyOf } from '../../db/queries';
 import { scheduleEntries } from '../../db/schema/scheduleEntries';
 import { ApiError } from '../../http/apiError';
 import { mutationMessages } from '../../messages/mutations';
+import { replaceFormerNames } from '../calendar/formerNames';
 import { listAttendedCourses } from '../courses/listAttendedCourses';
 import { convertEntryToRow, convertRowToEntry } from './scheduleEntryRows';
 
@@ -51,8 +52,9 @@ export async function saveEntryMutation(context: MemberContext, mutation: EntryM
     .delete(scheduleEntries)
     .where(and(eq(scheduleEntries.membershipId, membershipId), isAnyOf(scheduleEntries.id, outdatedIds)));
   if (changedEntries.length > 0) {
+    const renamedEntries = await replaceFormerNames(context, changedEntries);
     await db
       .insert(scheduleEntries)
-      .values(changedEntries.map((entry) => convertEntryToRow(entry, membershipId)));
+      .values(renamedEntries.map((entry) => convertEntryToRow(entry, membershipId)));
   }
 }

@@ -1,0 +1,55 @@
+import { addCalendarDays, type CalendarDate } from '../time/calendarDate';
+import type { EffectiveEntry } from './effectiveEntries';
+import { matchPeriods } from './matchPeriods';
+import { resolveSchoolDay, type SchoolCalendarSource, type SchoolDay } from './resolveSchoolDay';
+
+/** Longer than any rotation. */
+const SAMPLED_SCHOOL_DAY_COUNT = 20;
+const FUTURE_DAY_OFFSETS = Array.from({ length: 60 }, (_, index) => index + 1);
+/** Past dates complete the sample at the end of the school year. */
+const SAMPLED_DAY_OFFSETS = [0, ...FUTURE_DAY_OFFSETS, ...FUTURE_DAY_OFFSETS.map((offset) => -offset)];
+
+/** Reads the calendar, because a day type that an import replaced stays in `School.dayTypes`. */
+function isAnyDayTypeInUse(source: SchoolCalendarSource, dayTypes: string[], date: CalendarDate): boolean {
+  const isPlanned = source.calendarDays.some(
+    (day) => day.date >= date && day.dayType !== null && dayTypes.includes(day.dayType),
+  );
+  if (isPlanned) return true;
+
+  let schoolDayCount = 0;
+  for (const offset of SAMPLED_DAY_OFFSETS) {
+    const { dayType } = resolveSchoolDay(source, addCalendarDays(date, offset));
+    if (dayType === null) continue;
+    if (dayTypes.includes(dayType)) return true;
+    schoolDayCount += 1;
+    if (schoolDayCount === SAMPLED_SCHOOL_DAY_COUNT) break;
+  }
+  return false;
+}
+
+/** A bell schedule that already lacked the period at the edit, such as a half day, does not make it obsolete. */
+function hasObsoletePeriod({ timing }: EffectiveEntry, { bellSchedule }: SchoolDay): boolean {
+  if (timing.kind !== 'period' || !bellSchedule) return false;
+  const savedTimes = timing.savedTimes.find(({ bellScheduleId }) => bellScheduleId === bellSchedule.id);
+  if (savedTimes?.timeRanges.length === 0) return false;
+  return matchPeriods(bellSchedule.periods, timing).timeRanges.length === 0;
+}
+
+/**
+ * Returns `entry` with the school's period or days in place of customized ones that the school no longer
+ * uses on `day`. Those would hide a class that the user is still enrolled in.
+ */
+export function replaceObsoleteFields(
+  source: SchoolCalendarSource,
+  entry: EffectiveEntry,
+  day: SchoolDay,
+): EffectiveEntry {
+  const { days, timing, schoolDays, schoolPeriod } = entry;
+  if (!entry.isCustomized || !schoolPeriod || !schoolDays || day.status !== 'open') return entry;
+  const hasObsoleteDays = days.kind === 'dayTypes' && !isAnyDayTypeInUse(source, days.dayTypes, day.date);
+  return {
+    ...entry,
+    days: hasObsoleteDays ? schoolDays : days,
+    timing: hasObsoletePeriod(entry, day) ? { kind: 'period', ...schoolPeriod, savedTimes: [] } : timing,
+  };
+}
