@@ -5,7 +5,6 @@ import { nativeAppState } from '@bellpack/client/src/adapters/appState';
 import { nativeDeviceInfo } from '@bellpack/client/src/adapters/deviceInfo';
 import { parseApiUrl } from '@bellpack/client/src/adapters/http';
 import { nativeIds } from '@bellpack/client/src/adapters/ids';
-import { nativeImagePicker } from '@bellpack/client/src/adapters/imagePicker';
 import { nativeKeyValueStore } from '@bellpack/client/src/adapters/keyValueStore';
 import { nativeLocale } from '@bellpack/client/src/adapters/locale';
 import { App } from '@bellpack/client/src/App';
@@ -17,6 +16,7 @@ import { createElement } from 'react';
 import { browserConnectivity } from './browser/browserConnectivity';
 import { browserDialogs } from './browser/browserDialogs';
 import { browserDocumentPicker } from './browser/browserDocumentPicker';
+import { browserImagePicker } from './browser/browserImagePicker';
 import { browserSharing } from './browser/browserSharing';
 import { browserSqlite } from './browser/browserSqlite';
 import { createFakeBackgroundTasks } from './fakes/fakeBackgroundTasks';
@@ -48,7 +48,7 @@ const services = createServices({
   externalLinks: createFakeExternalLinks(),
   http: { apiUrl: parseApiUrl(apiUrl, { isReleaseBuild: false }) },
   ids: nativeIds,
-  imagePicker: nativeImagePicker,
+  imagePicker: browserImagePicker,
   incomingLinks: createFakeIncomingLinks(),
   keyValueStore: nativeKeyValueStore,
   locale: nativeLocale,
