@@ -1,11 +1,14 @@
 // The only module that converts between wall-clock values and instants. It uses moment-timezone's
-// bundled zone data because Hermes's Intl timezone support is unreliable.
-import moment from 'moment-timezone';
+// zone data for 2000 to 2100 because Hermes's Intl timezone support is unreliable.
+import moment from 'moment-timezone/moment-timezone.js';
 import { z } from 'zod';
 
 import { buildRefinementOptions } from '../localization/validationMessages';
 import type { CalendarDate } from './calendarDate';
 import { convertTimeToMinutes, type WallClockTime } from './wallClockTime';
+import zoneData from './zoneData.json' with { type: 'json' };
+
+moment.tz.load(zoneData);
 
 export const MILLISECONDS_PER_MINUTE = 60_000;
 
