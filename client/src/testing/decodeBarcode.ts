@@ -3,13 +3,14 @@ import { TextDecoder as NodeTextDecoder } from 'node:util';
 
 import { screen, within } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
-import { Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 import type { BarcodeLayout } from '../screens/idCard/barcodeLayout';
 import { THEME_COLORS } from '../theme/colors';
 
 const IMAGE_HEIGHT = 4;
+const QR_MODULE_PIXELS = 3;
 const BLACK_PIXEL = [0, 0, 0, 255];
 const WHITE_PIXEL = [255, 255, 255, 255];
 
@@ -59,4 +60,22 @@ export async function decodeRenderedBarcode(testID: 'barcode' | 'rotated-barcode
     .filter(({ props }) => props.fill === THEME_COLORS.light.black)
     .map(({ props }) => ({ offset: props[offsetProp], width: props[sizeProp] }));
   return decodeBars({ bars, length: svg.props[sizeProp] }, PixelRatio.get());
+}
+
+/** Decodes the squares of the QR code on screen. */
+export async function decodeRenderedQrCode() {
+  const svg = within(await screen.findByTestId('qr-code'));
+  const path: string = svg.UNSAFE_getByType(Path).props.d;
+  const width = svg.UNSAFE_getByType(Rect).props.width * QR_MODULE_PIXELS;
+  const pixels = Array.from({ length: width * width }, (_, pixelIndex) => {
+    const x = Math.floor((pixelIndex % width) / QR_MODULE_PIXELS);
+    const y = Math.floor(pixelIndex / width / QR_MODULE_PIXELS);
+    return path.includes(`M${x} ${y}h`) ? BLACK_PIXEL : WHITE_PIXEL;
+  });
+  await loadDecoder();
+  const [result] = await readBarcodes(
+    { data: Uint8ClampedArray.from(pixels.flat()), width, height: width, colorSpace: 'srgb' },
+    { formats: ['QRCode'] },
+  );
+  return result?.text;
 }

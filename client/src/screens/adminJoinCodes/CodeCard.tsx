@@ -2,14 +2,12 @@ import { formatLongCode, JOIN_CODE_LENGTH } from '@bellpack/domain/models/codes'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { Card } from '../../components/display/Card';
 import { Text } from '../../components/text/Text';
+import { QrCode } from './QrCode';
 
 const QR_CODE_SIZE = 232;
-/** The white margin that a scanner needs, in both themes. */
-const QR_QUIET_ZONE_SIZE = 32;
 
 interface CodeCardProps {
   caption: string;
@@ -42,7 +40,7 @@ export function CodeCard({ caption, code, link, footer }: CodeCardProps): ReactE
       </View>
       {link ? (
         <View accessible role="img" aria-label={t('qrCode')} className="overflow-hidden rounded-xl">
-          <QRCode value={link} size={QR_CODE_SIZE} quietZone={QR_QUIET_ZONE_SIZE} />
+          <QrCode value={link} size={QR_CODE_SIZE} />
         </View>
       ) : null}
       {footer ? (

@@ -1,8 +1,8 @@
 import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
 import { screen } from '@testing-library/react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { launchAdminTab } from '../../testing/adminCalendarFixtures';
+import { decodeRenderedQrCode } from '../../testing/decodeBarcode';
 import {
   answerConfirmation,
   fillField,
@@ -51,7 +51,7 @@ it('encodes the join link in the QR code', async () => {
 
   await openCode(code);
 
-  expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(`bellpack://join?code=${code}&role=teacher`);
+  expect(await decodeRenderedQrCode()).toBe(`bellpack://join?code=${code}&role=teacher`);
 });
 
 it('shares the code with the name of the school', async () => {
