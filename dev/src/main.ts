@@ -5,13 +5,13 @@ import { migrateDatabase } from '@bellpack/server/db/migrateDatabase';
 import { schools } from '@bellpack/server/db/schema/schools';
 import { startWorker } from '@bellpack/server/jobs/worker';
 import { waitForShutdownSignal } from '@bellpack/server/shutdownSignal';
-import { lanNetwork } from 'lan-network';
 import QRCode from 'qrcode';
 
 import { createDevServer } from './createDevServer';
 import { getDevDatabaseUrl } from './databases';
 import { describeSampleSchool } from './launcher/describeSampleSchool';
 import { startExpo } from './launcher/expoProcess';
+import { getLanAddress } from './launcher/getLanAddress';
 import { isPortInUse } from './launcher/isPortInUse';
 import { describeDatabaseFailure, prepareDevDatabase } from './launcher/prepareDevDatabase';
 import { SAMPLE_PASSWORD } from './seed/sampleSchool';
@@ -64,7 +64,7 @@ const worker = startWorker(server.context);
 await server.app.listen({ host: '0.0.0.0', port: API_PORT });
 
 // The projects start one after the other, because loading either Metro config clears NativeWind's shared cache.
-const { address: lanAddress } = await lanNetwork();
+const lanAddress = await getLanAddress();
 const expoProcesses = [
   await startExpo(new URL('../../client', import.meta.url), PHONE_PORT, `http://${lanAddress}:${API_PORT}`),
   await startExpo(new URL('../preview', import.meta.url), PREVIEW_PORT, `http://127.0.0.1:${API_PORT}`),
