@@ -83,6 +83,8 @@ CREATE TABLE "announcements" (
 	"send_at" timestamp with time zone,
 	"state" "announcement_state" NOT NULL,
 	"published_at" timestamp with time zone,
+	"archived_delivered_count" integer DEFAULT 0 NOT NULL,
+	"archived_rejected_count" integer DEFAULT 0 NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "announcements_body_length_is_in_range" CHECK (char_length("announcements"."body") <= 500)

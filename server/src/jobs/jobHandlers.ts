@@ -11,9 +11,17 @@ import { refreshHolidays } from '../services/schools/refreshHolidays';
 import { unlockAbandonedJobs } from './jobMaintenance';
 import type { JobName, JobPayloads } from './jobPayloads';
 
-type JobHandlers = { [Name in JobName]: (context: AppContext, payload: JobPayloads[Name]) => Promise<void> };
+export type JobHandlers = {
+  [Name in JobName]: (context: AppContext, payload: JobPayloads[Name]) => Promise<void>;
+};
 
-export const jobHandlers: JobHandlers = {
+export const pushJobHandlers = {
+  deliverAnnouncements,
+  sendSyncPush,
+  sendClubMessagePush,
+} satisfies Partial<JobHandlers>;
+
+export const generalJobHandlers: Omit<JobHandlers, keyof typeof pushJobHandlers> = {
   refreshHolidays,
   deleteExpiredRecords,
   unlockAbandonedJobs,
@@ -21,9 +29,6 @@ export const jobHandlers: JobHandlers = {
   sendAdminInvitation,
   sendClaimCode,
   sendFeedback,
-  deliverAnnouncements,
-  sendSyncPush,
-  sendClubMessagePush,
 };
 
 /** In graphile-worker's crontab format, in UTC. */

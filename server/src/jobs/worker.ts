@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { Logger, run, type Runner, type RunnerOptions, runOnce, type Task } from 'graphile-worker';
 
 import type { AppContext } from '../context';
-import { CRONTAB, jobHandlers } from './jobHandlers';
+import { CRONTAB, generalJobHandlers, type JobHandlers, pushJobHandlers } from './jobHandlers';
 
 const JOB_CONCURRENCY = 4;
 const RESTART_DELAY_MILLISECONDS = 2000;
@@ -30,7 +30,7 @@ function createTask(
   };
 }
 
-function buildRunnerOptions(context: AppContext): RunnerOptions {
+function buildRunnerOptions(context: AppContext, jobHandlers: Partial<JobHandlers>): RunnerOptions {
   return {
     pgPool: context.pool,
     noHandleSignals: true,
@@ -57,11 +57,14 @@ async function waitUntilStopped(runner: Runner, signal: AbortSignal): Promise<vo
   await runner.promise.finally(() => signal.removeEventListener('abort', stopRunner));
 }
 
-async function runJobsUntilAborted(context: AppContext, signal: AbortSignal): Promise<void> {
+async function runJobsUntilAborted(
+  context: AppContext,
+  options: RunnerOptions,
+  signal: AbortSignal,
+): Promise<void> {
   while (!signal.aborted) {
     try {
-      const options = { ...buildRunnerOptions(context), concurrency: JOB_CONCURRENCY, crontab: CRONTAB };
-      await waitUntilStopped(await run(options), signal);
+      await waitUntilStopped(await run({ ...options, concurrency: JOB_CONCURRENCY }), signal);
     } catch (error) {
       context.logger.error({ err: error }, 'job worker failed');
     }
@@ -74,16 +77,20 @@ async function runJobsUntilAborted(context: AppContext, signal: AbortSignal): Pr
 /** Runs jobs in the background, and resumes after a database outage. */
 export function startWorker(context: AppContext): Worker {
   const controller = new AbortController();
-  const exitPromise = runJobsUntilAborted(context, controller.signal);
+  // Push jobs have their own runner, so an unresponsive push service cannot delay mail.
+  const exitPromises = [
+    { ...buildRunnerOptions(context, generalJobHandlers), crontab: CRONTAB },
+    { ...buildRunnerOptions(context, pushJobHandlers), parsedCronItems: [] },
+  ].map((options) => runJobsUntilAborted(context, options, controller.signal));
   return {
-    stop() {
+    async stop() {
       controller.abort();
-      return exitPromise;
+      await Promise.all(exitPromises);
     },
   };
 }
 
 /** Runs jobs until none is due. */
 export function runDueJobs(context: AppContext): Promise<void> {
-  return runOnce(buildRunnerOptions(context));
+  return runOnce(buildRunnerOptions(context, { ...generalJobHandlers, ...pushJobHandlers }));
 }

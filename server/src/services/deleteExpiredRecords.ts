@@ -6,6 +6,7 @@ import { appliedMutations, emailCodes, rateLimits, sessions } from '../db/schema
 import { importProgress } from '../db/schema/imports';
 import { claimCodes, joinCodes, parentLinkCodes } from '../db/schema/memberships';
 import { deleteFailedJobs } from '../jobs/jobMaintenance';
+import { archiveDeliveries } from './announcements/archiveDeliveries';
 
 export async function deleteExpiredRecords(context: ServiceContext): Promise<void> {
   const { db, clock } = context;
@@ -15,6 +16,7 @@ export async function deleteExpiredRecords(context: ServiceContext): Promise<voi
   }
   await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
   await deleteFailedJobs(context);
+  await archiveDeliveries(context);
 
   // For a year, an expired join code still reports that it has expired, and a resent mutation is still recognized.
   const oneYearAgo = subYears(now, 1);

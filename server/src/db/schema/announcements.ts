@@ -5,6 +5,7 @@ import {
   bigint,
   check,
   index,
+  integer,
   pgEnum,
   pgTable,
   primaryKey,
@@ -35,6 +36,9 @@ export const announcements = pgTable(
     state: announcementStateEnum().notNull(),
     /** Set when the item enters the inbox. `state` then tracks only the push. */
     publishedAt: timestamp({ withTimezone: true }),
+    /** The counts of the `push_deliveries` rows that `archiveDeliveries` has deleted. */
+    archivedDeliveredCount: integer().notNull().default(0),
+    archivedRejectedCount: integer().notNull().default(0),
     ...versionColumn,
     ...createdAtColumn,
   },

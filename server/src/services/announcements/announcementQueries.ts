@@ -62,15 +62,20 @@ async function getAuthorName({ db }: SchoolContext, announcement: AnnouncementRo
 
 async function countDevicesByStatus(
   { db }: SchoolContext,
-  announcementId: string,
+  { id, archivedDeliveredCount, archivedRejectedCount }: AnnouncementRow,
 ): Promise<AnnouncementReport['deviceCounts']> {
   const rows = await db
     .select({ status: pushDeliveries.status, deviceCount: count() })
     .from(pushDeliveries)
-    .where(eq(pushDeliveries.announcementId, announcementId))
+    .where(eq(pushDeliveries.announcementId, id))
     .groupBy(pushDeliveries.status);
-  const deviceCounts = { delivered: 0, pending: 0, rejected: 0, failed: 0 };
-  for (const { status, deviceCount } of rows) deviceCounts[status] = deviceCount;
+  const deviceCounts = {
+    delivered: archivedDeliveredCount,
+    pending: 0,
+    rejected: archivedRejectedCount,
+    failed: 0,
+  };
+  for (const { status, deviceCount } of rows) deviceCounts[status] += deviceCount;
   return deviceCounts;
 }
 
@@ -91,6 +96,6 @@ export async function getAnnouncementReport(
     authorName: await getAuthorName(context, announcement),
     recipientCount: await db.$count(memberships, audienceCondition),
     readCount: await db.$count(memberships, and(audienceCondition, inArray(memberships.userId, readerIds))),
-    deviceCounts: await countDevicesByStatus(context, announcementId),
+    deviceCounts: await countDevicesByStatus(context, announcement),
   };
 }
