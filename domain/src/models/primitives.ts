@@ -15,13 +15,13 @@ export function isStorableText(text: string): boolean {
   return !UNSTORABLE_CHARACTER_PATTERN.test(text);
 }
 
-/** Returns the schema of trimmed user text with `minLength` to `maxLength` characters. */
+/** Returns the schema of trimmed user text with `minLength` to `maxLength` characters. No later check sees longer text. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .min(minLength)
-    .max(maxLength)
+    .max(maxLength, { abort: true })
     .refine(isStorableText, buildRefinementOptions('unsupportedCharacters'));
 }
 

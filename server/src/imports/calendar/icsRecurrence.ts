@@ -7,7 +7,7 @@ import { FatalImportError } from '../problemLog';
 import type { IcsProperty } from './icsComponents';
 import { createInvalidValueError, getInstant, type IcsDateTime, parseDateTime } from './icsValues';
 
-const SUB_HOURLY_RULE_PATTERN = /FREQ=(SECONDLY|MINUTELY)|BY(SECOND|MINUTE)=\d+,/;
+const SUB_HOURLY_RULE_PATTERN = /FREQ=(SECONDLY|MINUTELY)|BY(SECOND|MINUTE)=[\d+-]*,/;
 const FREQUENCY_PATTERN = /^FREQ=(HOURLY|DAILY|WEEKLY|MONTHLY|YEARLY)$/;
 const RULE_PART_PATTERN =
   /^((FREQ|UNTIL|WKST|X-[\w-]+)=.+|(COUNT|INTERVAL)=0*[1-9]\d{0,8}|BYDAY=(([+-]?\d{1,2})?(MO|TU|WE|TH|FR|SA|SU),?)+|BY(?!DAY)[A-Z]+=[\d,+-]+)$/;

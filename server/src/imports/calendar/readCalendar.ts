@@ -6,6 +6,7 @@ import { groupByKey } from '../collections';
 import { ArchiveExtractor } from '../files/zipArchive';
 import type { ImportContext } from '../importContext';
 import { buildMappingOptions, type MappingOption } from '../mappingRegistry';
+import { readWithTimeout } from '../readWithTimeout';
 import { createHeaderScorer } from '../sheets/columns';
 import { readSheets } from '../sheets/readSheets';
 import { MAX_LABEL_LENGTH } from '../sheets/tableRow';
@@ -18,6 +19,9 @@ import { isIcsFile } from './icsComponents';
 import { expandDayRanges, type ImportedDay, type ImportedDayRange, MAX_NOTE_LENGTH } from './importedDay';
 import { type CalendarLabels, readCalendarSheets } from './readCalendarSheets';
 import type { ImportedEvent, ImportedEvents } from './readIcsFiles';
+
+// No count limits this work: one short RRULE can take seconds and produce no occurrence.
+const ICS_TIMEOUT_MILLISECONDS = 30_000;
 
 const CALENDAR_PATH_PATTERN = /\.(ics|ical|csv|tsv|xlsx)$/i;
 /** A closure wins over a rotation entry that repeats on the same date. */
@@ -101,7 +105,10 @@ async function readEvents(
   if (icsFiles.length === 0) return { events: [], seriesIds: [] };
   // node-ical and html-to-text are slow to load.
   const { readIcsFiles } = await import('./readIcsFiles');
-  return readIcsFiles(icsFiles, school.timezone, school.today, problems);
+  return readWithTimeout(
+    () => readIcsFiles(icsFiles, school.timezone, school.today, problems),
+    ICS_TIMEOUT_MILLISECONDS,
+  );
 }
 
 /** Reads calendar sheets and .ics files, loose or zipped. */

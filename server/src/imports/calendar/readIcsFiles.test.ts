@@ -175,11 +175,14 @@ describe('recurrence', () => {
     ]);
   });
 
-  it.each(['FREQ=SECONDLY', 'FREQ=HOURLY'])('refuses %s as over a limit', async (rule) => {
-    expect(
-      (await readEntries([...ENTRY, 'DTSTART:20270303T180000', `RRULE:${rule}`])).errors[0]?.message,
-    ).toContain('limit');
-  });
+  it.each(['FREQ=SECONDLY', 'FREQ=HOURLY', 'FREQ=MONTHLY;BYSETPOS=1;BYMINUTE=+0,1'])(
+    'refuses %s as over a limit',
+    async (rule) => {
+      expect(
+        (await readEntries([...ENTRY, 'DTSTART:20270303T180000', `RRULE:${rule}`])).errors[0]?.message,
+      ).toContain('limit');
+    },
+  );
 
   it.each(['FREQ=SOMETIMES', 'FREQ=DAILY;INTERVAL=0', 'FREQ=WEEKLY;BYDAY=XX', 'FREQ=DAILY;COUNT=many'])(
     'reports the invalid rule %s',
