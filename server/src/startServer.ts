@@ -36,6 +36,8 @@ export async function startServer(config: ServerConfig, pushConfig: PushConfig):
     url: await app.listen({ host: config.HOST, port: config.PORT }),
     async stop() {
       context.logger.info('shutting down');
+      // Otherwise a running request's connection stays open after its response, and delays `close` by 72 s.
+      app.server.keepAliveTimeout = 1;
       await Promise.all([app.close(), worker.stop()]);
       await Promise.all([context.pushGateway.close(), pool.end()]);
     },
