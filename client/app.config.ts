@@ -16,6 +16,19 @@ const PERMISSION_TEXTS = {
   },
 };
 
+/** Apple's names for the data that the API stores about a user. None of it is used for tracking. */
+const COLLECTED_DATA_TYPES = [
+  'Name',
+  'EmailAddress',
+  'UserID',
+  'DeviceID',
+  'PhotosorVideos',
+  'EmailsOrTextMessages',
+  'CustomerSupport',
+  'OtherUserContent',
+  'OtherDataTypes',
+];
+
 const config: ExpoConfig = {
   name: 'Bellpack',
   slug: 'bellpack',
@@ -35,7 +48,20 @@ const config: ExpoConfig = {
       },
     },
   },
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    // `pod install` adds the libraries' reasons for using restricted APIs.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
+  },
   android: {
     package: APPLICATION_ID,
     // A backup would copy the cached schedule and ID card off the phone.
@@ -48,14 +74,18 @@ const config: ExpoConfig = {
       backgroundColor: palette.fixed.brand,
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    // Expo's template and plugins add these. The event form, pickers and window brightness need none.
+    // Expo's template, plugins and libraries add these, and the app uses none of them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_SETTINGS',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
@@ -64,7 +94,7 @@ const config: ExpoConfig = {
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     '@react-native-vector-icons/material-design-icons',
-    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-localization', { supportedLocales: ['en', 'es'], supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-calendar',
@@ -84,6 +114,7 @@ const config: ExpoConfig = {
       {
         icon: './assets/notification-icon.png',
         color: palette.fixed.brand,
+        defaultChannel: 'announcement',
         enableBackgroundRemoteNotifications: true,
       },
     ],
