@@ -2,7 +2,7 @@ import { importEndpoints } from '@bellpack/domain/api/imports';
 import type { ImportFile } from '@bellpack/domain/imports/importUpload';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { expectNoServerError, expectReadableSchool } from '../testing/fuzzing/expectations';
+import { expectNoServerError, prepareReadCheck } from '../testing/fuzzing/expectations';
 import { IMPORT_SAMPLES } from '../testing/fuzzing/importSamples';
 import { mutateFile } from '../testing/fuzzing/mutateFile';
 import { runFuzzer } from '../testing/fuzzing/random';
@@ -32,28 +32,17 @@ describe.each(IMPORT_SAMPLES)('$kind as $format', ({ kind, files }) => {
   });
 
   it('imports or refuses each mutated sample', async () => {
+    const expectReadableSchool = await prepareReadCheck(fixture);
+
     await runFuzzer(RUN_COUNT, async (random) => {
       const index = random.pickIndex(files.length);
       const bytes = mutateFile(random, files[index].bytes);
 
-      const fs = await import('node:fs');
-      const startedAt = Date.now();
-      fs.writeFileSync(`/tmp/hardening/last-${process.env.FUZZ_SEED}.bin`, bytes); //DEBUG
       const response = await sendImport(files.with(index, { ...files[index], bytes }));
-      if (response.statusCode >= 500 || Date.now() - startedAt > 2500) {
-        const name = `/tmp/hardening/finds/${response.statusCode}-${Date.now() - startedAt}-${startedAt % 100000}-${kind}-${files[index].name}`;
-        fs.writeFileSync(name, bytes);
-        if (response.statusCode >= 500)
-          fs.writeFileSync(
-            name + '.log',
-            server.logLines.findLast((line) => line.includes('"err"')),
-          );
-        return;
-      } //DEBUG
 
       expectNoServerError(response, Buffer.from(bytes).toString('base64'));
     });
 
-    await expectReadableSchool(fixture);
+    await expectReadableSchool();
   });
 });
