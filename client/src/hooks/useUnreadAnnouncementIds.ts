@@ -1,8 +1,9 @@
 import { useActiveSchool } from './useActiveSchool';
 
-/** Covers only the cached announcements, so that a new member does not inherit the school's whole history as unread. */
+/** Of those published before the member joined, only the cached page counts, not the school's whole history. */
 export function useUnreadAnnouncementIds(): string[] {
   const { schoolData, personalData } = useActiveSchool();
   const readIds = new Set(personalData.readAnnouncementIds);
-  return schoolData.announcements.map(({ id }) => id).filter((id) => !readIds.has(id));
+  const cachedUnreadIds = schoolData.announcements.map(({ id }) => id).filter((id) => !readIds.has(id));
+  return [...new Set([...cachedUnreadIds, ...personalData.unreadAnnouncementIds])];
 }

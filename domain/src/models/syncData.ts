@@ -53,6 +53,8 @@ export const personalDataSchema = z.object({
   unreadClubThreads: z.array(unreadClubThreadSchema),
   reminderEventIds: z.array(idSchema),
   readAnnouncementIds: z.array(idSchema),
+  /** The unread announcements published since the member joined, whether or not SchoolData has them. */
+  unreadAnnouncementIds: z.array(idSchema),
   idCard: idCardSchema.nullable(),
   linkedStudents: z.array(linkedStudentSchema),
   linkedParents: z.array(z.object({ membershipId: idSchema, displayName: z.string() })),

@@ -7,6 +7,8 @@ import { applyEntryMutation } from './applyEntryMutation';
 import { entryMutationSchema } from './entryMutations';
 import { setListMembership } from './setListMembership';
 
+export const MAX_READ_MARK_COUNT = 500;
+
 export const schoolMutationSchema = z.discriminatedUnion('type', [
   ...entryMutationSchema.options,
   z.object({ type: z.literal('setClubMembership'), clubId: idSchema, isMember: z.boolean() }),
@@ -14,7 +16,10 @@ export const schoolMutationSchema = z.discriminatedUnion('type', [
   // `messageCount` is the number of messages that the user saw, so that a later message stays unread.
   z.object({ type: z.literal('markClubThreadRead'), threadId: idSchema, messageCount: z.int32().min(0) }),
   z.object({ type: z.literal('setEventReminder'), eventId: idSchema, remind: z.boolean() }),
-  z.object({ type: z.literal('markAnnouncementsRead'), announcementIds: z.array(idSchema).min(1).max(500) }),
+  z.object({
+    type: z.literal('markAnnouncementsRead'),
+    announcementIds: z.array(idSchema).min(1).max(MAX_READ_MARK_COUNT),
+  }),
 ]);
 export type SchoolMutation = z.infer<typeof schoolMutationSchema>;
 
@@ -58,6 +63,9 @@ export function applySchoolMutation(data: PersonalData, mutation: SchoolMutation
       return {
         ...data,
         readAnnouncementIds: [...new Set([...data.readAnnouncementIds, ...mutation.announcementIds])],
+        unreadAnnouncementIds: data.unreadAnnouncementIds.filter(
+          (id) => !mutation.announcementIds.includes(id),
+        ),
       };
     default:
       return { ...data, entries: applyEntryMutation(data.entries, mutation) };

@@ -224,6 +224,7 @@ export function buildPersonalData(overrides: Partial<PersonalData> = {}): Person
     unreadClubThreads: [],
     reminderEventIds: [],
     readAnnouncementIds: [],
+    unreadAnnouncementIds: [],
     idCard: null,
     linkedStudents: [],
     linkedParents: [],

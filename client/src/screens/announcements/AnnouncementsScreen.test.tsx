@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { PAGE_SIZE } from '@bellpack/domain/api/paging';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { submitJoinCode, submitProfile, waitForRoute } from '../../testing/identityActions';
 import { launchAppAs, openScreen, restartApp } from '../../testing/launchApp';
 import { createAnnouncement } from '../../testing/pushFixtures';
-import { pressControl } from '../../testing/screenActions';
-import { createClient, createSchool } from '../../testing/testServer';
+import { pressControl, waitUntilTextIsAbsent } from '../../testing/screenActions';
+import { createClient, createSchool, createUser } from '../../testing/testServer';
 
 const NEWEST_TITLE = 'North lot closed this week';
 const OLDEST_TITLE = 'Course requests are open';
@@ -108,6 +109,30 @@ describe('older announcements', () => {
     await pressControl('Show older announcements');
 
     expect(await screen.findByText(/need an internet connection to see older/)).toBeOnTheScreen();
+  });
+});
+
+describe('an inbox with more unread announcements than the cache holds', () => {
+  /** The school's two earlier announcements precede the membership, so they do not count as unread. */
+  beforeEach(async () => {
+    const school = await createSchool();
+    const phone = await launchAppAs(await createUser());
+    await submitJoinCode(school.joinCodes.student);
+    await submitProfile('Sam');
+    await waitForRoute('Today');
+    for (let index = 0; index <= PAGE_SIZE; index++) await createAnnouncement(school);
+    await phone.runSync();
+    await openScreen('Announcements');
+  });
+
+  it('counts those published since the member joined', async () => {
+    expect(await screen.findByText(`${PAGE_SIZE + 1} unread`)).toBeOnTheScreen();
+  });
+
+  it('marks all of them read', async () => {
+    await pressControl('Mark all read');
+
+    await waitUntilTextIsAbsent(/\d+ unread/);
   });
 });
 

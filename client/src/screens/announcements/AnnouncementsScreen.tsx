@@ -1,4 +1,5 @@
 import type { Announcement } from '@bellpack/domain/models/announcement';
+import { MAX_READ_MARK_COUNT } from '@bellpack/domain/mutations/schoolMutations';
 import { type CalendarDate, countDaysBetween } from '@bellpack/domain/time/calendarDate';
 import { getLocalDate } from '@bellpack/domain/time/timezone';
 import type { ReactElement } from 'react';
@@ -48,6 +49,13 @@ export function AnnouncementsScreen({ navigation }: AppScreenProps<'Announcement
     return isRecent ? formatRelativeDate(date, today) : formatFullDate(date);
   }
 
+  async function markAllRead(): Promise<void> {
+    for (let offset = 0; offset < unreadIds.length; offset += MAX_READ_MARK_COUNT) {
+      const announcementIds = unreadIds.slice(offset, offset + MAX_READ_MARK_COUNT);
+      await saveMutation({ type: 'markAnnouncementsRead', announcementIds });
+    }
+  }
+
   return (
     <GroupedList
       sections={Array.from(groupByDate(inbox.announcements, timezone), ([date, items]) => ({
@@ -68,12 +76,7 @@ export function AnnouncementsScreen({ navigation }: AppScreenProps<'Announcement
           {unreadIds.length > 0 && (
             <View className="-my-2 -mr-4 flex-row flex-wrap items-center justify-between">
               <Text color="muted">{t('unreadCount', { count: unreadIds.length })}</Text>
-              <Button
-                variant="text"
-                className="shrink"
-                label={t('markAllRead')}
-                onPress={() => saveMutation({ type: 'markAnnouncementsRead', announcementIds: unreadIds })}
-              />
+              <Button variant="text" className="shrink" label={t('markAllRead')} onPress={markAllRead} />
             </View>
           )}
         </>

@@ -1,13 +1,14 @@
 import type { LinkedStudent, PersonalData } from '@bellpack/domain/models/syncData';
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gte, isNull } from 'drizzle-orm';
 
 import type { MemberContext } from '../../context';
 import { announcementReads, announcements } from '../../db/schema/announcements';
 import { clubMembers } from '../../db/schema/clubs';
 import { eventReminders } from '../../db/schema/events';
-import { parentLinks } from '../../db/schema/memberships';
+import { memberships, parentLinks } from '../../db/schema/memberships';
 import { rosterEntries } from '../../db/schema/roster';
+import { buildInboxCondition } from '../announcements/listInbox';
 import { listUnreadClubThreads } from '../clubs/listUnreadClubThreads';
 import { listAttendedCourses } from '../courses/listAttendedCourses';
 import { getOwnIdCard } from '../idCards/getOwnIdCard';
@@ -44,6 +45,26 @@ async function listReadAnnouncementIds({ db, userId, schoolId }: MemberContext):
   return rows.map((row) => row.id);
 }
 
+async function listUnreadAnnouncementIds(context: MemberContext): Promise<string[]> {
+  const { db, userId, membershipId } = context;
+  const rows = await db
+    .select({ id: announcements.id })
+    .from(announcements)
+    .innerJoin(memberships, eq(memberships.id, membershipId))
+    .leftJoin(
+      announcementReads,
+      and(eq(announcementReads.announcementId, announcements.id), eq(announcementReads.userId, userId)),
+    )
+    .where(
+      and(
+        buildInboxCondition(context),
+        gte(announcements.publishedAt, memberships.joinedAt),
+        isNull(announcementReads.userId),
+      ),
+    );
+  return rows.map((row) => row.id);
+}
+
 export async function buildPersonalData(context: MemberContext, today: CalendarDate): Promise<PersonalData> {
   const { db, membershipId, rosterEntryId } = context;
   return {
@@ -53,6 +74,7 @@ export async function buildPersonalData(context: MemberContext, today: CalendarD
     unreadClubThreads: await listUnreadClubThreads(context),
     reminderEventIds: await listReminderEventIds(context),
     readAnnouncementIds: await listReadAnnouncementIds(context),
+    unreadAnnouncementIds: await listUnreadAnnouncementIds(context),
     idCard: await getOwnIdCard(context, today),
     linkedStudents: await listLinkedStudents(context),
     linkedParents: rosterEntryId ? await listLinkedParents(context, rosterEntryId) : [],
