@@ -20,6 +20,15 @@ describe('on Today', () => {
     expect(phone.notifications.state.promptCount).toBe(0);
   });
 
+  it("precedes the list of the day's classes", async () => {
+    await launchToday();
+    await screen.findByText('Get reminders and school news');
+
+    const headings = screen.getAllByText(/^(Get reminders and school news|Up next)$/);
+
+    expect(headings.map(({ props }) => props.children)).toEqual(['Get reminders and school news', 'Up next']);
+  });
+
   it('schedules reminders once the user allows them', async () => {
     const phone = await launchToday();
 

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { DayHeading } from '../../components/calendar/DayHeading';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
+import { NotificationPrompt } from '../reminders/NotificationPrompt';
 import { ActivitiesSection } from './ActivitiesSection';
 import { CurrentStatusSection } from './CurrentStatusSection';
 import { NextSchoolDaySection } from './NextSchoolDaySection';
@@ -45,6 +46,7 @@ export function DayOverview({ schoolData, today }: DayOverviewProps): ReactEleme
         <DayHeading day={day} variant="title" />
         {renderForEachPerson(CurrentStatusSection)}
       </View>
+      <NotificationPrompt />
       <SetupPrompts />
       {renderForEachPerson(UpNextSection)}
       <ActivitiesSection schoolData={schoolData} day={day} />

@@ -8,7 +8,6 @@ import { Screen } from '../../components/layout/Screen';
 import { useCalendarRange } from '../../hooks/useCalendarRange';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
-import { NotificationPrompt } from '../reminders/NotificationPrompt';
 import { DayOverview } from './DayOverview';
 import { TodayHeader } from './TodayHeader';
 
@@ -31,7 +30,6 @@ export function TodayScreen(): ReactElement {
         <DayOverview schoolData={schoolData} today={today} />
       )}
       {missingDatesQuery && <MissingDatesNotice query={missingDatesQuery} />}
-      <NotificationPrompt />
       <SyncFooter />
     </Screen>
   );
