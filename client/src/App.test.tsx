@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import * as schoolDayModule from '@bellpack/domain/schedule/resolveSchoolDay';
+import { act, screen } from '@testing-library/react-native';
 
 import { launchApp, launchAppAs, restartApp } from './testing/launchApp';
-import { pressControl } from './testing/screenActions';
+import { answerConfirmation, pressControl } from './testing/screenActions';
 import { enqueueMutation, stubResponses } from './testing/syncFixtures';
 import { createTestPhone } from './testing/testPhone';
 import { createSchool } from './testing/testServer';
@@ -35,6 +36,27 @@ it('offers sign-out when offline with only the token of a previous installation'
   await launchApp(phone);
 
   await pressControl('Sign out');
+  await answerConfirmation(phone, 'Sign out');
 
   expect(phone.getState().sessionStatus).toBe('signedOut');
+});
+
+describe('a render error', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('shows a retry button that restores the app', async () => {
+    const phone = await launchAppAs((await createSchool()).student);
+    // React logs each error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const resolveSchoolDay = jest.spyOn(schoolDayModule, 'resolveSchoolDay').mockImplementation(() => {
+      throw new Error('Injected render error');
+    });
+    act(() => phone.setNow('2027-01-13T17:00:00Z'));
+    await screen.findByText('Something went wrong');
+    resolveSchoolDay.mockRestore();
+
+    await pressControl('Try again');
+
+    expect(await screen.findByText('Wednesday, Jan 13')).toBeOnTheScreen();
+  });
 });

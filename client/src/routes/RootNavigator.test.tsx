@@ -2,7 +2,7 @@ import type { Role } from '@bellpack/domain/models/membership';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp, launchAppAs } from '../testing/launchApp';
-import { pressControl } from '../testing/screenActions';
+import { answerConfirmation, pressControl } from '../testing/screenActions';
 import { createTestPhone } from '../testing/testPhone';
 import { addMembership, createSchool, createUser } from '../testing/testServer';
 import { navigationRef } from './navigation';
@@ -68,9 +68,10 @@ it('keeps a join link until the stage has the JoinSchool route', async () => {
 });
 
 it('lets the user sign out if the first download fails', async () => {
-  await launchOfflineWithoutCache();
+  const phone = await launchOfflineWithoutCache();
 
   await pressControl('Sign out');
+  await answerConfirmation(phone, 'Sign out');
 
   await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('SignIn'));
 });

@@ -17,6 +17,7 @@ export const auth = {
     heading: 'Welcome to Bellpack',
     message: 'Create your account, then join your school with the code it gave you.',
     emailHint: 'We send a code here if you forget your password.',
+    privacy: 'How we protect your privacy',
   },
   reset: {
     title: 'Reset password',

@@ -19,6 +19,7 @@ export const auth: typeof english = {
     heading: 'Te damos la bienvenida',
     message: 'Crea tu cuenta y luego únete a tu escuela con el código que te dio.',
     emailHint: 'Aquí te enviaremos un código si olvidas tu contraseña.',
+    privacy: 'Cómo protegemos tu privacidad',
   },
   reset: {
     title: 'Restablecer contraseña',

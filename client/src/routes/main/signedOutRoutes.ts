@@ -1,3 +1,4 @@
+import { PrivacyScreen } from '../../screens/about/PrivacyScreen';
 import { NewPasswordScreen } from '../../screens/auth/NewPasswordScreen';
 import { ResetPasswordScreen } from '../../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
@@ -9,6 +10,7 @@ export type SignedOutParamList = {
   SignUp: undefined;
   ResetPassword: { email: string } | undefined;
   NewPassword: { email: string };
+  Privacy: undefined;
 };
 
 export const signedOutRoutes: RouteRegistry<SignedOutParamList> = {
@@ -16,4 +18,5 @@ export const signedOutRoutes: RouteRegistry<SignedOutParamList> = {
   SignUp: { component: SignUpScreen, titleKey: 'auth:signUp.title' },
   ResetPassword: { component: ResetPasswordScreen, titleKey: 'auth:reset.title' },
   NewPassword: { component: NewPasswordScreen, titleKey: 'auth:reset.title' },
+  Privacy: { component: PrivacyScreen, titleKey: 'about:privacy.title' },
 };

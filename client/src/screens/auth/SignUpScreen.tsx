@@ -2,14 +2,16 @@ import { authEndpoints, type Credentials, signUpInputSchema } from '@bellpack/do
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/buttons/Button';
 import { FormIntroduction } from '../../components/forms/FormIntroduction';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { useServices } from '../../providers/ServicesProvider';
+import type { AppScreenProps } from '../../routes/navigation';
 import { NewPasswordField } from './NewPasswordField';
 
-export function SignUpScreen(): ReactElement {
+export function SignUpScreen({ navigation }: AppScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation('auth');
   const { api, session } = useServices();
   const form = useZodForm(signUpInputSchema, { email: '', password: '' });
@@ -34,6 +36,7 @@ export function SignUpScreen(): ReactElement {
         returnKeyType="next"
       />
       <NewPasswordField control={form.control} name="password" label={t('password')} />
+      <Button variant="text" label={t('signUp.privacy')} onPress={() => navigation.navigate('Privacy')} />
     </FormScreen>
   );
 }

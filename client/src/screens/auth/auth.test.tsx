@@ -86,3 +86,12 @@ it('signs in after a password reset with the mailed code', async () => {
 
   expect(await screen.findByText(`Signed in as ${email}`)).toBeOnTheScreen();
 });
+
+it('opens Privacy from Sign Up', async () => {
+  await launchApp(createTestPhone());
+  await pressControl('Create an account');
+
+  await pressControl('How we protect your privacy');
+
+  await waitForRoute('Privacy');
+});
