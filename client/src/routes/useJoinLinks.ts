@@ -16,7 +16,7 @@ export function useJoinLinks(stage: AppStage): void {
 
   const openPendingLink = useEffectEvent(() => {
     const params = pendingParamsRef.current;
-    if (!params || (stage !== 'noSchool' && stage !== 'ready')) return;
+    if (!params || stage === 'signedOut' || stage === 'loadingSchool') return;
     pendingParamsRef.current = null;
     navigationRef.navigate('JoinSchool', params);
   });

@@ -1,7 +1,7 @@
 import { type ProfileInput, profileInputSchema } from '@bellpack/domain/api/memberships';
-import type { JoinLinkParams } from '@bellpack/domain/links/joinLink';
 import { GRADES, hasAnyRole, rosterRoleSchema } from '@bellpack/domain/models/membership';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,32 +14,53 @@ import { useZodForm } from '../../components/forms/useZodForm';
 import { ListSection } from '../../components/lists/ListSection';
 import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../formatting/useFormatters';
+import { useAccount } from '../../hooks/useAccount';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
 import { useUser } from '../../hooks/useUser';
+import { useServices } from '../../providers/ServicesProvider';
 import { LeaveSchoolRow } from '../settings/LeaveSchoolRow';
+import { SchoolSwitcherRow } from '../settings/SchoolSwitcherRow';
 import { SignOutRow } from '../settings/SignOutRow';
 import { ClaimFields } from './ClaimFields';
 import { LinkCodeFields } from './LinkCodeFields';
 import { formatPrefilledCode } from './longCodes';
 
 interface ProfileSetupFormProps {
-  linkParams: Partial<JoinLinkParams>;
   onSubmit: (input: ProfileInput) => Promise<void>;
 }
 
-export function ProfileSetupForm({ linkParams, onSubmit }: ProfileSetupFormProps): ReactElement {
+export function ProfileSetupForm({ onSubmit }: ProfileSetupFormProps): ReactElement {
   const { t } = useTranslation('onboarding');
   const { formatGrade } = useFormatters();
   const { displayName } = useUser();
-  const { roles, schoolName, rosterEntryId } = useActiveMembership();
+  const { schoolId, roles, schoolName, rosterEntryId } = useActiveMembership();
+  const { profilePrefills } = useServices();
+  const isFocused = useIsFocused();
+  const hasOtherSchool = useAccount()?.memberships.some((membership) => membership.schoolId !== schoolId);
   const canClaim = hasAnyRole(roles, rosterRoleSchema.options) && rosterEntryId === null;
   const isParent = roles.includes('parent');
   const form = useZodForm(profileInputSchema, {
     displayName,
-    studentNumber: linkParams.studentNumber,
-    claimCode: canClaim ? formatPrefilledCode(linkParams.claimCode) : null,
-    linkCodes: isParent ? [formatPrefilledCode(linkParams.linkCode) ?? null] : [],
+    claimCode: null,
+    linkCodes: isParent ? [null] : [],
   });
+
+  const applyPrefill = useEffectEvent(() => {
+    const { studentNumber, claimCode, linkCode } = profilePrefills.get(schoolId) ?? {};
+    if (studentNumber) form.setValue('studentNumber', studentNumber);
+    if (canClaim && claimCode) form.setValue('claimCode', formatPrefilledCode(claimCode));
+    const formattedLinkCode = formatPrefilledCode(linkCode);
+    if (isParent && formattedLinkCode) {
+      const otherCodes =
+        form.getValues('linkCodes')?.filter((code) => code && code !== formattedLinkCode) ?? [];
+      form.setValue('linkCodes', [...otherCodes, formattedLinkCode]);
+    }
+  });
+
+  // A link that is scanned during Profile Setup opens Join School, which then returns here.
+  useEffect(() => {
+    if (isFocused) applyPrefill();
+  }, [isFocused]);
 
   function handleSkip(): Promise<void> {
     form.setValue('claimCode', null);
@@ -94,6 +115,7 @@ export function ProfileSetupForm({ linkParams, onSubmit }: ProfileSetupFormProps
           </View>
         )}
         <ListSection>
+          {hasOtherSchool && <SchoolSwitcherRow />}
           <SignOutRow />
           <LeaveSchoolRow />
         </ListSection>

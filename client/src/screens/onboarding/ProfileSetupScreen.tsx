@@ -8,7 +8,6 @@ import { ProfileSetupForm } from './ProfileSetupForm';
 export function ProfileSetupScreen(): ReactElement {
   const { api, profilePrefills, store, sync } = useServices();
   const { schoolId } = useActiveMembership();
-  const linkParams = profilePrefills.get(schoolId) ?? {};
 
   async function handleSubmit(body: ProfileInput): Promise<void> {
     await api.callEndpoint(membershipEndpoints.completeProfile, { params: { schoolId }, body });
@@ -17,5 +16,5 @@ export function ProfileSetupScreen(): ReactElement {
     if (!(await sync.runSync())) throw store.getState().syncError;
   }
 
-  return <ProfileSetupForm key={schoolId} linkParams={linkParams} onSubmit={handleSubmit} />;
+  return <ProfileSetupForm key={schoolId} onSubmit={handleSubmit} />;
 }

@@ -3,9 +3,9 @@ import { buildJoinLink } from '@bellpack/domain/links/joinLink';
 import { screen } from '@testing-library/react-native';
 
 import { selectActiveSchool } from '../../services/store/selectors';
-import { submitProfile, submitSignUp, waitForRoute } from '../../testing/identityActions';
+import { submitJoinCode, submitProfile, submitSignUp, waitForRoute } from '../../testing/identityActions';
 import { launchApp, launchAppAs, restartApp } from '../../testing/launchApp';
-import { answerConfirmation, pressControl } from '../../testing/screenActions';
+import { answerConfirmation, fillField, pressControl } from '../../testing/screenActions';
 import { createTestPhone } from '../../testing/testPhone';
 import { addMembership, createSchool, createUser } from '../../testing/testServer';
 
@@ -42,6 +42,23 @@ it('keeps the codes of a cold-start link through sign-up and Profile Setup', asy
   expect(phone.getState().account?.memberships).toMatchObject([
     { rosterEntryId: school.unclaimedStudent.rosterEntryId },
   ]);
+});
+
+it('fills in a link that is scanned during Profile Setup and keeps the typed name', async () => {
+  const phone = await launchAppAs(await createUser());
+  await submitJoinCode(school.joinCodes.student);
+  await fillField('Your name', 'Ava');
+
+  phone.incomingLinks.receiveUrl(buildStudentLink());
+  await pressControl('Join school');
+  await screen.findByDisplayValue(school.unclaimedStudent.studentNumber);
+  await pressControl('Finish');
+
+  await waitForRoute('Today');
+  expect(phone.getState().account).toMatchObject({
+    user: { displayName: 'Ava' },
+    memberships: [{ rosterEntryId: school.unclaimedStudent.rosterEntryId }],
+  });
 });
 
 it('links a student in a second school and makes that school active', async () => {

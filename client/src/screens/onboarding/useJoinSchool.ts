@@ -4,6 +4,7 @@ import type { JoinRole, Membership } from '@bellpack/domain/models/membership';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/feedback/showToast';
+import { useAppStage } from '../../hooks/useAppStage';
 import { useServices } from '../../providers/ServicesProvider';
 import { useAppNavigation } from '../../routes/navigation';
 
@@ -11,6 +12,7 @@ import { useAppNavigation } from '../../routes/navigation';
 export function useJoinSchool(linkParams: Partial<JoinLinkParams>): (input: JoinInput) => Promise<void> {
   const { t } = useTranslation('onboarding');
   const navigation = useAppNavigation();
+  const stage = useAppStage();
   const { api, preferences, profilePrefills, store, sync } = useServices();
 
   function openExistingSchool({ schoolName, rosterEntryId }: Membership, joinedRole: JoinRole): void {
@@ -38,7 +40,9 @@ export function useJoinSchool(linkParams: Partial<JoinLinkParams>): (input: Join
     preferences.switchSchool(schoolId);
     if (membership.isProfileComplete) {
       profilePrefills.delete(schoolId);
-      openExistingSchool(membership, body.role);
+      if (stage === 'ready') openExistingSchool(membership, body.role);
+    } else if (stage === 'profileSetup') {
+      navigation.goBack();
     }
   };
 }
