@@ -1,3 +1,4 @@
+import { announcementEndpoints } from '@bellpack/domain/api/announcements';
 import { seedEmptySchool } from '@bellpack/dev/seed/seedEmptySchool';
 import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
 import { eventEndpoints } from '@bellpack/domain/api/events';
@@ -65,6 +66,19 @@ describe('school settings', () => {
     await updateSettings(admin, { timezone: 'America/New_York' });
 
     expect(await getLocalStart()).toEqual(expectedStart);
+  });
+
+  it("keeps a scheduled announcement's wall-clock time in a new timezone", async () => {
+    const { admin } = await createCalendarFixture(server);
+    const content = { title: 'Picture day', body: 'Smile.', audienceRoles: ['student'] };
+    const { id } = await admin.callEndpoint(announcementEndpoints.createAnnouncement, {
+      body: { ...content, timing: 'scheduled', sendDate: '2027-02-01', sendTime: '07:00' },
+    });
+
+    await updateSettings(admin, { timezone: 'America/New_York' });
+
+    const { items } = await admin.callEndpoint(announcementEndpoints.listAnnouncements);
+    expect(items.find((item) => item.id === id).sendAt).toBe('2027-02-01T12:00:00.000Z');
   });
 
   it('still lists an event on the last supported date in a new timezone', async () => {

@@ -1,9 +1,9 @@
 import type { AnnouncementInput } from '@bellpack/domain/api/announcements';
-import { convertToInstant } from '@bellpack/domain/time/timezone';
+import { convertToInstant, convertToLocalDateTime, isSupportedInstant } from '@bellpack/domain/time/timezone';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { and, eq } from 'drizzle-orm';
 
-import type { MemberContext } from '../../context';
+import type { MemberContext, SchoolContext } from '../../context';
 import { assertVersion, requireRow } from '../../db/queries';
 import { type AnnouncementRow, announcements, pushDeliveries } from '../../db/schema/announcements';
 import { ApiError } from '../../http/apiError';
@@ -14,9 +14,9 @@ import { getAnnouncementRow } from './announcementQueries';
 import { insertDraft } from './insertDraft';
 import { publishStoredAnnouncement } from './publishAnnouncement';
 
-async function scheduleDraft(
-  transaction: MemberContext,
-  draft: AnnouncementRow,
+async function scheduleAnnouncement(
+  transaction: SchoolContext,
+  announcement: AnnouncementRow,
   sendAt: Date,
 ): Promise<void> {
   const delaySeconds = differenceInSeconds(sendAt, transaction.clock.getNow(), { roundingMethod: 'ceil' });
@@ -26,12 +26,12 @@ async function scheduleDraft(
   await transaction.db
     .update(announcements)
     .set({ state: 'scheduled', sendAt })
-    .where(eq(announcements.id, draft.id));
+    .where(eq(announcements.id, announcement.id));
   await enqueueJob(
     transaction,
     'deliverAnnouncements',
     {},
-    { delaySeconds, jobKey: `deliverAnnouncements:${draft.id}` },
+    { delaySeconds, jobKey: `deliverAnnouncements:${announcement.id}` },
   );
 }
 
@@ -45,10 +45,34 @@ async function applyTiming(
     await publishStoredAnnouncement(transaction, draft);
     await recordAuditLog(transaction, announcementMessages.sent(draft.title));
   } else if (timing === 'scheduled' && sendDate && sendTime) {
-    await scheduleDraft(transaction, draft, convertToInstant(sendDate, sendTime, transaction.timezone));
+    await scheduleAnnouncement(
+      transaction,
+      draft,
+      convertToInstant(sendDate, sendTime, transaction.timezone),
+    );
     await recordAuditLog(transaction, announcementMessages.scheduled(draft.title));
   } else {
     await recordAuditLog(transaction, announcementMessages.drafted(draft.title));
+  }
+}
+
+/** Gives scheduled announcements the same wall-clock time in `newTimezone`, unless that time has passed there. */
+export async function moveAnnouncementsToTimezone(
+  transaction: SchoolContext,
+  oldTimezone: string,
+  newTimezone: string,
+): Promise<void> {
+  const { db, clock, schoolId } = transaction;
+  const scheduledAnnouncements = await db
+    .select()
+    .from(announcements)
+    .where(and(eq(announcements.schoolId, schoolId), eq(announcements.state, 'scheduled')));
+  for (const announcement of scheduledAnnouncements) {
+    if (!announcement.sendAt) continue;
+    const { date, time } = convertToLocalDateTime(announcement.sendAt, oldTimezone);
+    const sendAt = convertToInstant(date, time, newTimezone);
+    if (sendAt > clock.getNow() && isSupportedInstant(sendAt))
+      await scheduleAnnouncement(transaction, announcement, sendAt);
   }
 }
 

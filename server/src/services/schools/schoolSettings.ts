@@ -7,6 +7,7 @@ import { assertVersion } from '../../db/queries';
 import { events } from '../../db/schema/events';
 import { schools } from '../../db/schema/schools';
 import { schoolSettingsMessages } from '../../messages/schoolSettings';
+import { moveAnnouncementsToTimezone } from '../announcements/manageAnnouncements';
 import { getSchool } from '../calendar/loadSchoolCalendar';
 import { recordScheduleChange } from '../calendar/recordScheduleChange';
 import { encodeImage } from '../images/encodeImage';
@@ -57,8 +58,10 @@ export function updateSchoolSettings(context: SchoolContext, input: SchoolSettin
       .set({ ...input, version: input.version + 1 })
       .where(eq(schools.id, school.id));
     if (input.regionCode !== school.regionCode) await refreshSchoolHolidays(transaction, school.id);
-    if (input.timezone !== school.timezone)
+    if (input.timezone !== school.timezone) {
       await moveEventsToTimezone(transaction, school.timezone, input.timezone);
+      await moveAnnouncementsToTimezone(transaction, school.timezone, input.timezone);
+    }
     await recordScheduleChange(transaction, schoolSettingsMessages.updated);
   });
 }
