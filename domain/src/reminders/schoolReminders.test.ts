@@ -42,6 +42,12 @@ describe('class reminders', () => {
     ]);
   });
 
+  it('are not planned for a date that the cached calendar does not cover', () => {
+    const calendarWindow = { startsOn: '2026-01-01', endsOn: '2027-01-11' };
+
+    expect(listReminders(TUESDAY, { courses, calendarWindow })).toEqual([]);
+  });
+
   it("subtract the entry's lead from the end", () => {
     const entries = [
       buildEntryOverride(meeting, { fields: { remindStart: false, remindEnd: true, leadMinutes: 2 } }),
