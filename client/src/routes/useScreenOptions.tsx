@@ -7,8 +7,8 @@ import { renderBackButton } from '../components/layout/renderBackButton';
 import { Text } from '../components/text/Text';
 import { useThemeColors } from '../providers/ThemeProvider';
 import { FONT_FAMILIES, MAX_COMPACT_FONT_SCALE } from '../theme/fonts';
+import { HEADER_HEIGHT } from '../theme/spacing';
 
-const HEADER_HEIGHT = 56;
 const TAB_BAR_HEIGHT = 60;
 
 function renderHeaderTitle({ children }: { children: string }): ReactElement {

@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Text } from '../../components/text/Text';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
+import { HEADER_HEIGHT } from '../../theme/spacing';
 import { MessageBubble } from './MessageBubble';
 import { MessageComposer } from './MessageComposer';
 import { useMarkThreadRead } from './useMarkThreadRead';
@@ -23,7 +24,12 @@ export function ThreadContent({ thread }: { thread: ClubThread }): ReactElement 
   return (
     <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
       <ScreenHeader title={joinDetails(!isOwnThread && thread.memberName, thread.clubName)} />
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+      {/* `automaticOffset` would measure the position while Android's opening transition scales the screen. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={insets.top + HEADER_HEIGHT}
+        style={{ flex: 1 }}
+      >
         {/* An inverted list keeps the newest message in view as the keyboard opens. FlashList cannot be inverted. */}
         <FlatList
           inverted
