@@ -41,7 +41,9 @@ export async function createServer(
     throw new ApiError('not_found', commonMessages.notFound);
   });
 
-  await app.register(helmet);
+  // The API serves no page. helmet's default policy is for pages, and the plugin rebuilds it for each request.
+  const directives = { defaultSrc: "'none'", frameAncestors: "'none'" };
+  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives } });
   await registerOpenApi(app);
   registerHealthRoutes(app, context);
   registerRoutes(app, context, allRoutes);

@@ -1,10 +1,6 @@
-import { promisify } from 'node:util';
-import { gunzip, gzip } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
 import type { FastifyReply, FastifyRequest } from 'fastify';
-
-const gzipAsync = promisify(gzip);
-const gunzipAsync = promisify(gunzip);
 
 /** A JSON response that is built only if the request's If-None-Match differs from `version`. */
 export class VersionedDocument {
@@ -14,8 +10,9 @@ export class VersionedDocument {
   ) {}
 }
 
-export function compressJson(value: unknown): Promise<Buffer> {
-  return gzipAsync(JSON.stringify(value));
+/** Synchronous because the documents are small, and zlib's asynchronous calls queue behind password hashes. */
+export function compressJson(value: unknown): Buffer {
+  return gzipSync(JSON.stringify(value));
 }
 
 export async function sendVersionedDocument(
@@ -31,5 +28,5 @@ export async function sendVersionedDocument(
   if (request.headers['accept-encoding']?.includes('gzip')) {
     return reply.header('content-encoding', 'gzip').send(compressedJson);
   }
-  return reply.send(await gunzipAsync(compressedJson));
+  return reply.send(gunzipSync(compressedJson));
 }

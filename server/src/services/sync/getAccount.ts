@@ -1,57 +1,69 @@
 import type { Membership } from '@bellpack/domain/models/membership';
 import type { Account } from '@bellpack/domain/models/syncData';
-import type { NotificationKind, User } from '@bellpack/domain/models/user';
-import { and, eq, not, sql } from 'drizzle-orm';
+import type { NotificationKind } from '@bellpack/domain/models/user';
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 
 import type { ServiceContext } from '../../context';
+import type { Database } from '../../db/database';
+import { aggregateRows, definePreparedQuery } from '../../db/preparedQueries';
 import { requireRow } from '../../db/queries';
 import { notificationPreferences, users } from '../../db/schema/accounts';
 import { memberships } from '../../db/schema/memberships';
 import { rosterEntries } from '../../db/schema/roster';
 import { schools } from '../../db/schema/schools';
 
-async function getUser({ db }: ServiceContext, userId: string): Promise<User> {
+// These subqueries are correlated with a row of `users`.
+
+function buildDisabledKindsSubquery(db: Database): SQL<NotificationKind[]> {
   const disabledKinds = db
     .select({ kind: notificationPreferences.kind })
     .from(notificationPreferences)
-    .where(and(eq(notificationPreferences.userId, userId), not(notificationPreferences.isEnabled)));
-  return requireRow(
-    await db
+    .where(and(eq(notificationPreferences.userId, users.id), not(notificationPreferences.isEnabled)));
+  return sql`array${disabledKinds}::text[]`;
+}
+
+function buildActiveMembershipsSubquery(db: Database): SQL<Membership[]> {
+  return aggregateRows(
+    db
       .select({
+        id: memberships.id,
+        schoolId: memberships.schoolId,
+        schoolName: schools.name,
+        roles: memberships.roles,
+        grade: sql<number | null>`coalesce(${rosterEntries.grade}, ${memberships.grade})`,
+        studentNumber: sql<
+          string | null
+        >`coalesce(${rosterEntries.studentNumber}, ${memberships.studentNumber})`,
+        rosterEntryId: memberships.rosterEntryId,
+        isProfileComplete: memberships.isProfileComplete,
+      })
+      .from(memberships)
+      .innerJoin(schools, eq(schools.id, memberships.schoolId))
+      .leftJoin(rosterEntries, eq(rosterEntries.id, memberships.rosterEntryId))
+      .where(and(eq(memberships.userId, users.id), eq(memberships.status, 'active')))
+      .orderBy(memberships.joinedAt, memberships.id),
+  );
+}
+
+const getAccountQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      user: {
         id: users.id,
         email: users.email,
         displayName: users.displayName,
         isEmailVerified: sql<boolean>`${users.emailVerifiedAt} is not null`,
         theme: users.theme,
         language: users.language,
-        disabledNotificationKinds: sql<NotificationKind[]>`array${disabledKinds}::text[]`,
-      })
-      .from(users)
-      .where(eq(users.id, userId)),
-  );
-}
-
-function listActiveMemberships({ db }: ServiceContext, userId: string): Promise<Membership[]> {
-  return db
-    .select({
-      id: memberships.id,
-      schoolId: memberships.schoolId,
-      schoolName: schools.name,
-      roles: memberships.roles,
-      grade: sql<number | null>`coalesce(${rosterEntries.grade}, ${memberships.grade})`,
-      studentNumber: sql<
-        string | null
-      >`coalesce(${rosterEntries.studentNumber}, ${memberships.studentNumber})`,
-      rosterEntryId: memberships.rosterEntryId,
-      isProfileComplete: memberships.isProfileComplete,
+        disabledNotificationKinds: buildDisabledKindsSubquery(db),
+      },
+      memberships: buildActiveMembershipsSubquery(db),
     })
-    .from(memberships)
-    .innerJoin(schools, eq(schools.id, memberships.schoolId))
-    .leftJoin(rosterEntries, eq(rosterEntries.id, memberships.rosterEntryId))
-    .where(and(eq(memberships.userId, userId), eq(memberships.status, 'active')))
-    .orderBy(memberships.joinedAt, memberships.id);
-}
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('get_account'),
+);
 
-export async function getAccount(context: ServiceContext, userId: string): Promise<Account> {
-  return { user: await getUser(context, userId), memberships: await listActiveMemberships(context, userId) };
+export async function getAccount({ db }: ServiceContext, userId: string): Promise<Account> {
+  return requireRow(await getAccountQuery(db).execute({ userId }));
 }
