@@ -2,6 +2,7 @@ import type { Language } from '@bellpack/domain/localization/localizedText';
 import { type Role, roleSchema } from '@bellpack/domain/models/membership';
 
 import { getTranslator } from '../locales/i18n';
+import { translateDayNote } from './translateDayNote';
 
 const ROOM_NUMBER_PATTERN = /^([A-Z]{1,2}-?)?\d[\d.-]*[A-Z]?$/i;
 const PERIOD_NUMBER_PATTERN = /^\d+[A-Z]?$/i;
@@ -19,6 +20,8 @@ export interface SchoolFormatters {
   formatRoom: (room: string) => string;
   /** "Period 4" for a period number. A name such as "Lunch" is unchanged. */
   formatPeriod: (label: string) => string;
+  /** "Navidad" for the holiday feed's "Christmas Day" in Spanish. Any other note is unchanged. */
+  formatDayNote: (note: string) => string;
 }
 
 function sortRoles(roles: readonly Role[]): Role[] {
@@ -49,5 +52,6 @@ export function createSchoolFormatters(language: Language): SchoolFormatters {
     formatAudience,
     formatRoom: (room) => (ROOM_NUMBER_PATTERN.test(room) ? t('room', { room }) : room),
     formatPeriod: (label) => (PERIOD_NUMBER_PATTERN.test(label) ? t('period', { label }) : label),
+    formatDayNote: (note) => translateDayNote(note, t),
   };
 }

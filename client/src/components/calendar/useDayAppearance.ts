@@ -4,6 +4,7 @@ import { getSpecialBellSchedule } from '@bellpack/domain/today/specialBellSchedu
 import { abbreviateDayType } from '@bellpack/domain/week/abbreviateDayType';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatters } from '../../formatting/useFormatters';
 import type { DayAppearance } from './MonthGridDay';
 
 /** Returns the function that gives a day of `school` its MonthGrid appearance, without a marker. */
@@ -11,6 +12,7 @@ export function useDayAppearance(
   school: Pick<School, 'dayTypes' | 'defaultBellScheduleId'>,
 ): (day: SchoolDay) => DayAppearance {
   const { t } = useTranslation('calendar');
+  const { formatDayNote } = useFormatters();
 
   return (day) => {
     const { status, dayType, note } = day;
@@ -19,7 +21,11 @@ export function useDayAppearance(
       caption: status === 'closed' ? t('dayOff') : abbreviation,
       isCaptionHighlighted: status === 'closed',
       isFilled: status === 'open',
-      description: [dayType ?? t('noSchool'), getSpecialBellSchedule(day, school)?.name, note]
+      description: [
+        dayType ?? t('noSchool'),
+        getSpecialBellSchedule(day, school)?.name,
+        note && formatDayNote(note),
+      ]
         .filter(Boolean)
         .join(', '),
     };

@@ -17,7 +17,7 @@ import { SchoolMonthGrid } from './SchoolMonthGrid';
 /** Shows `calendar` as it will be after `fill`. */
 export function FillPreview({ calendar, fill }: { calendar: AdminCalendar; fill: Fill }): ReactElement {
   const { t } = useTranslation('adminCalendar');
-  const { formatLongDate } = useFormatters();
+  const { formatDayNote, formatLongDate } = useFormatters();
   const [month, setMonth] = useState(fill.startsOn);
   const [selectedDate, setSelectedDate] = useState(fill.startsOn);
 
@@ -44,7 +44,7 @@ export function FillPreview({ calendar, fill }: { calendar: AdminCalendar; fill:
       <ListSection>
         <ListRow
           title={formatLongDate(selectedDate)}
-          subtitle={joinDetails(dayType ?? t('noSchool'), bellSchedule?.name, note)}
+          subtitle={joinDetails(dayType ?? t('noSchool'), bellSchedule?.name, note && formatDayNote(note))}
         />
       </ListSection>
     </>

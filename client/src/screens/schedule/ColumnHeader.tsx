@@ -26,7 +26,7 @@ export function ColumnHeader({
   const { t } = useTranslation(['calendar', 'common']);
   const navigation = useAppNavigation();
   const { fontScale } = useWindowDimensions();
-  const { formatLongDate, formatWeekday } = useFormatters();
+  const { formatDayNote, formatLongDate, formatWeekday } = useFormatters();
   const { school } = useActiveSchool().schoolData;
   const isToday = date === useSchoolToday();
   const dateColor = isToday ? 'primary' : 'foreground';
@@ -43,7 +43,7 @@ export function ColumnHeader({
           isToday && t('common:dates.today'),
           dayType,
           specialSchedule?.name,
-          day?.note,
+          day?.note && formatDayNote(day.note),
         ]
           .filter(Boolean)
           .join(', ')}

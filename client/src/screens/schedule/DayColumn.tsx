@@ -3,6 +3,7 @@ import type { WeekColumn } from '@bellpack/domain/week/weekColumns';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useFormatters } from '../../formatting/useFormatters';
 import { FittedText } from './FittedText';
 import { GridBlock } from './GridBlock';
 import { getColumnWidth, type GridMetrics } from './gridMetrics';
@@ -18,6 +19,7 @@ interface DayColumnProps {
 }
 
 export function DayColumn({ column, metrics, studentId }: DayColumnProps): ReactElement {
+  const { formatDayNote } = useFormatters();
   const { date, day, blocks } = column;
   const width = getColumnWidth(column, metrics);
 
@@ -27,7 +29,7 @@ export function DayColumn({ column, metrics, studentId }: DayColumnProps): React
       {day?.status === 'closed' && day.note ? (
         <View aria-hidden className="items-center pt-2">
           <FittedText
-            text={day.note}
+            text={formatDayNote(day.note)}
             width={width - 2 * NOTE_MARGIN}
             maxLineCount={MAX_NOTE_LINE_COUNT}
             textAlign="center"
