@@ -39,6 +39,8 @@ export function TabNavigator(): ReactElement {
       title,
       tabBarButtonTestID: `tab-${tabName}`,
       tabBarBadge: unreadCount > 0 ? unreadCount : undefined,
+      // The badge has a fixed height, which clips a scaled number.
+      tabBarAllowFontScaling: false,
       tabBarAccessibilityLabel: unreadCount > 0 ? t('tabs.unread', { title, unreadCount }) : title,
       tabBarIcon: ({ focused }) => (
         <Icon name={focused ? active : inactive} size={26} color={focused ? 'primary' : 'muted'} />

@@ -17,5 +17,5 @@ export type FontWeight = keyof typeof FONT_FAMILIES;
 /** The `maxFontSizeMultiplier` of text in a container that cannot grow, such as a header or a grid cell. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
-/** The `maxFontSizeMultiplier` at which a title word such as "Mathematics" still fits a card on a 320-point screen. */
+/** The `maxFontSizeMultiplier` of headings, at which a word such as "Mathematics" still fits a card on a 320-point screen. */
 export const MAX_TITLE_FONT_SCALE = 1.6;

@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
-import { MAX_TITLE_FONT_SCALE } from '../../theme/fonts';
 import { Badge } from '../display/Badge';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
@@ -22,7 +21,7 @@ interface DayHeadingProps {
 /** A date with its day type, special bell schedule and note. */
 export function DayHeading({ day, title, variant = 'section' }: DayHeadingProps): ReactElement {
   const { t } = useTranslation('calendar');
-  const { formatLongDate, formatTime } = useFormatters();
+  const { formatDayNote, formatLongDate, formatTime } = useFormatters();
   const specialSchedule = getSpecialBellSchedule(day, useActiveSchool().schoolData.school);
   const firstPeriod = specialSchedule?.periods[0];
   const isTitle = variant === 'title';
@@ -30,7 +29,7 @@ export function DayHeading({ day, title, variant = 'section' }: DayHeadingProps)
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text variant={variant} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} className="shrink">
+        <Text variant={variant} className="shrink">
           {title ?? formatLongDate(day.date)}
         </Text>
         <Badge
@@ -53,7 +52,7 @@ export function DayHeading({ day, title, variant = 'section' }: DayHeadingProps)
       {day.note ? (
         <View className="flex-row items-center gap-1.5">
           <Icon name="information-outline" size={20} />
-          <Text className="shrink">{day.note}</Text>
+          <Text className="shrink">{formatDayNote(day.note)}</Text>
         </View>
       ) : null}
     </View>

@@ -1,7 +1,9 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 
+import { SCREEN_MARGIN } from '../../theme/spacing';
 import type { Option, OptionValue } from '../inputs/option';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { Chip } from './Chip';
 
 /** The width that stays visible before the selected chip. */
@@ -24,10 +26,11 @@ export function ChipRow<Value extends OptionValue>({
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
   const selectedOffset = offsetsByValue[String(value)] ?? 0;
+  const leadingWidth = useIsLargeText() ? SCREEN_MARGIN : LEADING_WIDTH;
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - LEADING_WIDTH) });
-  }, [selectedOffset]);
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - leadingWidth) });
+  }, [selectedOffset, leadingWidth]);
 
   function recordOffset(chipValue: Value, offset: number): void {
     setOffsetsByValue((offsets) => ({ ...offsets, [String(chipValue)]: offset }));

@@ -19,6 +19,8 @@ interface BannerProps {
   action?: ButtonAction;
   /** Shown before `action`. */
   secondaryAction?: ButtonAction;
+  /** Applies to `message`. */
+  maxFontSizeMultiplier?: number;
 }
 
 export function Banner({
@@ -28,6 +30,7 @@ export function Banner({
   icon,
   action,
   secondaryAction,
+  maxFontSizeMultiplier,
 }: BannerProps): ReactElement {
   const isInfo = tone === 'info';
   return (
@@ -36,7 +39,7 @@ export function Banner({
         <Icon name={icon ?? TONE_ICONS[tone]} size={20} color={isInfo ? 'foreground' : 'primary'} />
         <View className="flex-1 justify-center gap-0.5">
           {title ? <Text variant="label">{title}</Text> : null}
-          <Text variant="secondary" color="foreground">
+          <Text variant="secondary" color="foreground" maxFontSizeMultiplier={maxFontSizeMultiplier}>
             {message}
           </Text>
         </View>

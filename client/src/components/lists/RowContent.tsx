@@ -9,8 +9,9 @@ import { Text } from '../text/Text';
 export interface RowContentProps {
   title: string;
   subtitle?: string;
-  /** Truncates `subtitle`. By default it wraps without limit. */
+  /** Truncates `subtitle`, at twice as many lines if the text is large. By default it wraps without limit. */
   subtitleLineCount?: number;
+  /** Decorative: large text takes its space. */
   icon?: IconName;
   /** An Avatar, ColorBar or other element before the text. */
   leading?: ReactNode;
@@ -39,6 +40,7 @@ export function RowContent({
 }: RowContentProps & { children?: ReactNode }): ReactElement {
   const isLargeText = useIsLargeText();
   const color = isDestructive ? 'primary' : 'foreground';
+  const maxSubtitleLineCount = subtitleLineCount && isLargeText ? 2 * subtitleLineCount : subtitleLineCount;
   const details = (
     <>
       {value ? (
@@ -52,14 +54,14 @@ export function RowContent({
 
   return (
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-[9px]">
-      {icon && <Icon name={icon} size={22} color={color} />}
+      {icon && !isLargeText && <Icon name={icon} size={22} color={color} />}
       {leading}
       <View className="flex-1">
         <Text variant="label" color={color}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={subtitleLineCount}>
+          <Text variant="secondary" numberOfLines={maxSubtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '../../theme/colors';
-import type { FontWeight } from '../../theme/fonts';
+import { type FontWeight, MAX_TITLE_FONT_SCALE } from '../../theme/fonts';
 
 const VARIANTS = {
   display: { sizeClass: 'text-[48px] leading-[56px]', weight: 'bold', color: 'foreground' },
@@ -45,9 +45,11 @@ export function Text({ variant = 'body', color, weight, className = '', ...props
   const defaults = VARIANTS[variant];
   const weightClass = WEIGHT_CLASSES[weight ?? defaults.weight];
   const colorClass = COLOR_CLASSES[color ?? defaults.color];
+  const isHeading = variant === 'title' || variant === 'section';
   return (
     <NativeText
-      accessibilityRole={variant === 'title' || variant === 'section' ? 'header' : undefined}
+      accessibilityRole={isHeading ? 'header' : undefined}
+      maxFontSizeMultiplier={isHeading ? MAX_TITLE_FONT_SCALE : undefined}
       className={`${defaults.sizeClass} ${weightClass} ${colorClass} ${className}`}
       {...props}
     />

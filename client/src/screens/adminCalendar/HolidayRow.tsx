@@ -2,22 +2,24 @@ import { calendarEndpoints, type FeedHoliday } from '@bellpack/domain/api/calend
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/buttons/Button';
 import { showToast } from '../../components/feedback/showToast';
 import { useConfirm } from '../../components/feedback/useConfirm';
 import { ListRow } from '../../components/lists/ListRow';
+import { RowActionButton } from '../../components/lists/RowActionButton';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAdminNavigation } from '../../routes/navigation';
 
-export function HolidayRow({ holiday: { date, name, calendarDay } }: { holiday: FeedHoliday }): ReactElement {
+export function HolidayRow({ holiday }: { holiday: FeedHoliday }): ReactElement {
   const { t } = useTranslation(['adminCalendar', 'common']);
-  const { formatFullDate } = useFormatters();
+  const { formatDayNote, formatFullDate } = useFormatters();
   const navigation = useAdminNavigation();
   const confirmAction = useConfirm();
   const editDays = useApiMutation(calendarEndpoints.editCalendarDays);
   const clearDays = useApiMutation(calendarEndpoints.clearCalendarDays);
+  const { date, calendarDay } = holiday;
+  const name = formatDayNote(holiday.name);
   const action = calendarDay.noSchool ? 'reopen' : 'close';
   const actionLabel = t(`holidays.${action}.label`);
 
@@ -37,9 +39,8 @@ export function HolidayRow({ holiday: { date, name, calendarDay } }: { holiday: 
       subtitle={joinDetails(formatFullDate(date), t(calendarDay.noSchool ? 'noSchool' : 'days.schoolDay'))}
       onPress={() => navigation.navigate('EditCalendarDays', { mode: 'day', date })}
       trailing={
-        <Button
-          variant="text"
-          className="-mr-3"
+        <RowActionButton
+          compactIcon={action === 'reopen' ? 'lock-open-variant-outline' : 'lock-outline'}
           label={actionLabel}
           accessibilityLabel={`${actionLabel}, ${name}`}
           onPress={toggleHoliday}

@@ -10,7 +10,6 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import type { Option } from '../../components/inputs/option';
 import { ListRow } from '../../components/lists/ListRow';
 import { PagedList } from '../../components/lists/PagedList';
-import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
@@ -41,8 +40,8 @@ export function MembersScreen({ navigation }: AdminScreenProps<'Members'>): Reac
       <ListRow
         leading={<Avatar name={name} color={selectColor(rosterEntry?.id ?? id)} />}
         title={name}
-        subtitle={joinDetails(formatRoles(roles), email)}
-        subtitleLineCount={1}
+        subtitle={[formatRoles(roles), email].filter(Boolean).join('\n')}
+        subtitleLineCount={2}
         onPress={() => navigation.navigate('Member', { membershipId: id })}
       />
     );

@@ -1,9 +1,7 @@
 import { selectColor } from '@bellpack/domain/schedule/courseColors';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Avatar } from '../../components/display/Avatar';
-import { Text } from '../../components/text/Text';
+import { AvatarHeading } from '../../components/display/AvatarHeading';
 
 interface RecordHeadingProps {
   /** Selects the avatar's color. */
@@ -13,13 +11,5 @@ interface RecordHeadingProps {
 }
 
 export function RecordHeading({ recordId, name, details }: RecordHeadingProps): ReactElement {
-  return (
-    <View className="flex-row items-center gap-4">
-      <Avatar name={name} color={selectColor(recordId)} size="large" />
-      <View className="flex-1">
-        <Text variant="title">{name}</Text>
-        {details ? <Text color="muted">{details}</Text> : null}
-      </View>
-    </View>
-  );
+  return <AvatarHeading name={name} color={selectColor(recordId)} details={details} />;
 }

@@ -1,10 +1,8 @@
 import { getCategoryColor, listCategories } from '@bellpack/domain/clubs/clubCatalog';
 import type { Club } from '@bellpack/domain/models/club';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Avatar } from '../../components/display/Avatar';
-import { Text } from '../../components/text/Text';
+import { AvatarHeading } from '../../components/display/AvatarHeading';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 
@@ -17,12 +15,10 @@ interface ClubHeadingProps {
 export function ClubHeading({ club, status }: ClubHeadingProps): ReactElement {
   const categories = listCategories(useActiveSchool().schoolData.clubs);
   return (
-    <View className="flex-row items-center gap-4">
-      <Avatar name={club.name} color={getCategoryColor(categories, club.category)} size="large" />
-      <View className="flex-1">
-        <Text variant="title">{club.name}</Text>
-        <Text color="muted">{joinDetails(club.category, status)}</Text>
-      </View>
-    </View>
+    <AvatarHeading
+      name={club.name}
+      color={getCategoryColor(categories, club.category)}
+      details={joinDetails(club.category, status)}
+    />
   );
 }

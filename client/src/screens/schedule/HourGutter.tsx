@@ -28,6 +28,7 @@ export function HourGutter({ metrics }: { metrics: GridMetrics }): ReactElement 
             text={formatLabel(hour)}
             width={gutterWidth - LABEL_MARGIN}
             maxLineCount={2}
+            prefersOneLine
             textAlign="right"
           />
         </View>

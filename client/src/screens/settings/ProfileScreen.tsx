@@ -2,17 +2,14 @@ import { profileInputSchema } from '@bellpack/domain/api/memberships';
 import { selectColor } from '@bellpack/domain/schedule/courseColors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Avatar } from '../../components/display/Avatar';
-import { Card } from '../../components/display/Card';
+import { AvatarHeading } from '../../components/display/AvatarHeading';
 import { showToast } from '../../components/feedback/showToast';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
-import { Text } from '../../components/text/Text';
 import { useAccountMutation } from '../../hooks/useAccountMutation';
 import { useUser } from '../../hooks/useUser';
 import type { AppScreenProps } from '../../routes/navigation';
@@ -36,13 +33,7 @@ export function ProfileScreen({ navigation }: AppScreenProps<'Profile'>): ReactE
 
   return (
     <FormScreen form={form} onSubmit={handleSubmit}>
-      <Card className="flex-row items-center gap-4">
-        <Avatar name={user.displayName} color={selectColor(user.id)} size="large" />
-        <View className="flex-1">
-          <Text variant="heading">{user.displayName}</Text>
-          <Text variant="secondary">{user.email}</Text>
-        </View>
-      </Card>
+      <AvatarHeading name={user.displayName} color={selectColor(user.id)} details={user.email} />
       <TextField
         control={form.control}
         name="displayName"

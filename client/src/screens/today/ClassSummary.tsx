@@ -14,7 +14,6 @@ import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useCalendarRange } from '../../hooks/useCalendarRange';
 import { ENTRY_COLORS } from '../../theme/colors';
-import { MAX_TITLE_FONT_SCALE } from '../../theme/fonts';
 import { SchoolTimesNotice } from './SchoolTimesNotice';
 
 /** The title of `entry`, its times on `date` and the notices about those times. */
@@ -32,7 +31,7 @@ export function ClassSummary({ entry, date }: { entry: EffectiveEntry; date: Cal
         <Text variant="secondary" color="white">
           {joinDetails(formatLongDate(date), day && getSpecialBellSchedule(day, schoolData.school)?.name)}
         </Text>
-        <Text variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} color="white">
+        <Text variant="title" color="white">
           {entry.title}
         </Text>
         {day && (

@@ -8,7 +8,6 @@ import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
 import { ENTRY_COLORS } from '../../theme/colors';
-import { MAX_TITLE_FONT_SCALE } from '../../theme/fonts';
 import { CountdownTimer } from './CountdownTimer';
 import { useItemPressHandler } from './useItemPressHandler';
 import { useItemTexts } from './useItemTexts';
@@ -65,7 +64,7 @@ export function CountdownCard({
           <Text variant="secondary" color="white">
             {timing}
           </Text>
-          <Text variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} color="white">
+          <Text variant="title" color="white">
             {title}
           </Text>
           {details ? <Text color="white">{details}</Text> : null}
