@@ -37,18 +37,19 @@ export function BellSchedulesTab(): ReactElement {
       {({ bellSchedules }) => (
         <Screen onRefresh={query.refetch}>
           <SetupReminder />
+          <Button icon="plus" label={t('add')} onPress={() => navigation.navigate('EditBellSchedule')} />
+          <ListSection>
+            <ListRow
+              icon="file-import-outline"
+              title={t('import')}
+              onPress={() => navigation.navigate('Import', { kind: 'bells' })}
+            />
+          </ListSection>
           {bellSchedules.length > 0 ? (
             <ListSection footer={t('listFooter')}>{bellSchedules.map(renderRow)}</ListSection>
           ) : (
             <EmptyState icon="bell-ring-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
           )}
-          <Button icon="plus" label={t('add')} onPress={() => navigation.navigate('EditBellSchedule')} />
-          <Button
-            variant="secondary"
-            icon="file-import-outline"
-            label={t('import')}
-            onPress={() => navigation.navigate('Import', { kind: 'bells' })}
-          />
         </Screen>
       )}
     </QueryContent>

@@ -17,18 +17,18 @@ export function DayTypesScreen({ navigation }: AdminScreenProps<'DayTypes'>): Re
     <QueryContent query={query}>
       {({ dayTypes, defaultDayType }) => (
         <Screen onRefresh={query.refetch}>
+          <Button icon="plus" label={t('dayTypes.add')} onPress={() => navigation.navigate('EditDayType')} />
           <ListSection footer={t('dayTypes.footer')}>
             {dayTypes.map((dayType) => (
               <ListRow
                 key={dayType}
                 icon="tag-outline"
                 title={dayType}
-                value={dayType === defaultDayType ? t('dayTypes.default') : undefined}
+                subtitle={dayType === defaultDayType ? t('dayTypes.default') : undefined}
                 onPress={() => navigation.navigate('EditDayType', { dayType })}
               />
             ))}
           </ListSection>
-          <Button icon="plus" label={t('dayTypes.add')} onPress={() => navigation.navigate('EditDayType')} />
         </Screen>
       )}
     </QueryContent>

@@ -33,6 +33,7 @@ export function TermsScreen({ navigation }: AdminScreenProps<'Terms'>): ReactEle
     <QueryContent query={query}>
       {({ terms }) => (
         <Screen onRefresh={query.refetch}>
+          <Button icon="plus" label={t('terms.add')} onPress={() => navigation.navigate('EditTerm')} />
           {terms.length > 0 ? (
             <ListSection footer={t('terms.footer')}>{terms.map(renderRow)}</ListSection>
           ) : (
@@ -42,7 +43,6 @@ export function TermsScreen({ navigation }: AdminScreenProps<'Terms'>): ReactEle
               message={t('terms.emptyMessage')}
             />
           )}
-          <Button icon="plus" label={t('terms.add')} onPress={() => navigation.navigate('EditTerm')} />
         </Screen>
       )}
     </QueryContent>

@@ -3,13 +3,12 @@ import { MAX_IMPORT_MEGABYTES } from '@bellpack/domain/imports/importUpload';
 import { buildSheetTemplate } from '@bellpack/domain/imports/sheetTemplates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../components/buttons/Button';
+import { FormIntroduction } from '../../components/forms/FormIntroduction';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
-import { Text } from '../../components/text/Text';
 import { useAdapters } from '../../providers/AdaptersProvider';
 import { useLanguage } from '../../providers/LanguageProvider';
 
@@ -47,10 +46,11 @@ export function ImportIntroduction({ kind, onChooseFiles }: ImportIntroductionPr
 
   return (
     <Screen>
-      <View className="gap-1">
-        <Text variant="title">{t(`kinds.${kind}.heading`)}</Text>
-        <Text color="muted">{t('introduction')}</Text>
-      </View>
+      <FormIntroduction
+        icon="file-import-outline"
+        title={t(`kinds.${kind}.heading`)}
+        message={t('introduction')}
+      />
       <Button icon="file-upload-outline" label={t(`kinds.${kind}.chooseFiles`)} onPress={onChooseFiles} />
       <ListSection
         title={t('formatsTitle')}

@@ -9,6 +9,7 @@ import { selectColor } from '@bellpack/domain/schedule/courseColors';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { ChipRow } from '../../components/chips/ChipRow';
 import { Avatar } from '../../components/display/Avatar';
@@ -76,7 +77,6 @@ export function RosterScreen({ navigation, route }: AdminScreenProps<'Roster'>):
         icon="account-multiple-outline"
         title={t(`${role}.emptyTitle`)}
         message={t('list.emptyMessage')}
-        action={{ label: t(`${role}.add`), onPress: openNewEntry }}
       />
     );
   }
@@ -91,11 +91,15 @@ export function RosterScreen({ navigation, route }: AdminScreenProps<'Roster'>):
             onPress={() => setIsGradeSheetOpen(true)}
           />
         )}
-        <IconButton icon="plus" accessibilityLabel={t(`${role}.add`)} onPress={openNewEntry} />
       </ScreenHeader>
       <PagedList
         query={query}
-        header={<ChipRow options={filterOptions} value={filter} onChange={setFilter} />}
+        header={
+          <>
+            <Button icon="plus" label={t(`${role}.add`)} onPress={openNewEntry} />
+            <ChipRow options={filterOptions} value={filter} onChange={setFilter} />
+          </>
+        }
         search={{ label: t('list.search'), value: search, onChangeText: setSearch }}
         title={grade === null ? undefined : formatGrade(grade)}
         getItemKey={(entry) => entry.id}

@@ -1,7 +1,9 @@
+import { needsRosterClaim } from '@bellpack/domain/today/memberViews';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useEffectiveEntries } from '../../hooks/useEffectiveEntries';
 import { useAppNavigation } from '../../routes/navigation';
 import { SetupPrompts } from '../today/SetupPrompts';
@@ -10,6 +12,7 @@ export function EmptyWeekState({ studentId }: { studentId?: string }): ReactElem
   const { t } = useTranslation(['schedule', 'entries']);
   const navigation = useAppNavigation();
   const hasOwnEntries = useEffectiveEntries().length > 0;
+  const school = useActiveSchool();
 
   if (studentId || hasOwnEntries) {
     return (
@@ -22,13 +25,15 @@ export function EmptyWeekState({ studentId }: { studentId?: string }): ReactElem
     );
   }
 
+  const addAction = { label: t('entries:list.add'), onPress: () => navigation.navigate('EditEntry') };
   return (
     <>
       <EmptyState
         icon="calendar-plus-outline"
         title={t('emptyTitle')}
         message={t('noEntriesMessage')}
-        action={{ label: t('entries:list.add'), onPress: () => navigation.navigate('EditEntry') }}
+        // The prompt for the claim code has the same action.
+        action={needsRosterClaim(school) ? undefined : addAction}
       />
       <SetupPrompts />
     </>

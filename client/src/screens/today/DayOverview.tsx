@@ -46,8 +46,8 @@ export function DayOverview({ schoolData, today }: DayOverviewProps): ReactEleme
         <DayHeading day={day} variant="title" />
         {renderForEachPerson(CurrentStatusSection)}
       </View>
-      <NotificationPrompt />
       <SetupPrompts />
+      <NotificationPrompt />
       {renderForEachPerson(UpNextSection)}
       <ActivitiesSection schoolData={schoolData} day={day} />
       {renderForEachPerson(NextSchoolDaySection)}
