@@ -27,10 +27,10 @@ export const accountMailMessages = {
   }),
   adminSignInText: (schoolName: string, email: string) => ({
     en: `You can now manage ${schoolName} in Bellpack.\n\nOpen the app and sign in as ${email}. The admin console is under More.`,
-    es: `Ya puedes administrar ${schoolName} en Bellpack.\n\nAbre la app e inicia sesión con ${email}. La consola de administración está en Más.`,
+    es: `Ya puedes administrar ${schoolName} en Bellpack.\n\nAbre la app e inicia sesión con ${email}. Encontrarás “Administración” en la pestaña “Más”.`,
   }),
   adminSetPasswordText: (schoolName: string, email: string) => ({
     en: `You can now manage ${schoolName} in Bellpack. First, reset your password:\n\n1. Open the app and tap “Forgot password?”\n2. Enter ${email}\n3. Enter the code that we send you, and choose a password.\n\nThe admin console is under More.`,
-    es: `Ya puedes administrar ${schoolName} en Bellpack. Primero, restablece tu contraseña:\n\n1. Abre la app y toca “¿Olvidaste tu contraseña?”\n2. Escribe ${email}\n3. Escribe el código que te enviemos y elige una contraseña.\n\nLa consola de administración está en Más.`,
+    es: `Ya puedes administrar ${schoolName} en Bellpack. Primero, restablece tu contraseña:\n\n1. Abre la app y toca “¿Olvidaste tu contraseña?”\n2. Escribe ${email}\n3. Escribe el código que te enviemos y elige una contraseña.\n\nEncontrarás “Administración” en la pestaña “Más”.`,
   }),
 } satisfies MessageCatalog;

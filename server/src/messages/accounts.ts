@@ -16,7 +16,7 @@ export const accountMessages = {
   },
   lastAdminWarning: (schoolNames: string) => ({
     en: `You are the only admin of ${schoolNames}. Without your account, nobody can manage it until whoever runs Bellpack for the school adds another admin.`,
-    es: `Eres la única persona que administra ${schoolNames}. Sin tu cuenta, nadie podrá hacerlo hasta que quien gestiona Bellpack para la escuela agregue a otra.`,
+    es: `Eres la única persona que administra ${schoolNames}. Sin tu cuenta, nadie podrá hacerlo hasta que quien opera Bellpack para la escuela agregue a otra.`,
   }),
   rateLimited: (minuteCount: number) => ({
     en: `Too many tries. Try again in ${minuteCount} ${minuteCount === 1 ? 'minute' : 'minutes'}.`,

@@ -8,7 +8,7 @@ export const calendarMessages = {
     en: 'These dates have no school day to change.',
     es: 'En estas fechas no hay ningún día de clases que cambiar.',
   },
-  notSchoolDay: { en: 'There is already no school on this date.', es: 'En esta fecha ya no hay clases.' },
+  notSchoolDay: { en: 'There is already no school on this date.', es: 'Esta fecha ya es un día sin clases.' },
   noBellsToDelay: {
     en: 'This date has no bells to delay. Add a bell schedule first.',
     es: 'Esta fecha no tiene timbres que retrasar. Primero agrega un horario de timbres.',

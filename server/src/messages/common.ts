@@ -12,7 +12,10 @@ export const commonMessages = {
     en: 'Someone else changed this while you were editing. Open it again to see their changes.',
     es: 'Otra persona cambió esto mientras lo editabas. Ábrelo de nuevo para ver sus cambios.',
   },
-  malformedRequest: { en: 'The request could not be read.', es: 'No se pudo leer la solicitud.' },
+  malformedRequest: {
+    en: 'Bellpack couldn’t read what was sent.',
+    es: 'Bellpack no pudo leer lo que se envió.',
+  },
   payloadTooLarge: (maxMegabytes: number) => ({
     en: `This is too large to send. The limit is ${maxMegabytes} MB.`,
     es: `Es demasiado grande para enviarlo. El límite es de ${maxMegabytes} MB.`,

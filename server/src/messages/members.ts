@@ -15,16 +15,16 @@ export const memberMessages = {
   notActive: { en: 'This person is no longer a member.', es: 'Esta persona ya no es miembro.' },
   cannotRemoveSelf: {
     en: 'You can’t remove yourself. To leave the school, go to Settings.',
-    es: 'No puedes quitarte a ti. Para salir de la escuela, ve a Ajustes.',
+    es: 'No puedes darte de baja aquí. Para salir de la escuela, ve a Ajustes.',
   },
   promoted: (name: string) => ({ en: `Made ${name} an admin`, es: `Dio acceso de administración a ${name}` }),
   demoted: (name: string) => ({
     en: `Removed admin access from ${name}`,
     es: `Quitó el acceso de administración a ${name}`,
   }),
-  removed: (name: string) => ({ en: `Removed ${name} from the school`, es: `Quitó a ${name} de la escuela` }),
+  removed: (name: string) => ({ en: `Removed ${name} from the school`, es: `Dio de baja a ${name}` }),
   rejoinAllowed: (name: string) => ({
     en: `Allowed ${name} to rejoin the school`,
-    es: `Permitió que ${name} vuelva a unirse a la escuela`,
+    es: `Permitió que ${name} volviera a unirse a la escuela`,
   }),
 } satisfies MessageCatalog;

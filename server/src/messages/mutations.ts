@@ -2,8 +2,8 @@ import type { MessageCatalog } from './messageCatalog';
 
 export const mutationMessages = {
   classRemoved: {
-    en: 'Your change was not saved because that class is no longer on your schedule.',
-    es: 'Tu cambio no se guardó porque esa clase ya no está en tu horario.',
+    en: 'That class is no longer on your schedule.',
+    es: 'Esa clase ya no está en tu horario.',
   },
   clubRemoved: { en: 'That club is no longer offered.', es: 'Ese club ya no se ofrece.' },
   eventRemoved: {

@@ -18,7 +18,7 @@ function describeUsages(
   if (linkedParents.length > 0) {
     usages.push({
       en: `${linkedParents.length} linked ${linkedParents.length === 1 ? 'parent' : 'parents'}`,
-      es: `${linkedParents.length} ${linkedParents.length === 1 ? 'familiar vinculado' : 'familiares vinculados'}`,
+      es: `${linkedParents.length} ${linkedParents.length === 1 ? 'padre vinculado' : 'padres vinculados'}`,
     });
   }
   return new Intl.ListFormat(language).format(usages.map((usage) => usage[language]));
@@ -51,11 +51,11 @@ export const rosterMessages = {
   },
   linkCodeNeedsStudent: {
     en: 'Parents can be linked only to students.',
-    es: 'Los familiares solo se pueden vincular con estudiantes.',
+    es: 'Los padres solo se pueden vincular con estudiantes.',
   },
   created: (name: string) => ({ en: `Added ${name} to the roster`, es: `Agregó a ${name} a la lista` }),
   updated: (name: string) => ({
-    en: `Edited the roster record of ${name}`,
+    en: `Edited the school record of ${name}`,
     es: `Editó el registro de ${name}`,
   }),
   deactivated: (name: string) => ({ en: `Deactivated ${name}`, es: `Desactivó el registro de ${name}` }),
@@ -70,7 +70,7 @@ export const rosterMessages = {
     es: `Generó un código de vinculación para ${name}`,
   }),
   claimReset: (name: string) => ({
-    en: `Reset the claim on the roster record of ${name}`,
+    en: `Reset the claim on the school record of ${name}`,
     es: `Desconectó la cuenta del registro de ${name}`,
   }),
   parentUnlinked: (parentName: string, studentName: string) => ({

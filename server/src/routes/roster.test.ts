@@ -214,7 +214,7 @@ it('records each roster write in the audit log', async () => {
 
   expect(await fixture.listAuditDescriptions()).toEqual([
     'Added Lena Ortiz to the roster',
-    'Edited the roster record of Lena Ortiz',
+    'Edited the school record of Lena Ortiz',
     'Deactivated Lena Ortiz',
     'Reactivated Lena Ortiz',
     'Deleted Lena Ortiz from the roster',

@@ -1,6 +1,6 @@
 export const adminBells = {
   default: 'Default',
-  listFooter: 'The default rings on every school day that has no bells of its own in Calendar Days.',
+  listFooter: 'School days without their own bell schedule use the default.',
   emptyTitle: 'No bell schedules yet',
   emptyMessage: 'Start with your regular day. Add late starts and half days afterwards.',
   add: 'Add a bell schedule',
@@ -24,13 +24,13 @@ export const adminBells = {
   removePeriod: 'Remove period',
   renameEverywhere: 'Rename “{{oldName}}” to “{{newName}}” everywhere',
   renameFooter:
-    'Other bell schedules, courses and people’s schedules follow. Turn this off if it is a different period.',
+    'Other bell schedules, courses and people’s schedules follow. Turn this off if it’s a different period.',
   makeDefault: 'Make default',
   makeDefaultTitle: 'Make this the default?',
   makeDefaultMessage: 'Every school day without bells of its own will use this schedule.',
   madeDefault: 'This is now the default',
   duplicate: 'Duplicate',
   delete: 'Delete bell schedule',
-  deleteTitle: 'Delete “{{name}}”?',
+  deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'This can’t be undone.',
 };

@@ -8,7 +8,7 @@ export const adminCalendar = {
   noSchool: 'No school',
   bells: 'Bell schedule',
   defaultBells: 'Default bells',
-  deleteTitle: 'Delete “{{name}}”?',
+  deleteTitle: 'Delete {{name}}?',
   days: {
     titles: {
       range: 'Edit several days',
@@ -22,7 +22,7 @@ export const adminCalendar = {
     note: 'Note (optional)',
     noteHint: 'Everyone sees this on Today and in the calendar.',
     breakPlaceholder: 'Spring break',
-    holidayNotice: 'This is a public holiday. Choose School day to reopen it.',
+    holidayNotice: 'This is a public holiday. Choose “School day” to reopen it.',
     outOfTermNotice: 'This date is outside every term, so it has no school unless you open it.',
     closureNotice:
       'This sends no announcement and doesn’t move the rotation. For that, use “Close school or delay the start”.',
@@ -54,7 +54,7 @@ export const adminCalendar = {
     step: 'Day {{number}}',
     stepBells: '{{step}} bells',
     addStep: 'Add a day',
-    removeStep: 'Remove a day',
+    removeStep: 'Remove day',
     firstStep: 'Start with',
     replaceBells: 'Replace special bells',
     replaceBellsHint: 'When off, late starts and half days stay.',
@@ -91,9 +91,9 @@ export const adminCalendar = {
     announcementTitle: 'Title',
     announcementBody: 'Message',
     syncNotice:
-      'Phones also get a silent update, which iOS and Android may drop. Until someone opens Bellpack, their class reminders may still go off at the usual times.',
+      'Phones also get a silent update, which iOS and Android may drop. Until someone opens Bellpack, their usual class reminders may still go off.',
     noPushNotice:
-      'Push isn’t set up on this server, so no phone will be alerted. People see this when they open Bellpack, so tell them another way too.',
+      'Push notifications aren’t set up, so no phone will be alerted. People see this when they open Bellpack, so tell them another way too.',
     submit: {
       close: 'Close and announce',
       delay: 'Delay and announce',

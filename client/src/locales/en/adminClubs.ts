@@ -1,5 +1,5 @@
 export const adminClubs = {
-  add: 'Add club',
+  add: 'Add a club',
   allMessages: 'All club messages',
   inactive: 'Inactive',
   emptyTitle: 'No clubs yet',

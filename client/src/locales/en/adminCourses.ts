@@ -3,8 +3,7 @@ export const adminCourses = {
     coursesSection: 'Courses',
     allCourses: 'All courses',
     peopleSection: 'People',
-    peopleFooter:
-      'Students and teachers are the school’s own records. Members are the people who joined in the app.',
+    peopleFooter: 'Students and teachers are on your roster. Members have joined in the app.',
     setupSection: 'Get everyone started',
     importRoster: 'Import a roster file',
     printSlips: 'Print sign-up slips',
@@ -67,7 +66,7 @@ export const adminCourses = {
     datesHint: 'Set dates only for someone who joins late or leaves early.',
     from: 'From {{date}}',
     until: 'Until {{date}}',
-    openStudent: 'Open student record',
+    openStudent: 'Open school record',
     remove: 'Remove from course',
     removeConfirmation: {
       title: 'Remove {{name}}?',

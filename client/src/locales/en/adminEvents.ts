@@ -1,5 +1,5 @@
 export const adminEvents = {
-  add: 'Add event',
+  add: 'Add an event',
   import: 'Import a calendar file',
   search: 'Search events',
   upcoming: {

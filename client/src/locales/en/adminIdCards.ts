@@ -13,9 +13,9 @@ export const adminIdCards = {
   },
   card: {
     barcode: 'Barcode',
-    noBarcode: 'None. Add a number to the roster record, or enter a barcode value.',
+    noBarcode: 'None. Add a number to the school record, or enter a barcode value.',
     inactive: 'This record is inactive. Reactivate it before issuing a card.',
-    openRosterEntry: 'Roster record',
+    openRosterEntry: 'School record',
   },
   photo: {
     add: 'Add a photo',
@@ -24,7 +24,7 @@ export const adminIdCards = {
     saved: 'Photo saved',
     removeConfirmation: {
       title: 'Remove this photo?',
-      message: 'The card of {{name}} will have no photo.',
+      message: '{{name}}’s card will have no photo.',
       confirmLabel: 'Remove',
     },
   },

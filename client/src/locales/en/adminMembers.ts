@@ -9,10 +9,10 @@ export const adminMembers = {
     noRemovedTitle: 'Nobody has been removed',
   },
   title: 'Member',
-  emailVerified: 'Verified address',
-  emailUnverified: 'Address not verified',
+  emailVerified: 'E-mail verified',
+  emailUnverified: 'E-mail not verified',
   joined: 'Joined',
-  rosterEntry: 'Roster record',
+  rosterEntry: 'School record',
   access: 'Access',
   promote: 'Make admin',
   promoteConfirmation: {

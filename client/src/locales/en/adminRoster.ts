@@ -8,7 +8,7 @@ export const adminRoster = {
     emptyTitle: 'No students yet',
   },
   teacher: {
-    add: 'Add teacher',
+    add: 'Add a teacher',
     edit: 'Edit teacher',
     number: 'Staff number',
     numberHint: 'Optional. Used for the ID card’s barcode.',
@@ -44,7 +44,7 @@ export const adminRoster = {
     resetConfirmation: {
       title: 'Reset this claim?',
       message:
-        '{{email}} stays in the school but loses the schedule and ID card of {{name}}. You can then issue a new claim code.',
+        '{{email}} stays in the school but loses {{name}}’s schedule and ID card. You can then issue a new claim code.',
       confirmLabel: 'Reset',
     },
     resetDone: 'Claim reset',
@@ -52,11 +52,11 @@ export const adminRoster = {
   parents: {
     title: 'Parents',
     issue: 'Issue a linked-student code',
-    footer: 'Each code links one parent, who then sees this student’s courses.',
+    footer: 'Each code links one parent, who then sees this student’s class schedule.',
     unlink: 'Unlink {{name}}',
     unlinkConfirmation: {
       title: 'Unlink {{parentName}}?',
-      message: 'They will no longer see the schedule of {{studentName}}.',
+      message: 'They will no longer see {{studentName}}’s schedule.',
       confirmLabel: 'Unlink',
     },
     unlinked: 'Parent unlinked',

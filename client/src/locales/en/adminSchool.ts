@@ -26,7 +26,7 @@ export const adminSchool = {
     remove: 'Remove helpline',
   },
   checklist: {
-    title: 'Set-up checklist',
+    title: 'Setup checklist',
     open: 'Open the checklist',
     unfinished: 'Finish setting up your school',
     finished: 'Your school is ready',

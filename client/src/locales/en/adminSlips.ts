@@ -1,8 +1,7 @@
 export const adminSlips = {
   title: 'Sign-up slips',
   heading: 'Print a slip for each student',
-  message:
-    'A slip has the codes that connect a student to their classes and ID card, and the codes that link their parents.',
+  message: 'It has the codes that the student and their parents need to sign up.',
   grade: 'Grade',
   allGrades: 'All grades',
   unclaimedOnly: 'Only students who have not signed up yet',

@@ -8,7 +8,7 @@ export const announcements = {
   showOlder: 'Show older announcements',
   olderOffline: 'You need an internet connection to see older announcements.',
   emptyTitle: 'No announcements yet',
-  emptyMessage: 'Messages from your school will show up here. Pull down to check for new ones.',
+  emptyMessage: 'Announcements appear here when your school sends them. Pull down to check again.',
   removedTitle: 'This announcement is gone',
   removedMessage: 'Your school removed it.',
   openInbox: 'See all announcements',

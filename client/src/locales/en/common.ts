@@ -1,10 +1,8 @@
 export const common = {
   actions: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
-    continue: 'Continue',
     delete: 'Delete',
     done: 'Done',
     edit: 'Edit',
@@ -72,8 +70,7 @@ export const common = {
     hidePassword: 'Hide password',
     increase: 'Increase {{label}}',
     decrease: 'Decrease {{label}}',
-    removeItem: 'Remove {{label}}',
-    invalidFields: 'Check the marked fields and try again.',
+    invalidFields: 'Check the marked fields',
     connectionNeeded: 'You need an internet connection for this. What you entered is still here.',
     discardTitle: 'Discard changes?',
     discardMessage: 'What you entered won’t be saved.',

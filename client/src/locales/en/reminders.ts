@@ -18,15 +18,14 @@ export const reminders = {
     class_start: 'Choose how early in each class',
     class_end: 'For the classes where you turn it on',
     club: '{{clubLeadMinutes}} minutes before your clubs meet',
-    event: '{{eventLeadMinutes}} minutes before ones you pick',
+    event: '{{eventLeadMinutes}} minutes before events you choose',
     announcement: 'News from your school',
     club_message: 'Questions and replies about a club',
   },
   prompts: {
     request: {
       title: 'Get reminders and school news',
-      message:
-        'Bellpack can remind you before classes, clubs and events, and tell you when your school sends an announcement.',
+      message: 'Bellpack can alert you to classes, clubs, events and announcements.',
     },
     denied: {
       title: 'Notifications are off',

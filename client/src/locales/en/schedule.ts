@@ -5,6 +5,6 @@ export const schedule = {
   emptyTitle: 'No classes this week',
   emptyMessage: 'Try another week, or check the calendar for the next school day.',
   openCalendar: 'Open calendar',
-  noEntriesMessage: 'Classes that the school assigns to you show here, along with any that you add.',
+  noEntriesMessage: 'Classes from your school appear here, with any that you add.',
   nothingScheduled: 'Nothing scheduled',
 };

@@ -21,7 +21,7 @@ export const settings = {
     action: 'Leave school',
     title: 'Leave {{schoolName}}?',
     message:
-      'Your schedule edits, clubs, reminders, linked students and ID card for this school will be removed. You’ll need new codes to come back.',
+      'Your schedule changes, clubs, reminders, linked students and ID card for this school will be removed. You’ll need new codes to come back.',
     confirm: 'Leave',
     done: 'You left {{schoolName}}',
   },
@@ -37,7 +37,7 @@ export const settings = {
     title: 'Delete account',
     heading: 'This can’t be undone',
     message:
-      'Your account, schedule edits, clubs, messages and feedback will be deleted. Your school keeps its own records, such as the roster and ID cards.',
+      'Your account, schedule changes, clubs, messages and feedback will be deleted. Your school keeps its own records, such as the roster and ID cards.',
     passwordHint: 'Enter it to confirm that it’s you.',
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',

@@ -22,24 +22,24 @@ export const about: typeof english = {
         text: 'Tu nombre, grado, número, correo escolar, clases, credencial y foto, tal como los registró tu escuela. Pide cualquier corrección en la oficina escolar.',
       },
       activity: {
-        title: 'Lo que haces en la aplicación',
+        title: 'Lo que haces en la app',
         text: 'Tus cambios de horario, clubes, mensajes a clubes, recordatorios y qué anuncios leíste. Para evitar abusos, el servidor cuenta por poco tiempo los intentos de cada cuenta y dirección de internet.',
       },
       admins: {
         title: 'La administración escolar',
-        text: 'Ve tu nombre, correo, registros escolares, familiares vinculados, clubes y mensajes a clubes, pero no tus cambios de horario. Ve cuántas personas leyeron un anuncio, no quiénes.',
+        text: 'Ve tu nombre, correo, registros escolares, padres vinculados, clubes y mensajes a clubes, pero no tus cambios de horario. Ve cuántas personas leyeron un anuncio, no quiénes.',
       },
       parents: {
-        title: 'Familiares vinculados',
+        title: 'Padres vinculados',
         text: 'Ven el nombre, el grado y el horario de clases del estudiante, pero no su credencial, sus actividades personales ni sus clubes. El estudiante ve en Ajustes quién está vinculado.',
       },
       advisors: {
         title: 'Asesores y estudiantes',
-        text: 'Quien asesora un club ve a sus integrantes y los mensajes que recibe el club. Los estudiantes no pueden verse ni escribirse entre sí.',
+        text: 'Quien asesora un club ve a sus miembros y los mensajes que recibe el club. Los estudiantes no pueden verse ni escribirse entre sí.',
       },
       operator: {
         title: 'Quienes operan Bellpack',
-        text: 'Administran el servidor que guarda todo esto. Reciben tus comentarios por correo, con tu dirección, la versión de la aplicación, el modelo del dispositivo y la captura que agregues.',
+        text: 'Administran el servidor que guarda todo esto. Reciben tus comentarios por correo, con tu dirección, la versión de la app, el modelo del dispositivo y la captura que agregues.',
       },
       offline: {
         title: 'Una copia sin conexión',
@@ -75,6 +75,6 @@ export const about: typeof english = {
     libraries: 'Bibliotecas',
     font: 'Tipografía de The Inter Project Authors',
     icons: 'Íconos de Pictogrammers',
-    holidays: 'Datos de días festivos de commenthol y colaboradores, basados en Wikipedia',
+    holidays: 'Datos de días feriados de commenthol y colaboradores, basados en Wikipedia',
   },
 };

@@ -7,7 +7,7 @@ export const adminAnnouncements: typeof english = {
   search: 'Buscar anuncios',
   emptyTitle: 'Aún no hay anuncios',
   emptyMessage: 'Escribe uno para que llegue al teléfono de estudiantes, padres y personal.',
-  states: { draft: 'Borrador', scheduled: 'Programado', sent: 'Enviado', failed: 'Falló' },
+  states: { draft: 'Borrador', scheduled: 'Programado', sent: 'Enviado', failed: 'Fallido' },
   recipientCount_one: '{{count, number}} persona',
   recipientCount_other: '{{count, number}} personas',
   form: {
@@ -29,7 +29,7 @@ export const adminAnnouncements: typeof english = {
   },
   pushSetup: {
     title: 'Las notificaciones no están configuradas',
-    all: 'El anuncio aparecerá en la bandeja de Bellpack, pero los teléfonos no avisarán. Pide a quien administra tu servidor de Bellpack que las configure.',
+    all: 'El anuncio aparecerá en la bandeja de Bellpack, pero los teléfonos no avisarán. Pide a quien opera tu servidor de Bellpack que las configure.',
     ios: 'Quienes usan iPhone lo verán en su bandeja de Bellpack, pero no recibirán una notificación. En Android sí llegará.',
     android:
       'Quienes usan Android lo verán en su bandeja de Bellpack, pero no recibirán una notificación. En iPhone sí llegará.',
@@ -49,7 +49,7 @@ export const adminAnnouncements: typeof english = {
     deviceCount_other: '{{count, number}} teléfonos',
     noDevices: 'No se notificó a ningún teléfono',
     deliveryFooter:
-      '“Entregadas” significa que Apple o Google las aceptó. Quienes desactivaron las notificaciones tienen el anuncio en su bandeja.',
+      '“Entregadas” significa que Apple o Google las aceptaron. Quienes desactivaron las notificaciones tienen el anuncio en su bandeja.',
     noDevicesFooter: 'Aun así, todos los destinatarios lo tienen en su bandeja.',
     failedTitle_one: 'No se notificó a {{count, number}} teléfono',
     failedTitle_other: 'No se notificó a {{count, number}} teléfonos',

@@ -2,14 +2,13 @@ import type { adminBells as english } from '../en/adminBells';
 
 export const adminBells: typeof english = {
   default: 'Predeterminado',
-  listFooter:
-    'El predeterminado suena todos los días de clases que no tengan sus propios timbres en el calendario.',
+  listFooter: 'Los días de clases sin timbres propios usan el predeterminado.',
   emptyTitle: 'Aún no hay horarios de timbres',
   emptyMessage: 'Empieza con un día normal. Después agrega las entradas tardías y los medios días.',
   add: 'Agregar un horario',
-  import: 'Importar un archivo',
-  newTitle: 'Nuevo horario',
-  editTitle: 'Editar horario',
+  import: 'Importar timbres',
+  newTitle: 'Nuevo horario de timbres',
+  editTitle: 'Editar horario de timbres',
   copyName: 'Copia de {{name}}',
   name: 'Nombre',
   namePlaceholder: 'Normal, Entrada tardía…',
@@ -34,6 +33,6 @@ export const adminBells: typeof english = {
   madeDefault: 'Ahora es el predeterminado',
   duplicate: 'Duplicar',
   delete: 'Eliminar horario',
-  deleteTitle: '¿Eliminar “{{name}}”?',
+  deleteTitle: '¿Eliminar {{name}}?',
   deleteMessage: 'Esto no se puede deshacer.',
 };

@@ -10,7 +10,7 @@ export const adminCalendar: typeof english = {
   noSchool: 'Sin clases',
   bells: 'Horario de timbres',
   defaultBells: 'Habituales',
-  deleteTitle: '¿Eliminar “{{name}}”?',
+  deleteTitle: '¿Eliminar {{name}}?',
   days: {
     titles: {
       range: 'Editar varios días',
@@ -22,9 +22,9 @@ export const adminCalendar: typeof english = {
     defaultDayType: 'Predeterminado ({{name}})',
     unchanged: 'Dejar como está',
     note: 'Nota (opcional)',
-    noteHint: 'Todos lo ven en Hoy y en el calendario.',
+    noteHint: 'Todos la ven en Hoy y en el calendario.',
     breakPlaceholder: 'Vacaciones de primavera',
-    holidayNotice: 'Es un día feriado. Elige Día de clases para abrir la escuela.',
+    holidayNotice: 'Es un día feriado. Elige “Día de clases” para abrir la escuela.',
     outOfTermNotice: 'Esta fecha no está en ningún ciclo, así que no hay clases a menos que la abras.',
     closureNotice:
       'Esto no envía ningún anuncio ni mueve la rotación. Para eso, usa “Cerrar la escuela o retrasar la entrada”.',
@@ -82,9 +82,9 @@ export const adminCalendar: typeof english = {
     delay: 'Retrasar la entrada',
     date: 'Fecha',
     keepRotation: 'Mantener la rotación',
-    keptDay: '{{date}} sigue siendo {{dayType}}',
+    keptDay: '{{date}}: sigue siendo {{dayType}}',
     shiftRotation: 'Mover la rotación',
-    shiftedDay: '{{date}} pasa a ser {{dayType}}',
+    shiftedDay: '{{date}}: pasa a ser {{dayType}}',
     shiftFooter:
       'Los tipos de día se mueven un día de clases hasta el {{date}}. Los timbres especiales conservan su fecha.',
     shortenPeriods: 'Acortar los períodos de este día',
@@ -99,7 +99,7 @@ export const adminCalendar: typeof english = {
     syncNotice:
       'Los teléfonos también reciben una actualización silenciosa, que iOS y Android pueden descartar. Hasta que cada persona abra Bellpack, sus recordatorios de clase podrían sonar a la hora de siempre.',
     noPushNotice:
-      'Este servidor no tiene notificaciones push, así que ningún teléfono recibirá un aviso. Lo verán al abrir Bellpack; avísales también por otro medio.',
+      'Las notificaciones no están configuradas, así que ningún teléfono recibirá un aviso. Lo verán al abrir Bellpack; avísales también por otro medio.',
     submit: {
       close: 'Cerrar y anunciar',
       delay: 'Retrasar y anunciar',

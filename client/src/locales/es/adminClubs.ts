@@ -1,7 +1,7 @@
 import type { adminClubs as english } from '../en/adminClubs';
 
 export const adminClubs: typeof english = {
-  add: 'Agregar club',
+  add: 'Agregar un club',
   allMessages: 'Todos los mensajes',
   inactive: 'Inactivo',
   emptyTitle: 'Aún no hay clubes',

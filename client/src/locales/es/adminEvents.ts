@@ -1,7 +1,7 @@
 import type { adminEvents as english } from '../en/adminEvents';
 
 export const adminEvents: typeof english = {
-  add: 'Agregar evento',
+  add: 'Agregar un evento',
   import: 'Importar un calendario',
   search: 'Buscar eventos',
   upcoming: {

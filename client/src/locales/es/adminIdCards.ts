@@ -4,7 +4,7 @@ export const adminIdCards: typeof english = {
   title: 'Credencial',
   states: { valid: 'Válida', notIssued: 'Sin emitir', expired: 'Vencida', revoked: 'Revocada' },
   list: {
-    search: 'Buscar nombre o número',
+    search: 'Buscar por nombre o número',
     withoutPhoto: 'Sin foto',
     importPhotos: 'Importar fotos',
     noMatchesTitle: 'Nadie coincide con este filtro',

@@ -4,11 +4,11 @@ export const adminImports: typeof english = {
   title: 'Importar',
   kinds: {
     roster: {
-      title: 'Importar estudiantes',
+      title: 'Importar una lista',
       heading: 'Agrega estudiantes y sus clases',
       chooseFiles: 'Elegir archivos',
       nextStep: 'Imprimir fichas de registro',
-      resultMessage: 'Ahora imprime una ficha para cada estudiante. Incluye sus códigos y los de su familia.',
+      resultMessage: 'Ahora imprime una ficha para cada estudiante. Incluye sus códigos y los de sus padres.',
     },
     bells: {
       title: 'Importar timbres',
@@ -48,7 +48,7 @@ export const adminImports: typeof english = {
     rosterSheet: {
       title: 'Una hoja de cálculo',
       description:
-        'Una fila por estudiante y clase. Necesita Número de estudiante y Nombre, y puede incluir Grado, Correo, Curso, Sección, Docente, Salón, Período, Días, Ciclo y Grupo.',
+        'Una fila por estudiante y clase. Necesita Número de estudiante y Nombre completo, y puede incluir Grado, Correo electrónico, Curso, Sección, Docente, Salón, Período, Días, Ciclo y Grupo.',
     },
     bellSheet: {
       title: 'Una hoja de cálculo',

@@ -3,7 +3,7 @@ import type { adminRoster as english } from '../en/adminRoster';
 export const adminRoster: typeof english = {
   title: 'Lista',
   student: {
-    add: 'Agregar estudiante',
+    add: 'Agregar un estudiante',
     edit: 'Editar estudiante',
     number: 'Número de estudiante',
     numberHint:
@@ -11,7 +11,7 @@ export const adminRoster: typeof english = {
     emptyTitle: 'Aún no hay estudiantes',
   },
   teacher: {
-    add: 'Agregar docente',
+    add: 'Agregar un docente',
     edit: 'Editar docente',
     number: 'Número de empleado',
     numberHint: 'Opcional. Va en el código de barras de la credencial.',
@@ -29,7 +29,7 @@ export const adminRoster: typeof english = {
     },
     filterByGrade: 'Filtrar por grado',
     allGrades: 'Todos los grados',
-    emptyMessage: 'Agrega a alguien aquí o importa a todos desde un archivo de listas.',
+    emptyMessage: 'Agrega a alguien aquí o importa a todos desde una lista.',
     noMatchesTitle: 'Nadie coincide con este filtro',
     clearFilters: 'Quitar filtros',
   },
@@ -56,7 +56,7 @@ export const adminRoster: typeof english = {
   parents: {
     title: 'Padres',
     issue: 'Generar un código de vinculación',
-    footer: 'Cada código vincula a un padre o una madre, que podrá ver los cursos de este estudiante.',
+    footer: 'Cada código vincula a un padre o una madre, que podrá ver el horario de este estudiante.',
     unlink: 'Desvincular a {{name}}',
     unlinkConfirmation: {
       title: '¿Desvincular a {{parentName}}?',
@@ -87,7 +87,7 @@ export const adminRoster: typeof english = {
     deleteConfirmation: {
       title: '¿Eliminar a {{name}}?',
       message:
-        'También se eliminan sus cursos asignados, sus vínculos familiares, su credencial y su foto. No se puede deshacer.',
+        'También se eliminan sus cursos asignados, los vínculos con sus padres, su credencial y su foto. No se puede deshacer.',
       confirmLabel: 'Eliminar',
     },
   },

@@ -28,9 +28,9 @@ export const adminSchool: typeof english = {
     remove: 'Quitar línea',
   },
   checklist: {
-    title: 'Lista de preparación',
-    open: 'Abrir la lista',
-    unfinished: 'Termina de preparar tu escuela',
+    title: 'Pasos de configuración',
+    open: 'Ver los pasos',
+    unfinished: 'Termina de configurar tu escuela',
     finished: 'Tu escuela está lista',
     progress: '{{doneCount}} de {{stepCount}} pasos listos',
     done: 'Listo',
@@ -49,7 +49,7 @@ export const adminSchool: typeof english = {
       calendarDays: 'Primero las vacaciones y luego la rotación',
       roster: 'Importa una lista o escribe los nombres',
       courses: 'Períodos, docentes y estudiantes',
-      joinCodes: 'Para estudiantes, familias y personal',
+      joinCodes: 'Para estudiantes, padres y personal',
     },
   },
   auditLog: {

@@ -3,8 +3,7 @@ import type { adminSlips as english } from '../en/adminSlips';
 export const adminSlips: typeof english = {
   title: 'Fichas de registro',
   heading: 'Imprime una ficha por estudiante',
-  message:
-    'La ficha trae los códigos que conectan al estudiante con sus clases y su credencial, y los que vinculan a su familia.',
+  message: 'Trae los códigos que el estudiante y sus padres necesitan para registrarse.',
   grade: 'Grado',
   allGrades: 'Todos los grados',
   unclaimedOnly: 'Solo estudiantes que aún no se registran',

@@ -10,7 +10,7 @@ export const announcements: typeof english = {
   showOlder: 'Ver anuncios anteriores',
   olderOffline: 'Necesitas conexión a internet para ver anuncios anteriores.',
   emptyTitle: 'Aún no hay anuncios',
-  emptyMessage: 'Aquí verás los mensajes de tu escuela. Desliza hacia abajo para buscar nuevos.',
+  emptyMessage: 'Aparecerán aquí cuando tu escuela los envíe. Desliza hacia abajo para actualizar.',
   removedTitle: 'Este anuncio ya no está',
   removedMessage: 'Tu escuela lo eliminó.',
   openInbox: 'Ver todos los anuncios',

@@ -2,11 +2,9 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   actions: {
-    add: 'Agregar',
     back: 'Atrás',
     cancel: 'Cancelar',
     close: 'Cerrar',
-    continue: 'Continuar',
     delete: 'Eliminar',
     done: 'Listo',
     edit: 'Editar',
@@ -74,8 +72,7 @@ export const common: typeof english = {
     hidePassword: 'Ocultar contraseña',
     increase: 'Aumentar {{label}}',
     decrease: 'Reducir {{label}}',
-    removeItem: 'Quitar {{label}}',
-    invalidFields: 'Revisa los campos marcados e inténtalo de nuevo.',
+    invalidFields: 'Revisa los campos marcados',
     connectionNeeded: 'Necesitas conexión a internet para esto. Lo que escribiste sigue aquí.',
     discardTitle: '¿Descartar los cambios?',
     discardMessage: 'Lo que escribiste no se guardará.',

@@ -17,7 +17,7 @@ export const events: typeof english = {
     about: 'Descripción',
     audience: 'Para quién es',
     ended: 'Este evento ya terminó.',
-    remind: 'Recordármelo',
+    remind: 'Recordatorio',
     timedHint: '{{minuteCount}} minutos antes de que empiece',
     allDayHint: 'A las {{time}} del día en que empieza',
     noSchool: 'El {{date}} no hay clases, así que no se enviará ningún recordatorio.',

@@ -20,6 +20,6 @@ export const feedback: typeof english = {
     remove: 'Quitar captura',
   },
   disclosure:
-    'Esto llega a quienes operan Bellpack, junto con tu correo, la versión de la aplicación ({{appVersion}}) y el modelo de tu dispositivo ({{deviceModel}}). Si tienes dudas sobre tus clases o tu credencial, pregunta en la oficina escolar.',
-  sent: 'Gracias, enviado',
+    'Esto llega a quienes operan Bellpack, junto con tu correo, la versión de la app ({{appVersion}}) y el modelo de tu dispositivo ({{deviceModel}}). Si tienes dudas sobre tus clases o tu credencial, pregunta en la oficina escolar.',
+  sent: 'Enviado. ¡Gracias!',
 };

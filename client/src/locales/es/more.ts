@@ -6,7 +6,7 @@ export const more: typeof english = {
   calendar: 'Calendario',
   bells: 'Timbres',
   events: 'Eventos',
-  app: 'Aplicación',
+  app: 'App',
   settings: 'Ajustes',
   feedback: 'Enviar comentarios',
   privacy: 'Privacidad',

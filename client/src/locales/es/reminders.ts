@@ -27,8 +27,7 @@ export const reminders: typeof english = {
   prompts: {
     request: {
       title: 'Recibe recordatorios y noticias',
-      message:
-        'Bellpack puede avisarte antes de tus clases, clubes y eventos, y cuando tu escuela envíe un anuncio.',
+      message: 'Bellpack puede avisarte de clases, clubes, eventos y anuncios.',
     },
     denied: {
       title: 'Las notificaciones están desactivadas',

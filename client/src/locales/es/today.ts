@@ -3,7 +3,7 @@ import type { today as english } from '../en/today';
 export const today: typeof english = {
   switchSchool: '{{schoolName}}, cambiar de escuela',
   now: 'Ahora',
-  next: 'Sigue',
+  next: 'Siguiente',
   until: 'hasta {{time}}',
   ownDay: 'Tu día',
   ownName: 'Tú',
@@ -36,13 +36,13 @@ export const today: typeof english = {
   prompts: {
     claim: {
       title: 'Obtén tus clases',
-      message: 'Ingresa el código de activación que te dio la escuela o agrega las clases por tu cuenta.',
-      action: 'Ingresar código',
+      message: 'Escribe el código de activación que te dio la escuela o agrega las clases por tu cuenta.',
+      action: 'Escribir el código',
       addClass: 'Agregar clase',
     },
     link: {
       title: 'Mira el día de tu hijo o hija',
-      message: 'Ingresa el código de vinculación que te dio la escuela para seguir sus clases.',
+      message: 'Escribe el código de vinculación que te dio la escuela para seguir sus clases.',
       action: 'Vincular estudiante',
     },
     setup: {

@@ -16,7 +16,7 @@ async function openEventsTab(options?: TestPhoneOptions) {
 it("creates an event in the school's timezone from a phone in another", async () => {
   const { school } = await openEventsTab({ timezone: 'America/New_York' });
 
-  await pressControl('Add event');
+  await pressControl('Add an event');
   await fillField('Title', 'Open house');
   await pickDateOrTime('Start date', '2027-02-02');
   await pickDateOrTime('Start time', '09:00');
@@ -55,7 +55,7 @@ it('refuses an end before the start', async () => {
 
 it('keeps the form offline', async () => {
   const { phone } = await openEventsTab();
-  await pressControl('Add event');
+  await pressControl('Add an event');
   await fillField('Title', 'Open house');
   phone.goOffline();
 

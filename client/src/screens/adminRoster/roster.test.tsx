@@ -69,7 +69,7 @@ describe('the roster entry form', () => {
 
   it('adds a teacher with only a name', async () => {
     await pressControl('Teachers, 8');
-    await pressControl('Add teacher');
+    await pressControl('Add a teacher');
     await fillField('Full name', 'Mr. Quinn');
 
     await pressControl('Save');

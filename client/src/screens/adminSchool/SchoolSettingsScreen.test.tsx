@@ -101,7 +101,7 @@ it('lists an action with its admin in the audit log', async () => {
 it('shows a finished checklist for a running school', async () => {
   await openSchoolSettings();
 
-  await pressControl('Set-up checklist');
+  await pressControl('Setup checklist');
 
   expect(await screen.findByText('Your school is ready')).toBeOnTheScreen();
 });

@@ -72,7 +72,7 @@ describe('as an admin', () => {
   it('creates a club with a new category, an advisor and a meeting', async () => {
     const { school } = await openClubsTab();
 
-    await pressControl('Add club');
+    await pressControl('Add a club');
     await fillField('Name', 'Running Club');
     await pressControl('New category');
     await fillField('Category name', 'Sports');

@@ -181,7 +181,7 @@ it('records each change of access in the audit log, without the codes', async ()
   expect(await fixture.listAuditDescriptions()).toEqual([
     'Issued a claim code for Ava Nguyen',
     'Issued a linked-student code for Ava Nguyen',
-    'Reset the claim on the roster record of Maya Torres',
+    'Reset the claim on the school record of Maya Torres',
     'Unlinked Elena Torres from Maya Torres',
   ]);
 });
