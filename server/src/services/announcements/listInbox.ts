@@ -5,6 +5,7 @@ import { and, arrayOverlaps, desc, eq, isNotNull, type SQL, sql } from 'drizzle-
 import type { MemberContext } from '../../context';
 import { fetchPage, requireRow } from '../../db/queries';
 import { announcements } from '../../db/schema/announcements';
+import type { MemberColumns } from '../memberships/memberColumns';
 
 const inboxColumns = {
   id: announcements.id,
@@ -14,7 +15,7 @@ const inboxColumns = {
 };
 
 /** Matches the published announcements for the member's roles. */
-export function buildInboxCondition({ schoolId, roles }: MemberContext): SQL | undefined {
+export function buildInboxCondition({ schoolId, roles }: MemberContext | MemberColumns): SQL | undefined {
   return and(
     eq(announcements.schoolId, schoolId),
     isNotNull(announcements.publishedAt),

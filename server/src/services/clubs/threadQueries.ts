@@ -6,7 +6,7 @@ import { and, desc, eq, or, type SQL, sql } from 'drizzle-orm';
 import type { MemberContext, SchoolContext } from '../../context';
 import { buildSearchCondition, fetchPage, requireRow } from '../../db/queries';
 import { clubMessages, clubs, clubThreads } from '../../db/schema/clubs';
-import { buildClubStaffCondition } from './listUnreadClubThreads';
+import { buildClubStaffCondition } from './unreadClubThreads';
 import { memberProfiles } from './memberProfiles';
 
 const threadColumns = {

@@ -1,11 +1,12 @@
 import type { Course } from '@bellpack/domain/models/course';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { ServiceContext } from '../../context';
+import { requireRow } from '../../db/queries';
 
-/** Returns the courses that an active roster entry is enrolled in or teaches, sorted by title. */
-export async function listAttendedCourses({ db }: ServiceContext, rosterEntryId: string): Promise<Course[]> {
-  const { rows } = await db.execute<Course>(sql`
+/** Selects the courses that an active roster entry is enrolled in or teaches, sorted by title. */
+export function buildAttendedCoursesSubquery(rosterEntryId: string | SQLWrapper): SQL<Course[]> {
+  const courseRows = sql`
     with attendance as (
       select course_id, starts_on, ends_on from enrollments where roster_entry_id = ${rosterEntryId}
       union all
@@ -29,6 +30,13 @@ export async function listAttendedCourses({ db }: ServiceContext, rosterEntryId:
       ) as meetings
     from attendance join courses on courses.id = attendance.course_id
     where (select active from roster_entries where id = ${rosterEntryId})
-    order by courses.title, courses.id`);
-  return rows;
+    order by courses.title, courses.id`;
+  return sql`(select coalesce(json_agg(course), '[]') from (${courseRows}) as course)`;
+}
+
+export async function listAttendedCourses({ db }: ServiceContext, rosterEntryId: string): Promise<Course[]> {
+  const { rows } = await db.execute<{ courses: Course[] }>(
+    sql`select ${buildAttendedCoursesSubquery(rosterEntryId)} as courses`,
+  );
+  return requireRow(rows).courses;
 }

@@ -6,7 +6,7 @@ import { clubMembers, clubs, clubThreads } from '../../db/schema/clubs';
 import { memberships } from '../../db/schema/memberships';
 import { ApiError } from '../../http/apiError';
 import { mutationMessages } from '../../messages/mutations';
-import { buildClubStaffCondition } from '../clubs/listUnreadClubThreads';
+import { buildClubStaffCondition } from '../clubs/unreadClubThreads';
 import { incrementMembershipRevisions } from '../schools/revisions';
 
 function buildClubMemberCondition(membershipId: string, clubId: string): SQL | undefined {

@@ -2,7 +2,6 @@ import { personalDataSchema, schoolDataSchema } from '@bellpack/domain/models/sy
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
 import { getLocalDate } from '@bellpack/domain/time/timezone';
 import { LRUCache } from 'lru-cache';
-import type { z } from 'zod';
 
 import { type MemberContext, runInTransaction } from '../../context';
 import { compressJson, VersionedDocument } from '../../http/versionedDocument';
@@ -19,17 +18,12 @@ const schoolDataCache = new LRUCache<string, Buffer, () => Promise<Buffer>>({
   fetchMethod: (_version, _staleValue, { context: buildDocument }) => buildDocument(),
 });
 
-/** Reads from one database snapshot, and keeps only the properties that `schema` declares. */
-async function buildCompressedJson<Data>(
-  context: MemberContext,
-  today: CalendarDate,
-  schema: z.ZodType<Data>,
-  buildData: (context: MemberContext, today: CalendarDate) => Promise<Data>,
-): Promise<Buffer> {
-  const data = await runInTransaction(context, (transaction) => buildData(transaction, today), {
+/** Reads from one database snapshot. */
+async function buildCompressedSchoolData(context: MemberContext, today: CalendarDate): Promise<Buffer> {
+  const schoolData = await runInTransaction(context, (transaction) => buildSchoolData(transaction, today), {
     isolationLevel: 'repeatable read',
   });
-  return compressJson(schema.parse(data));
+  return compressJson(schoolDataSchema.parse(schoolData));
 }
 
 function getSchoolDataVersion(
@@ -44,7 +38,7 @@ export function getSchoolDataDocument(context: MemberContext): VersionedDocument
   const version = getSchoolDataVersion(context, today);
   return new VersionedDocument(version, () =>
     schoolDataCache.forceFetch(version, {
-      context: () => buildCompressedJson(context, today, schoolDataSchema, buildSchoolData),
+      context: () => buildCompressedSchoolData(context, today),
     }),
   );
 }
@@ -56,7 +50,7 @@ export function getPersonalDataDocument(context: MemberContext): VersionedDocume
     context.membershipId,
     context.membershipRevision,
   ].join('.');
-  return new VersionedDocument(version, () =>
-    buildCompressedJson(context, today, personalDataSchema, buildPersonalData),
+  return new VersionedDocument(version, async () =>
+    compressJson(personalDataSchema.parse(await buildPersonalData(context, today))),
   );
 }
