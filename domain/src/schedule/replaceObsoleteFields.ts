@@ -1,3 +1,4 @@
+import type { BellSchedule } from '../models/bellSchedule';
 import { addCalendarDays, type CalendarDate } from '../time/calendarDate';
 import type { EffectiveEntry } from './effectiveEntries';
 import { matchPeriods } from './matchPeriods';
@@ -27,12 +28,36 @@ function isAnyDayTypeInUse(source: SchoolCalendarSource, dayTypes: string[], dat
   return false;
 }
 
+/** Returns true if none of `bellSchedules` has the entry's period. */
+export function hasUnknownPeriod(
+  { timing }: EffectiveEntry,
+  bellSchedules: readonly BellSchedule[],
+): boolean {
+  return (
+    timing.kind === 'period' &&
+    bellSchedules.every(({ periods }) => matchPeriods(periods, timing).timeRanges.length === 0)
+  );
+}
+
+/** Returns `entry` with the school's period if none of `bellSchedules` has its own. */
+export function replaceUnknownPeriod(
+  entry: EffectiveEntry,
+  bellSchedules: readonly BellSchedule[],
+): EffectiveEntry {
+  if (!entry.schoolPeriod || !hasUnknownPeriod(entry, bellSchedules)) return entry;
+  return { ...entry, timing: { kind: 'period', ...entry.schoolPeriod, savedTimes: [] } };
+}
+
 /** A bell schedule that already lacked the period at the edit, such as a half day, does not make it obsolete. */
-function hasObsoletePeriod({ timing }: EffectiveEntry, { bellSchedule }: SchoolDay): boolean {
-  if (timing.kind !== 'period' || !bellSchedule) return false;
-  const savedTimes = timing.savedTimes.find(({ bellScheduleId }) => bellScheduleId === bellSchedule.id);
-  if (savedTimes?.timeRanges.length === 0) return false;
-  return matchPeriods(bellSchedule.periods, timing).timeRanges.length === 0;
+function replaceObsoletePeriod(
+  source: SchoolCalendarSource,
+  entry: EffectiveEntry,
+  { bellSchedule }: SchoolDay,
+): EffectiveEntry {
+  if (entry.timing.kind !== 'period' || !bellSchedule) return entry;
+  const savedTimes = entry.timing.savedTimes.find(({ bellScheduleId }) => bellScheduleId === bellSchedule.id);
+  const wasPeriodAbsent = savedTimes?.timeRanges.length === 0;
+  return replaceUnknownPeriod(entry, wasPeriodAbsent ? source.bellSchedules : [bellSchedule]);
 }
 
 /**
@@ -44,12 +69,8 @@ export function replaceObsoleteFields(
   entry: EffectiveEntry,
   day: SchoolDay,
 ): EffectiveEntry {
-  const { days, timing, schoolDays, schoolPeriod } = entry;
-  if (!entry.isCustomized || !schoolPeriod || !schoolDays || day.status !== 'open') return entry;
+  const { days, schoolDays } = entry;
+  if (!entry.isCustomized || !schoolDays || day.status !== 'open') return entry;
   const hasObsoleteDays = days.kind === 'dayTypes' && !isAnyDayTypeInUse(source, days.dayTypes, day.date);
-  return {
-    ...entry,
-    days: hasObsoleteDays ? schoolDays : days,
-    timing: hasObsoletePeriod(entry, day) ? { kind: 'period', ...schoolPeriod, savedTimes: [] } : timing,
-  };
+  return { ...replaceObsoletePeriod(source, entry, day), days: hasObsoleteDays ? schoolDays : days };
 }
