@@ -128,3 +128,25 @@ describe('any mutation', () => {
     fc.assert(property, PROPERTY_TEST_OPTIONS);
   });
 });
+
+describe('restoreDeletedEntries', () => {
+  const restoration: EntryMutation = {
+    type: 'restoreDeletedEntries',
+    entryIds: [generated.entryId, personal.entryId],
+  };
+
+  it('restores a meeting without the patches that followed its deletion', () => {
+    const entries = applyMutations(
+      buildUpdate(generated, { room: 'Lab 9' }),
+      buildDeletion(generated),
+      buildUpdate(generated, { room: 'Gym' }),
+      restoration,
+    );
+
+    expect(entries).toMatchObject([{ deleted: false, fields: { room: 'Lab 9' } }]);
+  });
+
+  it('does not restore a personal entry', () => {
+    expect(applyMutations(creation, buildDeletion(personal), restoration)).toEqual([]);
+  });
+});

@@ -68,6 +68,10 @@ export function applyEntryMutation(entries: ScheduleEntry[], mutation: EntryMuta
       return entries.map((entry) =>
         mutation.entryIds.includes(entry.id) ? restoreSchoolTimes(entry) : entry,
       );
+    case 'restoreDeletedEntries':
+      return entries.map((entry) =>
+        entry.deleted && mutation.entryIds.includes(entry.id) ? { ...entry, deleted: false } : entry,
+      );
     case 'resetSchedule':
       return [];
   }

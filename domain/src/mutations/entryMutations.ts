@@ -34,6 +34,10 @@ export const entryMutationSchema = z.discriminatedUnion('type', [
     type: z.literal('restoreSchoolTimes'),
     entryIds: z.array(idSchema).min(1).max(MAX_TARGET_COUNT),
   }),
+  z.object({
+    type: z.literal('restoreDeletedEntries'),
+    entryIds: z.array(idSchema).min(1).max(MAX_TARGET_COUNT),
+  }),
   z.object({ type: z.literal('resetSchedule') }),
 ]);
 export type EntryMutation = z.infer<typeof entryMutationSchema>;

@@ -58,7 +58,7 @@ export const entries = {
     action: 'Delete from my schedule',
     title: 'Delete {{title}}?',
     generatedMessage:
-      'This hides it from your schedule ({{meetings}}) and doesn’t change the school’s records. “Reset to generated” brings it back.',
+      'This hides it from your schedule ({{meetings}}) and doesn’t change the school’s records. You can restore it in “Edit schedule”.',
     personalMessage: 'Its reminders stop too. This can’t be undone.',
   },
   list: {
@@ -68,9 +68,11 @@ export const entries = {
     personal: 'Added by you',
     edited: 'Edited',
     startsOn: 'From {{date}}',
+    unscheduled: 'Your school removed this period or day type. Choose another.',
     emptyTitle: 'Build your schedule',
     emptyMessage: 'Add your classes and activities to see them on Today and get reminders.',
   },
+  restore: { title: 'Deleted classes', action: 'Restore', done: '{{title}} is back on your schedule' },
   reset: {
     action: 'Reset to generated',
     hint: 'Undoes all your edits and deletions.',

@@ -60,7 +60,7 @@ export const entries: typeof english = {
     action: 'Eliminar de mi horario',
     title: '¿Eliminar {{title}}?',
     generatedMessage:
-      'Se oculta de tu horario ({{meetings}}) sin cambiar los registros de la escuela. Puedes recuperarla con “Restablecer el horario”.',
+      'Se oculta de tu horario ({{meetings}}) sin cambiar los registros de la escuela. Puedes recuperarla en “Editar horario”.',
     personalMessage: 'También se eliminan sus recordatorios. No se puede deshacer.',
   },
   list: {
@@ -70,9 +70,11 @@ export const entries: typeof english = {
     personal: 'Agregadas por ti',
     edited: 'Editada',
     startsOn: 'Desde el {{date}}',
+    unscheduled: 'Tu escuela eliminó este período o tipo de día. Elige otro.',
     emptyTitle: 'Arma tu horario',
     emptyMessage: 'Agrega tus clases y actividades para verlas en Hoy y recibir recordatorios.',
   },
+  restore: { title: 'Clases eliminadas', action: 'Recuperar', done: '{{title}} volvió a tu horario' },
   reset: {
     action: 'Restablecer el horario',
     hint: 'Deshace todos tus cambios y recupera las clases eliminadas.',

@@ -1,3 +1,5 @@
+import type { EntryFields } from '@bellpack/domain/models/scheduleEntry';
+import { buildEntryFields, createTestId } from '@bellpack/domain/testing/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp, openScreen } from '../../testing/launchApp';
@@ -37,8 +39,18 @@ describe('deleting a class', () => {
     await answerConfirmation(phone, 'Delete');
 
     await screen.findByText('From your school');
-    expect(screen.queryByText('Math 7')).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Math 7/ })).toBeNull();
     await waitFor(() => expect(listPendingByTitle(phone, 'Math 7')).toEqual([]));
+  });
+
+  it('can be undone without losing the other changes', async () => {
+    const phone = await openChangedSchedule();
+
+    await pressControl(/^Restore, /);
+    await phone.runSync();
+
+    expect(screen.queryByText('Deleted classes')).toBeNull();
+    expect(getVisibleData(phone).entries.map(({ deleted }) => deleted)).toEqual([false, false, false]);
   });
 });
 
@@ -87,4 +99,20 @@ describe('a student without a roster entry', () => {
     expect(regularDayReminder?.body).toBe('Starts at 10:00 AM');
     expect(earlyReleaseReminder?.body).toBe('Starts at 9:30 AM');
   });
+});
+
+it.each<Partial<EntryFields>>([
+  { timing: { kind: 'period', periodLabel: 'Flex', periodGroup: null, savedTimes: [] } },
+  { days: { kind: 'dayTypes', dayTypes: ['Finals'] } },
+])('flags a personal entry whose period or day type the school removed: %j', async (overrides) => {
+  const { phone } = await launchLakeviewStudent();
+  await enqueueMutation(phone, {
+    type: 'createEntry',
+    entryId: createTestId(),
+    fields: buildEntryFields(overrides),
+  });
+
+  await openScreen('EditSchedule');
+
+  expect(await screen.findByText(/Your school removed this period or day type/)).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { type EffectiveEntry, listDeletedEntries } from '@bellpack/domain/schedule/effectiveEntries';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,10 +6,12 @@ import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SyncFooter } from '../../components/feedback/SyncFooter';
 import { GroupedList } from '../../components/lists/GroupedList';
+import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useEffectiveEntries } from '../../hooks/useEffectiveEntries';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
 import type { AppScreenProps } from '../../routes/navigation';
+import { DeletedClassesSection } from './DeletedClassesSection';
 import { EntryRow } from './EntryRow';
 import { ResetScheduleButton } from './ResetScheduleButton';
 
@@ -16,9 +19,11 @@ export function EditScheduleScreen({ navigation }: AppScreenProps<'EditSchedule'
   const { t } = useTranslation('entries');
   const { handleRefresh } = useRefresh();
   const today = useSchoolToday();
-  const entries = useEffectiveEntries().filter(({ dateRanges }) =>
-    dateRanges.some(({ endsOn }) => endsOn >= today),
-  );
+  const { personalData, schoolData } = useActiveSchool();
+  const hasRemainingDates = ({ dateRanges }: EffectiveEntry): boolean =>
+    dateRanges.some(({ endsOn }) => endsOn >= today);
+  const entries = useEffectiveEntries().filter(hasRemainingDates);
+  const deletedEntries = listDeletedEntries(personalData.courses, personalData.entries, schoolData.terms);
 
   return (
     <GroupedList
@@ -31,6 +36,7 @@ export function EditScheduleScreen({ navigation }: AppScreenProps<'EditSchedule'
       header={<Button icon="plus" label={t('list.add')} onPress={() => navigation.navigate('EditEntry')} />}
       footer={
         <>
+          <DeletedClassesSection entries={deletedEntries.filter(hasRemainingDates)} />
           <ResetScheduleButton />
           <SyncFooter />
         </>

@@ -1,3 +1,5 @@
+import { replaceObsoleteFields } from '@bellpack/domain/schedule/replaceObsoleteFields';
+import { resolveSchoolDay } from '@bellpack/domain/schedule/resolveSchoolDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,8 +19,8 @@ export function ClassDetailScreen({ route, navigation }: AppScreenProps<'ClassDe
   const { entryId, date, studentId } = route.params;
   const { t } = useTranslation(['today', 'common']);
   const { handleRefresh } = useRefresh();
-  const { linkedStudents } = useActiveSchool().personalData;
-  const student = linkedStudents.find(({ rosterEntryId }) => rosterEntryId === studentId);
+  const { schoolData, personalData } = useActiveSchool();
+  const student = personalData.linkedStudents.find(({ rosterEntryId }) => rosterEntryId === studentId);
   const entry = useEffectiveEntries(studentId).find(({ id }) => id === entryId);
 
   if (!entry) {
@@ -38,7 +40,10 @@ export function ClassDetailScreen({ route, navigation }: AppScreenProps<'ClassDe
     <Screen onRefresh={handleRefresh}>
       <TimezoneBanner />
       <ClassSummary entry={entry} date={date} />
-      <ClassFactsSection entry={entry} student={student} />
+      <ClassFactsSection
+        entry={replaceObsoleteFields(schoolData, entry, resolveSchoolDay(schoolData, date))}
+        student={student}
+      />
       {!student && (
         <Button
           icon="pencil-outline"
