@@ -8,7 +8,7 @@ import { listClubOccurrences } from '../schedule/clubOccurrences';
 import { type EffectiveEntry, listEffectiveEntries } from '../schedule/effectiveEntries';
 import { listEntryOccurrences } from '../schedule/resolveDaySchedule';
 import { resolveSchoolDay, type SchoolDay } from '../schedule/resolveSchoolDay';
-import { type CalendarDate, type DateRange, isDateInRange, listDatesInRange } from '../time/calendarDate';
+import { type CalendarDate, type DateRange, listDatesInRange } from '../time/calendarDate';
 import { convertToInstant, convertToLocalDateTime, MILLISECONDS_PER_MINUTE } from '../time/timezone';
 import type { WallClockTime } from '../time/wallClockTime';
 import { buildReminderIdentifier } from './reminderIdentifier';
@@ -109,7 +109,7 @@ export function listSchoolReminders(
 ): Reminder[] {
   const { school } = schoolData;
   const days = listDatesInRange(dateRange)
-    .filter((date) => isDateInRange(date, schoolData.calendarWindow))
+    .filter((date) => date <= schoolData.calendarWindow.endsOn)
     .map((date) => resolveSchoolDay(schoolData, date))
     .filter((day) => day.status !== 'closed');
   const entries = listEffectiveEntries(personalData.courses, personalData.entries, schoolData.terms);
