@@ -4,7 +4,7 @@ import { SAMPLE_PASSWORD } from '@bellpack/dev/seed/sampleSchool';
 import { waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../routes/navigation';
-import type { AppParamList, TabParamList } from '../routes/paramLists';
+import type { AdminParamList, AppParamList, TabParamList } from '../routes/paramLists';
 import { fillField, pressControl } from './screenActions';
 import { listMail } from './testServer';
 
@@ -12,17 +12,19 @@ export function generateEmail(): string {
   return `${randomUUID()}@users.example`;
 }
 
-export async function waitForRoute(routeName: keyof AppParamList | keyof TabParamList): Promise<void> {
+export async function waitForRoute(
+  routeName: keyof (AppParamList & TabParamList & AdminParamList),
+): Promise<void> {
   await waitFor(() =>
     expect(navigationRef.isReady() && navigationRef.getCurrentRoute()?.name).toBe(routeName),
   );
 }
 
-/** Waits for the first mail to `address`, and returns the code in it. */
+/** Waits for a mail to `address` that holds a code, and returns the first such code. */
 export async function waitForMailedCode(address: string): Promise<string> {
   return waitFor(async () => {
-    const [mail] = await listMail(address);
-    const code = mail?.text.match(/^[A-Z\d-]{6,}$/m)?.[0];
+    const mailText = (await listMail(address)).map(({ text }) => text).join('\n');
+    const code = mailText.match(/^[A-Z\d-]{6,}$/m)?.[0];
     if (!code) throw new Error(`No mail to ${address} holds a code`);
     return code;
   });

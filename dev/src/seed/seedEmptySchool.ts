@@ -6,7 +6,7 @@ import { createSchool } from '@bellpack/server/services/schools/createSchool';
 import type { SampleUser } from './sampleSchool';
 import { seedUser } from './seedUsers';
 
-const NEW_SCHOOL = {
+export const NEW_SCHOOL = {
   name: 'Hillcrest High',
   timezone: 'America/Los_Angeles',
   countryCode: 'US',

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { roleSchema } from '@bellpack/domain/models/membership';
+import { createSchool } from '@bellpack/server/services/schools/createSchool';
 import { z } from 'zod';
 
 import type { DevServer } from '../createDevServer';
 import { SAMPLE_NAMES } from '../seed/sampleSchool';
-import { seedEmptySchool } from '../seed/seedEmptySchool';
+import { NEW_SCHOOL, seedEmptySchool } from '../seed/seedEmptySchool';
 import { seedSchoolCopy } from '../seed/seedSchool';
 import { seedMembership, seedUser } from '../seed/seedUsers';
 
@@ -24,6 +25,11 @@ export function registerControlRoutes({ app, context, smtpSink }: DevServer): vo
   });
 
   app.post('/dev/empty-schools', () => seedEmptySchool(context));
+
+  app.post('/dev/school-invitations', (request) => {
+    const { adminEmail } = z.object({ adminEmail: z.string() }).parse(request.body);
+    return createSchool(context, NEW_SCHOOL, adminEmail);
+  });
 
   app.post('/dev/users', (request) => {
     const { displayName } = z.object({ displayName: z.string().default('') }).parse(request.body);

@@ -1,0 +1,29 @@
+import { SAMPLE_PASSWORD } from '@bellpack/dev/seed/sampleSchool';
+import { waitFor } from '@testing-library/react-native';
+
+import { generateEmail, submitProfile, waitForMailedCode, waitForRoute } from './identityActions';
+import { launchApp } from './launchApp';
+import { fillField, pressControl } from './screenActions';
+import { createTestPhone, type TestPhone } from './testPhone';
+import { callControlRoute, listMail } from './testServer';
+
+/** Creates a school as `create-school` does, then follows its admin's invitation mail to the admin console. */
+export async function openNewSchoolConsole(): Promise<TestPhone> {
+  const adminEmail = generateEmail();
+  await callControlRoute({ method: 'POST', url: '/dev/school-invitations', data: { adminEmail } });
+  await waitFor(async () => expect((await listMail(adminEmail))[0]?.text).toContain('Forgot password?'));
+  const phone = createTestPhone();
+  await launchApp(phone);
+
+  await fillField('E-mail', adminEmail);
+  await pressControl('Forgot password?');
+  await pressControl('Send code');
+  await fillField('Code from the e-mail', await waitForMailedCode(adminEmail));
+  await fillField('New password', SAMPLE_PASSWORD);
+  await pressControl('Save and sign in');
+  await submitProfile('Pat Morgan');
+  await pressControl('More');
+  await pressControl('Admin console');
+  await waitForRoute('AdminConsole');
+  return phone;
+}
