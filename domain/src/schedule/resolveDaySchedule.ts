@@ -5,6 +5,7 @@ import type { EffectiveEntry } from './effectiveEntries';
 import { matchPeriods, type PeriodMatch, type PeriodReference } from './matchPeriods';
 import { replaceObsoleteFields } from './replaceObsoleteFields';
 import { resolveSchoolDay, type SchoolCalendarSource, type SchoolDay } from './resolveSchoolDay';
+import { hasDayType } from './weekdayDayTypes';
 
 export interface ClassOccurrence extends TimeRange {
   entry: EffectiveEntry;
@@ -30,7 +31,7 @@ function isEntryScheduled(entry: EffectiveEntry, day: SchoolDay): boolean {
     case 'everySchoolDay':
       return day.status === 'open';
     case 'dayTypes':
-      return day.dayType !== null && entry.days.dayTypes.includes(day.dayType);
+      return entry.days.dayTypes.some((dayType) => hasDayType(day, dayType));
     case 'weekdays':
       return entry.days.weekdays.includes(getWeekday(day.date));
   }
