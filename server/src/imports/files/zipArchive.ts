@@ -1,3 +1,5 @@
+import { crc32 } from 'node:zlib';
+
 import { BYTES_PER_MEGABYTE, type ImportFile } from '@bellpack/domain/imports/importUpload';
 import { type UnzipFileInfo, type Unzipped, unzipSync } from 'fflate';
 
@@ -5,6 +7,9 @@ import { assertWithinLimit, MAX_UNZIPPED_BYTES } from '../limits';
 import { FatalImportError } from '../problemLog';
 
 const SYSTEM_FILE_PATTERN = /(^|[/\\])(__MACOSX[/\\]|\.[^./\\]|~\$|thumbs\.db$|desktop\.ini$)/i;
+const DIRECTORY_HEADER_SIGNATURE = 'PK\x01\x02';
+const DIRECTORY_HEADER_CHECKSUM_OFFSET = 16;
+const MIN_END_RECORD_LENGTH = 22;
 
 function isZipArchive({ bytes }: ImportFile): boolean {
   return bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 0x03 || bytes[2] === 0x05);
@@ -19,14 +24,31 @@ function unzipEntries(archive: ImportFile, filter: (entry: UnzipFileInfo) => boo
   try {
     return unzipSync(archive.bytes, { filter });
   } catch {
-    throw new FatalImportError(
-      { file: archive.name },
-      {
-        en: 'This file is damaged or protected by a password. Save it again without a password.',
-        es: 'Este archivo está dañado o protegido con contraseña. Vuelve a guardarlo sin contraseña.',
-      },
-    );
+    throw createDamagedFileError(archive);
   }
+}
+
+function createDamagedFileError(archive: ImportFile): FatalImportError {
+  return new FatalImportError(
+    { file: archive.name },
+    {
+      en: 'This file is damaged or protected by a password. Save it again without a password.',
+      es: 'Este archivo está dañado o protegido con contraseña. Vuelve a guardarlo sin contraseña.',
+    },
+  );
+}
+
+/** Returns the CRC-32 values of the central directory, which fflate neither verifies nor reports. */
+function listChecksums({ bytes }: ImportFile, entryCount: number): Set<number> {
+  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const checksums = new Set<number>();
+  let headerOffset = buffer.length - MIN_END_RECORD_LENGTH;
+  for (let index = 0; index < entryCount; index += 1) {
+    headerOffset = buffer.lastIndexOf(DIRECTORY_HEADER_SIGNATURE, headerOffset - 1);
+    if (headerOffset < 0) break;
+    checksums.add(buffer.readUInt32LE(headerOffset + DIRECTORY_HEADER_CHECKSUM_OFFSET));
+  }
+  return checksums;
 }
 
 /** Reads the central directory and inflates nothing. */
@@ -53,7 +75,8 @@ export class ArchiveExtractor {
     const isSelected = ({ name }: UnzipFileInfo): boolean =>
       pathPattern.test(name) && !name.endsWith('/') && !SYSTEM_FILE_PATTERN.test(name);
 
-    for (const entry of listEntries(archive).filter(isSelected)) {
+    const entries = listEntries(archive);
+    for (const entry of entries.filter(isSelected)) {
       this.unzippedByteCount += Math.max(entry.originalSize, entry.size);
     }
     if (this.unzippedByteCount > MAX_UNZIPPED_BYTES) {
@@ -66,7 +89,11 @@ export class ArchiveExtractor {
         },
       );
     }
-    return Object.entries(unzipEntries(archive, isSelected)).map(([name, bytes]) => ({ name, bytes }));
+    const checksums = listChecksums(archive, entries.length);
+    return Object.entries(unzipEntries(archive, isSelected)).map(([name, bytes]) => {
+      if (!checksums.has(crc32(bytes))) throw createDamagedFileError(archive);
+      return { name, bytes };
+    });
   }
 
   /** Replaces each zip in `files` with its files that match `pathPattern`. A workbook stays one file. */

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import type { ImportFile } from '@bellpack/domain/imports/importUpload';
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import writeWorkbook, { type SheetData } from 'write-excel-file/node';
 
@@ -107,6 +107,15 @@ describe('zip', () => {
     expect(errors[0]?.message).toContain('limit of 250 MB');
   });
 
+  it('reports an entry that fails its checksum as damaged', async () => {
+    const bytes = Buffer.from(zipSync({ [sheet.name]: sheet.bytes }, { level: 0 }));
+    bytes.write('008', bytes.indexOf('007,Ana'));
+
+    const { errors } = await readRows({ name: 'export.zip', bytes });
+
+    expect(errors[0]?.message).toContain('damaged');
+  });
+
   it('reports a truncated zip as damaged', async () => {
     const { errors } = await readRows({
       name: 'export.zip',
@@ -186,6 +195,17 @@ describe('XLSX', () => {
       ['1', 'Ana'],
       ['2', 'Ana'],
     ]);
+  });
+
+  it('reads every row of a worksheet that takes several batches', async () => {
+    const rows = Array.from({ length: 30 }, (_, index) => [String(index), `Student ${index}`]);
+    const workbook = replaceXml(
+      await buildWorkbook([header, ...rows]),
+      /<\/row>/g,
+      `${' '.repeat(200_000)}$&`,
+    );
+
+    expect((await readRows(workbook)).result).toEqual(rows);
   });
 
   it('skips a hidden worksheet', async () => {

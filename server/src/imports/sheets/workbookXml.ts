@@ -26,13 +26,15 @@ function parseCellAddress(reference: string): CellAddress {
 }
 
 /** Cells that only have a style are self-closing, and add no column. */
-export function countUsedRangeCells(worksheetXml: string): number {
+export function countUsedRangeCells(xmlChunks: Iterable<string>): number {
   let rowCount = 0;
   let columnCount = 1;
-  for (const [tagEnd, reference = ''] of worksheetXml.matchAll(/\sr=["']([A-Z]*\d+)[^<>]*/g)) {
-    const { rowIndex, columnIndex } = parseCellAddress(reference);
-    rowCount = Math.max(rowCount, rowIndex + 1);
-    if (!tagEnd.endsWith('/')) columnCount = Math.max(columnCount, columnIndex + 1);
+  for (const xml of xmlChunks) {
+    for (const [tagEnd, reference = ''] of xml.matchAll(/\sr=["']([A-Z]*\d+)[^<>]*/g)) {
+      const { rowIndex, columnIndex } = parseCellAddress(reference);
+      rowCount = Math.max(rowCount, rowIndex + 1);
+      if (!tagEnd.endsWith('/')) columnCount = Math.max(columnCount, columnIndex + 1);
+    }
   }
   return rowCount * columnCount;
 }
@@ -62,15 +64,25 @@ export function listPaddedLengths(stylesXml: string): number[] {
 export function listWorksheets(
   workbookXml: string,
   relationshipsXml: string,
-): { path: string; isHidden: boolean }[] {
+): { path: string; name: string; tabNumber: number; isHidden: boolean }[] {
   const relationshipTags = listTags(relationshipsXml, 'Relationship').filter((tag) =>
     getAttribute(tag, 'Type')?.endsWith('/worksheet'),
   );
   const targetsById = new Map(
     relationshipTags.map((tag) => [getAttribute(tag, 'Id'), getAttribute(tag, 'Target')]),
   );
-  return listTags(workbookXml, 'sheet').flatMap((tag) => {
+  return listTags(workbookXml, 'sheet').flatMap((tag, index) => {
     const path = targetsById.get(getAttribute(tag, 'r:id'))?.replace(/^(\/xl\/)?/, 'xl/');
-    return path ? [{ path, isHidden: (getAttribute(tag, 'state') ?? 'visible') !== 'visible' }] : [];
+    const name = getAttribute(tag, 'name')?.replaceAll('&amp;', '&') ?? '';
+    return path
+      ? [
+          {
+            path,
+            name,
+            tabNumber: index + 1,
+            isHidden: (getAttribute(tag, 'state') ?? 'visible') !== 'visible',
+          },
+        ]
+      : [];
   });
 }
