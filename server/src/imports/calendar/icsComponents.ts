@@ -57,7 +57,7 @@ function* readProperties(file: ImportFile): Generator<IcsProperty> {
     if (name)
       yield {
         name,
-        timezoneId: /;TZID="?([^";]+)/i.exec(parameters)?.[1],
+        timezoneId: /;TZID="?([^";]+)/i.exec(parameters)?.[1]?.trim(),
         isRange: /;RANGE=/i.test(parameters),
         value: value.trim(),
         location,

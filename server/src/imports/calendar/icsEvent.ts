@@ -32,9 +32,12 @@ export interface IcsEvent {
   sequence: number;
   text: EventText;
   isCancelled: boolean;
+  isPrivate: boolean;
   start: IcsDateTime;
   durationMinutes: number;
   recurrenceId: IcsDateTime | undefined;
+  /** True if the override also applies to the later occurrences (RANGE=THISANDFUTURE). */
+  isRangeOverride: boolean;
   rule: IcsProperty | undefined;
   addedStarts: IcsDateTime[];
   excludedStarts: IcsDateTime[];
@@ -116,16 +119,11 @@ export function readIcsEvent(
       es: `${title} termina antes de empezar, así que solo se importa su inicio.`,
     });
   }
-  if (/^(PRIVATE|CONFIDENTIAL)$/i.test(getValue(entry, 'CLASS'))) {
+  const isPrivate = /^(PRIVATE|CONFIDENTIAL)$/i.test(getValue(entry, 'CLASS'));
+  if (isPrivate) {
     problems.addWarning(entry.location, {
-      en: `${title} is marked private, but everyone at the school will see it.`,
-      es: `${title} está marcado como privado, pero toda la escuela lo verá.`,
-    });
-  }
-  if (recurrenceProperty?.isRange) {
-    problems.addWarning(entry.location, {
-      en: `${title} changes this and all later repeats, but only this one is changed here. Check the later ones.`,
-      es: `${title} cambia esta repetición y las siguientes, pero aquí solo se cambia esta. Revisa las siguientes.`,
+      en: `${title} is marked private, so it is skipped.`,
+      es: `${title} está marcado como privado, así que se omite.`,
     });
   }
 
@@ -136,10 +134,12 @@ export function readIcsEvent(
     uid: getValue(entry, 'UID').replace(/\s/g, '') || `${text.title} ${start.date} ${start.time}`,
     sequence: Number(getValue(entry, 'SEQUENCE')) || 0,
     text,
+    isPrivate,
     isCancelled: /^CANCELL?ED$/i.test(getValue(entry, 'STATUS')),
     start: isAllDay ? convertToAllDay(start, schoolTimezone) : start,
     durationMinutes: Math.max(0, durationMinutes),
     recurrenceId: recurrenceProperty && parseDateTime(recurrenceProperty, resolveSeriesTimezone),
+    isRangeOverride: recurrenceProperty?.isRange ?? false,
     rule: findProperty(entry, 'RRULE'),
     addedStarts: listStarts('RDATE'),
     excludedStarts: listStarts('EXDATE'),

@@ -59,7 +59,8 @@ export function expandRecurrenceRule(
       es: 'Este evento supera el límite de una repetición por hora.',
     });
   }
-  const parts = ruleText.split(';').filter((part) => part !== '');
+  // Some writers give COUNT=-1 for a series without a count.
+  const parts = ruleText.split(';').filter((part) => part !== '' && part !== 'COUNT=-1');
   const frequency = parts.find((part) => FREQUENCY_PATTERN.test(part));
   if (!frequency || !parts.every((part) => RULE_PART_PATTERN.test(part))) throw createInvalidValueError(rule);
 
