@@ -94,3 +94,13 @@ it('exits 1 and names the option that selects a school', async () => {
 
   expect(result).toEqual({ exitCode: 1, stdout: '', stderr: expect.stringContaining('--source-school-id') });
 });
+
+it('imports a term without dates, and names the option that dates it', async () => {
+  const school = await createImportSchool(server);
+  const file = buildTextFile('roster.csv', 'Student number,Name,Course,Period,Term', '1,Ana,Art,1,Fall');
+
+  const { stdout } = await runSchoolCli(school, 'import-roster', await writeTemporaryFile(file));
+
+  expect(JSON.parse(stdout).hints).toEqual([expect.stringContaining('--term')]);
+  expect((await school.findStudent('1'))?.courses).toEqual(['Art']);
+});

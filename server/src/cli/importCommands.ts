@@ -63,6 +63,7 @@ function addImportCommand(program: Command, kind: SheetKind): Command {
           files,
           options: buildImportOptions(options),
           isDryRun: options.dryRun ?? false,
+          isInteractive: false,
         };
         return buildImportOutput(await runImport(context, request));
       }),

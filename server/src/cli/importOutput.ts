@@ -9,6 +9,7 @@ const OPTION_HINTS: Partial<Record<MappingKind, string>> = {
   dateOrder: 'Pass --date-order month-first or --date-order day-first.',
   column: 'To use an unrecognized column, pass --map "column:HEADER=COLUMN".',
   bellSchedule: 'To use an existing bell schedule, pass --map "bellSchedule:TEXT=NAME".',
+  term: 'To give a term its dates, pass --term "NAME=2027-01-04..2027-05-28".',
 };
 
 function formatProblems({ count, problems }: ProblemList): string[] {
@@ -27,9 +28,11 @@ export function buildImportOutput({
   warnings,
   prompts,
 }: ImportReport): object {
+  const hints = listDistinct(
+    prompts.flatMap(({ kind, target }) => (target === null ? (OPTION_HINTS[kind] ?? []) : [])),
+  );
   if (errors.count > 0) {
-    const hints = prompts.flatMap(({ kind, target }) => (target === null ? (OPTION_HINTS[kind] ?? []) : []));
-    throw new Error([...formatProblems(errors), ...listDistinct(hints), 'Nothing was imported.'].join('\n'));
+    throw new Error([...formatProblems(errors), ...hints, 'Nothing was imported.'].join('\n'));
   }
   return {
     ...countChanges(changes),
@@ -37,5 +40,6 @@ export function buildImportOutput({
     studentNumberColumn: prompts.find(({ kind }) => kind === 'studentNumberColumn')?.target,
     missingStudentCount: missingStudents.count || undefined,
     warnings: formatProblems(warnings),
+    hints: warnings.count > 0 && hints.length > 0 ? hints : undefined,
   };
 }

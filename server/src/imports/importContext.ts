@@ -8,8 +8,15 @@ export interface ImportContext {
   options: ImportOptions;
   problems: ProblemLog;
   mappings: MappingRegistry;
+  /** True if an admin can answer the prompts, as in the app. */
+  isInteractive: boolean;
 }
 
-export function createImportContext(options: ImportOptions): ImportContext {
-  return { options, problems: new ProblemLog(), mappings: new MappingRegistry(options.mappings) };
+export function createImportContext(options: ImportOptions, isInteractive: boolean): ImportContext {
+  return {
+    options,
+    isInteractive,
+    problems: new ProblemLog(),
+    mappings: new MappingRegistry(options.mappings),
+  };
 }

@@ -18,8 +18,12 @@ export const importMessages = {
     es: `Importó ${IMPORT_SUBJECTS[kind].es}. Altas: ${created}, cambios: ${updated}, bajas: ${removed}`,
   }),
   undatedTerm: (name: string) => ({
-    en: `The school has no term “${name}”, and the file gives no dates for it. Its classes show all year unless you choose a term or set its dates.`,
-    es: `La escuela no tiene el ciclo “${name}” y el archivo no indica sus fechas. Sus clases aparecerán todo el año, salvo que elijas otro o definas sus fechas.`,
+    en: `The school has no term “${name}”, and the file gives no dates for it. Its classes show all year until a term of that name is added.`,
+    es: `La escuela no tiene el ciclo “${name}” y el archivo no indica sus fechas. Sus clases aparecen todo el año hasta que se agregue un ciclo con ese nombre.`,
+  }),
+  termDatesRequired: (name: string) => ({
+    en: `The term “${name}” has no dates. Under Terms, set its dates, or choose another term or “All year”.`,
+    es: `El ciclo “${name}” no tiene fechas. En Ciclos, define sus fechas o elige otro ciclo o “Todo el año”.`,
   }),
   endedTerm: (name: string) => ({
     en: `The school’s term “${name}” is over, so its classes don’t show. Set new dates if the file is for a later one.`,

@@ -52,7 +52,7 @@ export async function runReader<Result>(
   readFiles: (context: ImportContext) => Promise<Result>,
   mappings: ImportMapping[] = [],
 ) {
-  const context = createImportContext({ ...DEFAULT_IMPORT_OPTIONS, mappings });
+  const context = createImportContext({ ...DEFAULT_IMPORT_OPTIONS, mappings }, true);
   const result = await readFiles(context).catch((error) => context.problems.addFatalError(error));
   const [errors, warnings] = [context.problems.errors, context.problems.warnings].map((problems) =>
     problems.map((problem) => ({ ...problem, message: problem.message.en })),

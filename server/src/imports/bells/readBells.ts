@@ -77,10 +77,14 @@ export async function readBells(
   visitFormatRows(locateFormatTables(sheets, bellSheetFormat, context), context.problems, (row, table) => {
     periodCount += 1;
     assertWithinLimit('periods', periodCount, row.getLocation());
-    // A schedule's name is often written on its first row only, or in a merged cell.
+    // A schedule's name is often written on its first row only, as a heading above it, or in a merged cell.
     const inheritedName = row.getUncheckedText('schedule') === '' ? lastNameByTable.get(table) : undefined;
     const name = inheritedName ?? row.getRequiredText('schedule', MAX_NAME_LENGTH);
     lastNameByTable.set(table, name);
+    const isHeading = (['period', 'start', 'end'] as const).every(
+      (field) => row.getUncheckedText(field) === '',
+    );
+    if (isHeading) return;
 
     const label = removeZeroFraction(row.getRequiredText('period', MAX_LABEL_LENGTH));
     const periodGroup = row.getText('group', MAX_LABEL_LENGTH) || null;

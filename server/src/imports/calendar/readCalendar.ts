@@ -11,7 +11,7 @@ import { createHeaderScorer } from '../sheets/columns';
 import { readSheets } from '../sheets/readSheets';
 import { MAX_LABEL_LENGTH } from '../sheets/tableRow';
 import { truncateText } from '../values/cleanText';
-import { createLabelNormalizer } from '../values/labels';
+import { createLabelMatcher, createLabelNormalizer } from '../values/labels';
 import { buildTextKey } from '../values/matchKeys';
 import { calendarSheetFormat } from './calendarSheetFormat';
 import { NO_SCHOOL_OPTION, parseClosure } from './closureText';
@@ -49,10 +49,14 @@ function listTitleOptions(dayType: string, dayTypes: readonly string[]): Mapping
 /** Turns the all-day entries whose title the admin mapped into calendar days. All other entries stay events. */
 function applyTitleMappings(
   allEvents: readonly ImportedEvent[],
-  dayTypes: readonly string[],
+  { dayTypes, bellSchedules }: CalendarLabels,
   { mappings }: ImportContext,
 ): { events: ImportedEvent[]; dayRanges: ImportedDayRange[] } {
   const normalizeDayType = createLabelNormalizer('day', dayTypes);
+  const matchScheduleName = createLabelMatcher(
+    'bellSchedule',
+    bellSchedules.map(({ name }) => name),
+  );
   const titleGroups = groupByKey(
     allEvents.filter(({ bounds }) => bounds.allDay).map(({ title }) => title),
     buildTextKey,
@@ -85,7 +89,10 @@ function applyTitleMappings(
       };
       dayRanges.push({ ...bounds, day, location, precedence: CLOSURE_PRECEDENCE });
     } else {
-      const day = { noSchool: false, dayType: normalizeDayType(truncateText(target, MAX_LABEL_LENGTH)) };
+      const dayType = normalizeDayType(truncateText(target, MAX_LABEL_LENGTH));
+      const scheduleName = matchScheduleName(dayType);
+      const bellScheduleId = bellSchedules.find(({ name }) => name === scheduleName)?.id;
+      const day = { noSchool: false, dayType, bellScheduleId };
       dayRanges.push({
         ...bounds,
         day,
@@ -123,6 +130,6 @@ export async function readCalendar(
   const sheets = await readSheets(sheetFiles, createHeaderScorer(calendarSheetFormat.columns), extractor);
   const sheetRanges = sheets.length > 0 ? readCalendarSheets(sheets, school, context) : [];
   const { events: allEvents, seriesIds } = await readEvents(expandedFiles.filter(isIcsFile), school, context);
-  const { events, dayRanges } = applyTitleMappings(allEvents, school.dayTypes, context);
+  const { events, dayRanges } = applyTitleMappings(allEvents, school, context);
   return { events, seriesIds, daysByDate: expandDayRanges([...sheetRanges, ...dayRanges], context.problems) };
 }

@@ -88,7 +88,9 @@ function createDayReader(
     if (closure)
       return { noSchool: true, dayType: null, bellScheduleId: null, note: note ?? closure.reason ?? note };
 
-    if (scheduleText) {
+    // A later import of the bells links each day to the schedule named like its day type.
+    const isLinkedLater = bellSchedules.length === 0 && scheduleText === text;
+    if (scheduleText && !isLinkedLater) {
       const bellScheduleId = getOrInsert(scheduleIdsByText, scheduleText, () =>
         resolveScheduleId(scheduleText, row),
       );

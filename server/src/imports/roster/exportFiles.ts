@@ -3,7 +3,7 @@ import type { ImportContext } from '../importContext';
 import { assertWithinLimit } from '../limits';
 import { buildMappingOptions } from '../mappingRegistry';
 import { FatalImportError, type ProblemLog, quoteValue } from '../problemLog';
-import { buildHeaderKey, defineStandardColumns } from '../sheets/columns';
+import { buildHeaderKey, defineColumn } from '../sheets/columns';
 import type { Sheet } from '../sheets/sheet';
 import { describeMissingColumn } from '../sheets/sheetFormat';
 import { locateTable, visitTableRows } from '../sheets/table';
@@ -19,6 +19,8 @@ export interface ExportFile<Field extends string> {
   name: string;
   requiredFields: readonly Field[];
   optionalFields: readonly Field[];
+  /** Comma-separated headers that some systems write in place of a field's own. */
+  synonyms: Partial<Record<Field, string>>;
 }
 
 export type ExportRow<File> = File extends ExportFile<infer Field> ? TableRow<Field> : never;
@@ -27,8 +29,9 @@ export function defineExportFile<const Field extends string>(
   name: string,
   requiredFields: readonly Field[],
   optionalFields: readonly Field[],
+  synonyms: Partial<Record<NoInfer<Field>, string>> = {},
 ): ExportFile<Field> {
-  return { name, requiredFields, optionalFields };
+  return { name, requiredFields, optionalFields, synonyms };
 }
 
 export class ExportFileSet {
@@ -62,11 +65,11 @@ export class ExportFileSet {
 
   /** Does nothing if the file is absent. */
   visitRows<Field extends string>(file: ExportFile<Field>, visitRow: (row: TableRow<Field>) => void): void {
+    const columns = [...file.requiredFields, ...file.optionalFields].map((field) =>
+      defineColumn(field, { en: field, es: field }, file.synonyms[field] ?? field),
+    );
     for (const sheet of this.listSheets(file)) {
-      const table = locateTable(
-        sheet,
-        defineStandardColumns([...file.requiredFields, ...file.optionalFields]),
-      );
+      const table = locateTable(sheet, columns);
       const missingField = file.requiredFields.find((field) => !table.columnIndexes.has(field));
       if (missingField) {
         throw new FatalImportError(

@@ -39,6 +39,12 @@ export interface ImportedCourse {
   enrollments: Map<ImportedPerson, EnrollmentDates>;
 }
 
+/** The deletions of a file that lists only changes, by the file's own ids. A record that it omits is unchanged. */
+export interface RosterDelta {
+  isPersonDeleted(personId: string): boolean;
+  isEnrollmentDeleted(courseId: string, personId: string): boolean;
+}
+
 export interface ImportedRoster {
   students: ImportedPerson[];
   teachers: ImportedPerson[];
@@ -46,12 +52,18 @@ export interface ImportedRoster {
   /** True if the file has a column for days, so that an empty cell means every day. */
   hasDaysColumn: boolean;
   hasEnrollmentDates: boolean;
+  delta: RosterDelta | null;
 }
 
 export function buildMeetingKey({ dayType, periodLabel }: MeetingSlot): string {
   return `${dayType ?? ''}\n${periodLabel}`;
 }
 
+/** Also omits a meeting on one day type in a period that meets every day. */
 export function listDistinctMeetings(meetings: readonly MeetingSlot[]): MeetingSlot[] {
-  return [...new Map(meetings.map((meeting) => [buildMeetingKey(meeting), meeting])).values()];
+  const meetingsByKey = new Map(meetings.map((meeting) => [buildMeetingKey(meeting), meeting]));
+  return [...meetingsByKey.values()].filter(
+    ({ dayType, periodLabel }) =>
+      dayType === null || !meetingsByKey.has(buildMeetingKey({ dayType: null, periodLabel })),
+  );
 }

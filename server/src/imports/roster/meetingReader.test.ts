@@ -67,3 +67,40 @@ it('applies the mapping of an unmatched period', async () => {
     warnings: [],
   });
 });
+
+async function readDayTypesWithoutRotation(...periodAndDaysCells: string[]) {
+  const rows = periodAndDaysCells.map((cells, index) => `1,Ana,Course ${index},${cells}`);
+  const file = buildTextFile('roster.csv', 'Student number,Name,Course,Period,Days', ...rows);
+  const { result } = await runReader((context) =>
+    readRoster([file], { ...labels, day: ['Regular day'] }, context),
+  );
+  return result.courses.flatMap(({ meetings }) => meetings.map(({ dayType }) => dayType));
+}
+
+it.each([
+  [['1,MWF'], ['Monday', 'Wednesday', 'Friday']],
+  [['1,"Mon, Wed"'], ['Monday', 'Wednesday']],
+  [
+    ['1,F', '2,TTh'],
+    ['Friday', 'Tuesday', 'Thursday'],
+  ],
+  [
+    ['1,F', '2,E'],
+    ['F', 'E'],
+  ],
+  [
+    ['1(A),', '2(A),'],
+    [null, null],
+  ],
+  [
+    ['1(1),', '2(1),'],
+    [null, null],
+  ],
+  [
+    ['1(A),', '2(B),'],
+    ['A', 'B'],
+  ],
+  [['1,A'], ['A']],
+])('reads %j as day types %j in a school without a rotation', async (cells, expectedDayTypes) => {
+  expect(await readDayTypesWithoutRotation(...cells)).toEqual(expectedDayTypes);
+});

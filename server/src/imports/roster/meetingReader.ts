@@ -1,6 +1,7 @@
 import { NO_TARGET } from '@bellpack/domain/imports/importOptions';
 import type { LocalizedText } from '@bellpack/domain/localization/localizedText';
 import type { MeetingSlot } from '@bellpack/domain/schedule/courseProblems';
+import { findDayTypeWeekday, WEEKDAY_NAMES } from '@bellpack/domain/schedule/weekdayDayTypes';
 
 import { getOrInsert } from '../collections';
 import type { ImportContext } from '../importContext';
@@ -9,6 +10,7 @@ import { type ProblemLocation, quoteValue } from '../problemLog';
 import { describeExcessLength, MAX_LABEL_LENGTH, type TableRow } from '../sheets/tableRow';
 import { removeZeroFraction } from '../values/cleanText';
 import { buildLabelKey, createLabelMatcher, type LabelMatcher } from '../values/labels';
+import { findWeekday } from '../values/weekdays';
 import { listDistinctMeetings } from './importedRoster';
 import { expandWeekdayLetters, parsePeriodExpressions, splitDays, splitPeriods } from './meetingSyntax';
 
@@ -38,12 +40,22 @@ const UNMATCHED_LABEL_MESSAGES: Record<MeetingLabelKind, (label: string) => Loca
   }),
 };
 
+const SINGLE_DAY_CYCLE_MESSAGE: LocalizedText = {
+  en: 'Every class is on the same cycle day and the school has no rotation, so the classes meet every day.',
+  es: 'Todas las clases son del mismo día de rotación y la escuela no tiene rotación, así que se imparten todos los días.',
+};
+/** Fewer letters may be a rotation, such as R and W for Red and White. */
+const MIN_WEEKDAY_LETTER_COUNT = 3;
+
 /** Reads Period, Days and Group cells as the school's labels. Each unmatched label is reported once. */
 export class MeetingReader {
   private readonly matchers: Record<MeetingLabelKind, LabelMatcher>;
   private readonly labelsByText = new Map<string, string>();
   private readonly unmatchedLabelsByKey = new Map<string, string>();
   private readonly meetingsByText = new Map<string, MeetingSlot[]>();
+  private readonly dayTextsByKey = new Map<string, string>();
+  private readonly locationsByDayText = new Map<string, ProblemLocation>();
+  private hasDaysCell = false;
 
   constructor(
     private readonly schoolLabels: SchoolLabels,
@@ -59,6 +71,7 @@ export class MeetingReader {
     };
   }
 
+  /** The day types of the result stay as written until `resolveDayTypes` is called. */
   readMeetings<Field extends string>(
     row: TableRow<Field>,
     periodField: Field,
@@ -71,11 +84,12 @@ export class MeetingReader {
       const expressions = this.schoolLabels.period.includes(periodCell)
         ? null
         : parsePeriodExpressions(periodCell);
+      this.hasDaysCell ||= daysCell !== '';
       const daysLocation = row.getLocation(expressions ? periodField : daysField);
       const meetings = (expressions ?? [{ periodsText: periodCell, daysText: daysCell }]).flatMap(
         ({ periodsText, daysText }) =>
           this.resolvePeriods(periodsText, row.getLocation(periodField)).flatMap((periodLabel) =>
-            this.resolveDayTypes(daysText, daysLocation).map((dayType) => ({ dayType, periodLabel })),
+            this.readDayTexts(daysText, daysLocation).map((dayType) => ({ dayType, periodLabel })),
           ),
       );
       return listDistinctMeetings(meetings);
@@ -87,16 +101,45 @@ export class MeetingReader {
     return (text && this.resolveLabel('group', text, row.getLocation(field))) || null;
   }
 
+  /** Sets the day types of all meetings read. This comes last, because a day's meaning depends on the others. */
+  resolveDayTypes(): void {
+    const texts = [...this.locationsByDayText.keys()];
+    const letters = texts.filter((text) => /^[MTWRF]$/i.test(text) && !this.matchers.day(text));
+    const areLettersWeekdays = texts.some(findWeekday) || letters.length >= MIN_WEEKDAY_LETTER_COUNT;
+    // PowerSchool writes `2(A)` or `2(1)` for a school whose cycle has one day.
+    const isSingleDayCycle =
+      /^[A1]$/.test(texts.join()) &&
+      !this.hasDaysCell &&
+      this.schoolLabels.day.length === 1 &&
+      !this.matchers.day(texts.join());
+
+    const dayTypesByText = new Map<string | null, string>();
+    for (const [text, location] of this.locationsByDayText) {
+      const isWeekdayLetter = areLettersWeekdays && letters.includes(text);
+      const dayText = isWeekdayLetter ? (expandWeekdayLetters(text)?.[0] ?? text) : text;
+      if (isSingleDayCycle) this.context.problems.addWarning(location, SINGLE_DAY_CYCLE_MESSAGE);
+      else dayTypesByText.set(text, this.resolveLabel('day', dayText, location));
+    }
+    for (const meeting of [...this.meetingsByText.values()].flat()) {
+      meeting.dayType = dayTypesByText.get(meeting.dayType) || null;
+    }
+  }
+
   private resolvePeriods(text: string, location: ProblemLocation): string[] {
     return splitPeriods(text, (item) => this.matchers.period(item) !== undefined)
       .map((period) => this.resolveLabel('period', period, location))
       .filter((label) => label !== NO_TARGET);
   }
 
-  private resolveDayTypes(text: string, location: ProblemLocation): (string | null)[] {
+  private readDayTexts(text: string, location: ProblemLocation): (string | null)[] {
     const days = splitDays(text, (item) => this.matchers.day(item) !== undefined);
-    const dayTypes = days.map((day) => this.resolveLabel('day', day, location));
-    return dayTypes.length === 0 || dayTypes.includes(NO_TARGET) ? [null] : dayTypes;
+    if (days.length === 0) return [null];
+    return days.map((day) => {
+      const spelling =
+        this.matchers.day(day) ?? getOrInsert(this.dayTextsByKey, buildLabelKey('day', day), () => day);
+      getOrInsert(this.locationsByDayText, spelling, () => location);
+      return spelling;
+    });
   }
 
   private resolveLabel(kind: MeetingLabelKind, text: string, location: ProblemLocation): string {
@@ -114,6 +157,9 @@ export class MeetingReader {
   private resolveUnmatchedLabel(kind: MeetingLabelKind, text: string, location: ProblemLocation): string {
     const { mappings, problems } = this.context;
     const selectedTarget = mappings.getTarget(kind, text);
+    const weekday = kind === 'day' && selectedTarget === undefined ? findWeekday(text) : undefined;
+    if (weekday) return findDayTypeWeekday(text) ? text : (WEEKDAY_NAMES[weekday - 1] ?? text);
+
     const target = (selectedTarget ? this.matchers[kind](selectedTarget) : selectedTarget) ?? null;
     const options = [
       ...buildMappingOptions(this.schoolLabels[kind]),

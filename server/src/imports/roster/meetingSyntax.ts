@@ -1,4 +1,6 @@
 // Splits the Period and Days cells into single periods and days, as written.
+import { WEEKDAY_NAMES } from '@bellpack/domain/schedule/weekdayDayTypes';
+
 import { findWeekday } from '../values/weekdays';
 
 const LIST_SEPARATOR_PATTERN = /[,;&+]| and | y /i;
@@ -6,7 +8,6 @@ const EXPRESSION_PATTERN = /([^()]+)\(([^()]+)\)[ ,;]*/gy;
 const DAY_WORD_PATTERN = /^(.{1,3}|[A-Z]+|\w*[Dd]ays?)$/;
 const EVERY_DAY_PATTERN =
   /^(all( days)?|daily|every ?day|both|diario|todos( los d[ií]as)?|m ?[-–] ?f|l ?[-–] ?v|mtwtf|n\/a|[-–*])$/i;
-const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const WEEKDAY_LETTERS_PATTERN = /^(mo?)?(tu|t(?!h))?(we?)?(th|r|h)?(fr?)?$/i;
 const MAX_RANGE_LENGTH = 12;
 

@@ -1,3 +1,4 @@
+// The synonyms are those of version 1.0, of the REST API's field names and of Microsoft School Data Sync.
 import type { TableRow } from '../sheets/tableRow';
 import { defineExportFile } from './exportFiles';
 
@@ -7,8 +8,13 @@ export const usersFile = defineExportFile(
   'users',
   ['sourcedId', 'givenName', 'familyName'],
   ['status', 'role', 'orgSourcedIds', 'identifier', 'username', 'userMasterIdentifier', 'email', 'grades'],
+  { orgSourcedIds: 'orgSourcedId, orgs', grades: 'grade' },
 );
-export const rolesFile = defineExportFile('roles', ['userSourcedId', 'role', 'orgSourcedId'], ['status']);
+export const rolesFile = defineExportFile(
+  'roles',
+  ['userSourcedId', 'role', 'orgSourcedId'],
+  ['status', 'grade'],
+);
 export const sessionsFile = defineExportFile(
   'academicSessions',
   ['sourcedId', 'title', 'startDate', 'endDate'],
@@ -18,11 +24,17 @@ export const classesFile = defineExportFile(
   'classes',
   ['sourcedId', 'title', 'schoolSourcedId'],
   ['status', 'classCode', 'location', 'termSourcedIds', 'periods'],
+  {
+    schoolSourcedId: 'orgSourcedId, school',
+    termSourcedIds: 'termSourcedId, sessionSourcedIds, terms',
+    periods: 'period',
+  },
 );
 export const enrollmentsFile = defineExportFile(
   'enrollments',
   ['classSourcedId', 'userSourcedId', 'role'],
   ['status', 'beginDate', 'endDate'],
+  { classSourcedId: 'class', userSourcedId: 'user' },
 );
 
 /** `inactive` is version 1.0's spelling, which some systems still write. */

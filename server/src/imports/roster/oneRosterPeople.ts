@@ -43,7 +43,9 @@ export class OneRosterPeople {
     files.visitRows(rolesFile, (row) => {
       const role = readRosterRole(row);
       const isAtSchool = schoolId === null || row.getText('orgSourcedId') === schoolId;
-      if (role && isAtSchool && !isMarkedDeleted(row)) this.addReferencedPerson(row, role);
+      if (!role || !isAtSchool || isMarkedDeleted(row)) return;
+      const person = this.addReferencedPerson(row, role);
+      if (person && role === 'student') person.grade ??= readGrade(row, 'grade');
     });
   }
 

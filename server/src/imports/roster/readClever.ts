@@ -191,5 +191,6 @@ export function readClever(
     courses: [...coursesById.values()],
     hasDaysColumn: false,
     hasEnrollmentDates: false,
+    delta: null,
   };
 }

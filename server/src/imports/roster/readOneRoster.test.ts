@@ -119,3 +119,29 @@ it('names a missing file', async () => {
 
   expect(errors[0]?.message).toContain('classes.csv is missing');
 });
+
+it('asks which school to import when only users.csv names several', async () => {
+  const { prompts } = await readFiles(
+    buildOneRosterFiles(secondSchoolLines).filter(({ name }) => name === 'users.csv'),
+  );
+
+  expect(prompts).toMatchObject([{ kind: 'sourceSchool', options: [{ target: 's1' }, { target: 's2' }] }]);
+});
+
+it('reads the headers that other systems write', async () => {
+  const { result } = await readFiles([
+    buildTextFile('users.csv', 'sourcedId,orgs,role,givenName,familyName,grade', 'u1,s1,student,Ana,Ruiz,6'),
+    buildTextFile(
+      'academicSessions.csv',
+      'sourcedId,title,startDate,endDate',
+      't1,Fall,2026-08-17,2027-01-22',
+    ),
+    buildTextFile('classes.csv', 'sourcedId,orgSourcedId,title,termSourcedId', 'c1,s1,Art,t1'),
+    buildTextFile('enrollments.csv', 'class,user,role', 'c1,u1,student'),
+  ]);
+
+  expect(result).toMatchObject({
+    students: [{ grade: 6 }],
+    courses: [{ terms: [{ name: 'Fall' }], enrollments: { size: 1 } }],
+  });
+});

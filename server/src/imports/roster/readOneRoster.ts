@@ -5,30 +5,32 @@ import { resolveDateOrder } from '../values/dateCells';
 import { type ExportFileSet, type ExportRow, reportUnknownReference } from './exportFiles';
 import type { ImportedCourse, ImportedRoster, ImportedTerm } from './importedRoster';
 import type { MeetingReader } from './meetingReader';
+import { readOneRosterDelta } from './oneRosterDelta';
 import { enrollBatch, readEnrollmentBatches } from './oneRosterEnrollments';
 import {
   classesFile,
   enrollmentsFile,
   isMarkedDeleted,
-  manifestFile,
   orgsFile,
   readIdList,
+  rolesFile,
   sessionsFile,
   usersFile,
 } from './oneRosterFiles';
-import { OneRosterPeople } from './oneRosterPeople';
+import { OneRosterPeople, readRosterRole } from './oneRosterPeople';
 import { readRequiredIdentifier } from './personCells';
 import { selectSourceSchool } from './sourceSchool';
 import { TermReader } from './termReader';
 
-function warnOfDeltaExport(files: ExportFileSet): void {
-  files.visitRows(manifestFile, (row) => {
-    if (row.getText('propertyName') !== 'file.enrollments' || row.getText('value') !== 'delta') return;
-    row.addWarning('value', {
-      en: 'This is a delta export, but it is read as complete: a listed student loses the classes that it leaves out. Use a bulk export if you can.',
-      es: 'Esta exportación es parcial (delta), pero se lee como completa: cada estudiante incluido pierde las clases que no aparezcan. Si puedes, usa una exportación completa (bulk).',
-    });
+function listStudentOrgIds(files: ExportFileSet): string[] {
+  const ids: string[] = [];
+  files.visitRows(usersFile, (row) => {
+    if (readRosterRole(row) === 'student') ids.push(...readIdList(row, 'orgSourcedIds'));
   });
+  files.visitRows(rolesFile, (row) => {
+    if (readRosterRole(row) === 'student') ids.push(row.getText('orgSourcedId'));
+  });
+  return ids;
 }
 
 function listSchoolNames(files: ExportFileSet): Map<string, string> {
@@ -36,11 +38,14 @@ function listSchoolNames(files: ExportFileSet): Map<string, string> {
   files.visitRows(classesFile, (row) => {
     if (!isMarkedDeleted(row)) namesById.set(row.getText('schoolSourcedId'), '');
   });
+  let hasOrgs = false;
   files.visitRows(orgsFile, (row) => {
+    hasOrgs = true;
     const id = row.getText('sourcedId');
     const isSchool = row.getText('type').toLowerCase() === 'school' && !isMarkedDeleted(row);
     if (isSchool || namesById.has(id)) namesById.set(id, row.getText('name'));
   });
+  if (!hasOrgs) for (const id of listStudentOrgIds(files)) namesById.set(id, '');
   namesById.delete('');
   return namesById;
 }
@@ -57,10 +62,11 @@ export function readOneRoster(
   meetingReader: MeetingReader,
   context: ImportContext,
 ): ImportedRoster {
-  files.assertHasFiles(usersFile);
-  if (files.hasFile(classesFile) || files.hasFile(enrollmentsFile))
-    files.assertHasFiles(classesFile, enrollmentsFile);
-  warnOfDeltaExport(files);
+  const delta = readOneRosterDelta(files);
+  if (!delta) {
+    const hasCourses = files.hasFile(classesFile) || files.hasFile(enrollmentsFile);
+    files.assertHasFiles(usersFile, ...(hasCourses ? [classesFile, enrollmentsFile] : []));
+  }
   const schoolId = selectSourceSchool(listSchoolNames(files), context);
   const people = new OneRosterPeople(files, schoolId);
 
@@ -111,5 +117,6 @@ export function readOneRoster(
     courses: [...coursesById.values()].filter((course) => course !== null),
     hasDaysColumn: false,
     hasEnrollmentDates: true,
+    delta,
   };
 }

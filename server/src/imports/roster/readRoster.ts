@@ -7,7 +7,7 @@ import { readSheets } from '../sheets/readSheets';
 import type { Sheet } from '../sheets/sheet';
 import { locateTable } from '../sheets/table';
 import { ExportFileSet } from './exportFiles';
-import type { ImportedRoster } from './importedRoster';
+import { type ImportedRoster, listDistinctMeetings } from './importedRoster';
 import { MeetingReader, type SchoolLabels } from './meetingReader';
 import { CLEVER_FILES, readClever } from './readClever';
 import { readOneRoster } from './readOneRoster';
@@ -51,9 +51,12 @@ export async function readRoster(
     files,
     createHeaderScorer([...rosterSheetFormat.columns, ...defineStandardColumns(['sourcedId', 'School_id'])]),
   );
-  const roster = readDetectedFormat(sheets, new MeetingReader(schoolLabels, context), context);
+  const meetingReader = new MeetingReader(schoolLabels, context);
+  const roster = readDetectedFormat(sheets, meetingReader, context);
+  meetingReader.resolveDayTypes();
+  for (const course of roster.courses) course.meetings = listDistinctMeetings(course.meetings);
   assertWithinLimit('courses', roster.courses.length, {});
-  if (roster.students.length === 0 && context.problems.errorCount === 0) {
+  if (roster.students.length === 0 && !roster.delta && context.problems.errorCount === 0) {
     context.problems.addError(
       {},
       { en: 'The file lists no students.', es: 'El archivo no incluye ningún estudiante.' },

@@ -89,5 +89,6 @@ export function readRosterSheets(
     courses: buildSheetCourses(detailsByStudent),
     hasDaysColumn: tables.some(({ columnIndexes }) => columnIndexes.has('days')),
     hasEnrollmentDates: false,
+    delta: null,
   };
 }

@@ -45,7 +45,7 @@ const columns = [
   defineColumn(
     'teacher',
     { en: 'Teacher', es: 'Docente' },
-    'teacher name, teachers, primary teacher, instructor, instructor name, staff name, teacher last name, maestro, maestra, profesor, profesora',
+    'teacher name, teachers, primary teacher, instructor, instructor name, staff name, teacher last first, teacher last name, maestro, maestra, profesor, profesora',
   ),
   defineColumn(
     'room',
@@ -65,16 +65,24 @@ const columns = [
   defineColumn(
     'term',
     { en: 'Term', es: 'Ciclo' },
-    'term name, terms, semester, trimester, quarter, marking period, sem, semestre, trimestre, período académico',
+    'term name, term abbreviation, terms, semester, trimester, quarter, marking period, sem, semestre, trimestre, período académico',
   ),
   defineColumn(
     'group',
     { en: 'Group', es: 'Grupo' },
     'period group, lunch group, lunch wave, lunch, wave, almuerzo',
   ),
-  defineColumn('termStart', { en: 'Term start', es: 'Inicio del ciclo' }, 'term start date, term begin date'),
-  defineColumn('termEnd', { en: 'Term end', es: 'Fin del ciclo' }, 'term end date'),
-  defineColumn('school', { en: 'School', es: 'Escuela' }, 'school name, school code, campus'),
+  defineColumn(
+    'termStart',
+    { en: 'Term start', es: 'Inicio del ciclo' },
+    'term start date, term begin date, term first day',
+  ),
+  defineColumn('termEnd', { en: 'Term end', es: 'Fin del ciclo' }, 'term end date, term last day'),
+  defineColumn(
+    'school',
+    { en: 'School', es: 'Escuela' },
+    'school name, school code, school id, school number, school sis id, campus',
+  ),
 ];
 
 export type RosterField = (typeof columns)[number]['field'];

@@ -6,6 +6,12 @@ import type { HeaderScorer } from './delimitedSheet';
 // Other hints change the meaning, as in "Name (last)" and "Email (parent)".
 const FORMAT_HINT_PATTERN =
   /op[tc]ional|required|obligatori|if any|e\.g\.|\b[ap]m\b|h+:mm|yy|aaaa|\d\d|last\W+first|first\W+last|^\((s|[ecmp][sd]?t)\)$/i;
+// PowerSchool writes a field's table as `[05]Last_Name`, `[Teachers]Last_Name` or `TEACHERS.Last_Name`.
+const TEACHER_TABLE_PATTERN = /^(\[(0?5|teachers)\]|teachers\.)/i;
+const TERM_TABLE_PATTERN = /^(\[(13|terms)\]|terms\.)/i;
+const SCHOOL_TABLE_PATTERN = /^(\[(39|schools)\]|schools\.)/i;
+const OTHER_TABLE_PATTERN =
+  /^(\[(\d+|students|courses|sections|cc)\]|(students|courses|sections|cc)\.)(?=\w)/i;
 
 export interface ColumnDefinition<Field extends string> {
   field: Field;
@@ -19,7 +25,10 @@ export function buildHeaderKey(header: string): string {
   return buildCompactKey(
     header
       .replace(/\([^()]*\)/g, (hint) => (FORMAT_HINT_PATTERN.test(hint) ? '' : hint))
-      .replace(/^\[\d+\]/, '')
+      .replace(TEACHER_TABLE_PATTERN, 'teacher ')
+      .replace(TERM_TABLE_PATTERN, 'term ')
+      .replace(SCHOOL_TABLE_PATTERN, 'school ')
+      .replace(OTHER_TABLE_PATTERN, '')
       .replace(/_/g, ' ')
       .replace(/#|№|\bn\.?[º°]|\b(no|n[uú]m|nbr|nr)\b/gi, 'number'),
   );

@@ -29,6 +29,12 @@ const OPTIONAL_WORD_PATTERNS = {
 };
 export type LabelKind = keyof typeof OPTIONAL_WORD_PATTERNS;
 
+/** The usual word of a kind that has several: "Per. 1" is "Period 1", while "Block 1" may be another period. */
+const USUAL_WORD_PATTERNS: Partial<Record<LabelKind, RegExp>> = {
+  period: /^(periods?|periodos?|per|pd|p)$/,
+  group: /^(lunch|almuerzo)$/,
+};
+
 function normalizeNumber(word: string): string {
   const ordinalIndex = ORDINAL_PATTERNS.findIndex((pattern) => pattern.test(word));
   return ordinalIndex >= 0 ? String(ordinalIndex + 1) : removeLeadingZeros(word);
@@ -39,10 +45,14 @@ function splitLabelWords(label: string): string[] {
   return splitWords(text).map(normalizeNumber);
 }
 
-export function buildLabelKey(kind: LabelKind, label: string): string {
+export function buildLabelKey(
+  kind: LabelKind,
+  label: string,
+  omittedWordPattern = OPTIONAL_WORD_PATTERNS[kind],
+): string {
   const weekday = kind === 'day' ? findWeekday(label) : undefined;
   if (weekday !== undefined) return `weekday ${weekday}`;
-  const words = splitLabelWords(label).filter((word) => !OPTIONAL_WORD_PATTERNS[kind].test(word));
+  const words = splitLabelWords(label).filter((word) => !omittedWordPattern.test(word));
   return words.join(' ') || buildTextKey(label);
 }
 
@@ -54,6 +64,7 @@ export function createLabelMatcher(kind: LabelKind, labels: readonly string[]): 
     (label: string) => label,
     buildTextKey,
     (label: string) => splitLabelWords(label).join(' ') || label,
+    (label: string) => buildLabelKey(kind, label, USUAL_WORD_PATTERNS[kind]),
     (label: string) => buildLabelKey(kind, label),
   ];
   const indexes = keyBuilders.map((buildKey) => ({
@@ -73,5 +84,9 @@ export function createLabelNormalizer(
 ): (text: string) => string {
   const matchLabel = createLabelMatcher(kind, knownLabels);
   const labelsByKey = new Map<string, string>();
-  return (text) => getOrInsert(labelsByKey, buildTextKey(text), () => matchLabel(text) ?? text);
+  return (text) => {
+    // A mark sets "A*" apart from "A".
+    const key = buildLabelKey(kind, text, USUAL_WORD_PATTERNS[kind]) + text.replace(/[^*+]/g, '');
+    return matchLabel(text) ?? getOrInsert(labelsByKey, key, () => text);
+  };
 }

@@ -7,6 +7,7 @@ import { assertVersion, requireRow } from '../../db/queries';
 import { courseTerms } from '../../db/schema/courses';
 import { terms } from '../../db/schema/schools';
 import { termMessages } from '../../messages/calendar';
+import { linkUndatedCourses } from '../imports/roster/linkUndatedCourses';
 import { runAdminTransaction } from '../schools/adminTransaction';
 import { assertUnused } from './assertUnused';
 import { recordScheduleChange } from './recordScheduleChange';
@@ -33,6 +34,7 @@ export function createTerm(context: SchoolContext, input: TermInput): Promise<{ 
         .values({ ...input, schoolId })
         .returning(),
     );
+    await linkUndatedCourses(transaction, term.id);
     await recordScheduleChange(transaction, termMessages.created(input.name));
     return term;
   });

@@ -57,3 +57,22 @@ it('links a course that was imported before its period existed', async () => {
     { meetings: [{ periodLabel: 'Period 8' }] },
   ]);
 });
+
+it('links a calendar day that was imported before the schedule named like its day type', async () => {
+  const school = await createImportSchool(server);
+  await school.applyImport('calendar', buildTextFile('days.csv', 'Date,Day type', '2027-01-13,Rally day'));
+
+  await school.applyImport('bells', buildSheet('Rally,1,8:00,8:30'));
+
+  const { bellSchedules, calendarDays } = await school.client.getSchoolData();
+  const day = calendarDays.find(({ date }) => date === '2027-01-13');
+  expect(bellSchedules.find(({ id }) => id === day?.bellScheduleId)?.name).toBe('Rally');
+});
+
+it('reads a schedule’s name from a heading row', async () => {
+  const school = await createImportSchool(server);
+
+  const { changes } = await school.previewImport('bells', buildSheet('Rally,,,', ',1,8:00,8:30'));
+
+  expect(changes[0]?.created.records).toMatchObject([{ label: 'Rally', periods: [{ start: '08:00' }] }]);
+});

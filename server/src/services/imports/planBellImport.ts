@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { ImportFile } from '@bellpack/domain/imports/importUpload';
 import type { BellSchedule, Period } from '@bellpack/domain/models/bellSchedule';
 import { compareTimeRanges } from '@bellpack/domain/time/wallClockTime';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../context';
 import { courseMeetings, courses } from '../../db/schema/courses';
-import { bellSchedules, schools } from '../../db/schema/schools';
+import { bellSchedules, calendarDays, schools } from '../../db/schema/schools';
 import { readBells } from '../../imports/bells/readBells';
 import { hasSameMembers } from '../../imports/collections';
 import type { ImportContext } from '../../imports/importContext';
@@ -96,6 +96,36 @@ async function planCourseLinks(
   };
 }
 
+/** Links the days of a calendar imported before its bells to the new schedules named like their day types. */
+async function planDayLinks(
+  { db, schoolId }: SchoolContext,
+  newSchedules: readonly BellSchedule[],
+): Promise<ImportPlan> {
+  const matchName = createLabelMatcher(
+    'bellSchedule',
+    newSchedules.map(({ name }) => name),
+  );
+  const days = await db
+    .select()
+    .from(calendarDays)
+    .where(and(eq(calendarDays.schoolId, schoolId), isNull(calendarDays.bellScheduleId)))
+    .orderBy(calendarDays.date);
+
+  const links = days.flatMap(({ date, dayType, noSchool }) => {
+    const scheduleName = dayType && !noSchool ? matchName(dayType) : undefined;
+    const schedule = newSchedules.find(({ name }) => name === scheduleName);
+    return schedule ? [{ date, schedule }] : [];
+  });
+  const rows = links.map(({ date, schedule }) => ({ schoolId, date, bellScheduleId: schedule.id }));
+  return {
+    changes: summarizeChanges('calendarDays', { updated: links }, ({ date, schedule }) => ({
+      label: schedule.name,
+      startsOn: date,
+    })),
+    steps: planUpdates(calendarDays, ['schoolId', 'date'], rows),
+  };
+}
+
 /** Replaces the periods of the schedules that the files name. Other schedules stay. */
 export async function planBellImport(
   context: SchoolContext,
@@ -132,5 +162,6 @@ export async function planBellImport(
   return combinePlans(
     { changes, steps: [...steps, syncPushStep] },
     await planCourseLinks(context, [...existingSchedules, ...created, ...updated]),
+    await planDayLinks(context, created),
   );
 }

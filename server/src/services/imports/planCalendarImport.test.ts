@@ -103,3 +103,14 @@ it('warns when a row reopens a closed day', async () => {
 
   expect(warnings.problems).toMatchObject([{ message: expect.stringContaining('Jan 18, 2027') }]);
 });
+
+it('gives a mapped all-day title the bell schedule named like its day type', async () => {
+  const school = await createImportSchool(server);
+  const file = buildIcsFile(['UID:3', 'SUMMARY:Full day', 'DTSTART;VALUE=DATE:20270120']);
+
+  await school.applyImport('calendar', file, {
+    mappings: [{ kind: 'allDayTitle', source: 'Full day', target: 'Regular' }],
+  });
+
+  expect(await findDay(school, '2027-01-20')).toMatchObject({ bellScheduleId: school.ids['Regular'] });
+});

@@ -25,6 +25,7 @@ const SHEET_PLANNERS = { roster: planRosterImport, bells: planBellImport, calend
 export interface ImportRequest extends ImportUpload {
   kind: ImportKind;
   isDryRun: boolean;
+  isInteractive: boolean;
   reportProgress?: (fraction: number) => void;
 }
 
@@ -113,7 +114,7 @@ function buildReport(
 
 /** Imports the files in one transaction. Nothing is written in a dry run, or if the report has errors. */
 export async function runImport(context: SchoolContext, request: ImportRequest): Promise<ImportReport> {
-  const importContext = createImportContext(request.options);
+  const importContext = createImportContext(request.options, request.isInteractive);
   let plan: ImportPlan | undefined;
   try {
     const planImport = await createPlanner(request, importContext);

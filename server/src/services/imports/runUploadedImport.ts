@@ -67,7 +67,7 @@ export async function runUploadedImport(
   }
 
   try {
-    return await runImport(context, { ...upload, kind, isDryRun, reportProgress });
+    return await runImport(context, { ...upload, kind, isDryRun, isInteractive: true, reportProgress });
   } finally {
     await progressWrites;
     await context.db.delete(importProgress).where(buildProgressCondition(context.schoolId, importId));

@@ -7,7 +7,7 @@ import type { SchoolContext } from '../../../context';
 import { rosterEntries } from '../../../db/schema/roster';
 import type { ImportContext } from '../../../imports/importContext';
 import type { ProblemLog } from '../../../imports/problemLog';
-import type { ImportedPerson } from '../../../imports/roster/importedRoster';
+import type { ImportedPerson, ImportedRoster } from '../../../imports/roster/importedRoster';
 import { removeLeadingZeros } from '../../../imports/values/cleanText';
 import { buildCompactKey, splitWords } from '../../../imports/values/matchKeys';
 import { importMessages } from '../../../messages/imports';
@@ -22,8 +22,10 @@ type PersonMatcher = RecordMatcher<ImportedPerson, PersonRow>;
 
 export interface PeoplePlan extends ImportPlan {
   rowsByPerson: Map<ImportedPerson, PersonRow>;
+  /** The entries whose enrollments the import decides: those listed, or all for a delta. */
   namesById: Map<string, string>;
-  /** The active entries that the file does not list. */
+  existingRows: PersonRow[];
+  /** The active entries that a complete file does not list, or that a delta deletes. */
   missingRows: PersonRow[];
 }
 
@@ -101,9 +103,10 @@ function buildUpdatedRow(person: ImportedPerson, existing: PersonRow, problems: 
 export async function planPeople(
   { db, schoolId }: SchoolContext,
   role: RosterRole,
-  people: readonly ImportedPerson[],
+  { students, teachers, delta }: ImportedRoster,
   { problems, options }: ImportContext,
 ): Promise<PeoplePlan> {
+  const people = role === 'student' ? students : teachers;
   const existingRows = await db
     .select()
     .from(rosterEntries)
@@ -131,11 +134,16 @@ export async function planPeople(
   const displacedRows = unlistedRows.filter(
     ({ externalId }) => externalId !== null && externalIds.has(externalId),
   );
-  const missingRows = unlistedRows.filter(({ active }) => active);
+  const missingRows = unlistedRows.filter(
+    ({ active, externalId }) => active && (!delta || delta.isPersonDeleted(externalId ?? '')),
+  );
   const removed = role === 'student' && options.shouldDeactivateMissing ? missingRows : [];
   return {
     rowsByPerson,
-    namesById: new Map([...rowsByPerson.values()].map(({ id, name }) => [id, name])),
+    namesById: new Map(
+      [...rowsByPerson.values(), ...(delta ? unlistedRows : [])].map(({ id, name }) => [id, name]),
+    ),
+    existingRows,
     missingRows,
     changes: summarizeChanges(`${role}s`, { created, updated, removed }, summarizePerson),
     steps: [

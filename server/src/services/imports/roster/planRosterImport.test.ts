@@ -1,3 +1,5 @@
+import { calendarEndpoints } from '@bellpack/domain/api/calendar';
+import { NO_TARGET } from '@bellpack/domain/imports/importOptions';
 import { describe, expect, it } from 'vitest';
 
 import { createImportSchool } from '../../../testing/importClient';
@@ -7,6 +9,13 @@ import { setUpTestServer } from '../../../testing/testServer';
 const server = await setUpTestServer();
 
 const NOAH = '710244,Noah Brooks';
+const ALL_YEAR_OPTIONS = {
+  mappings: ['Fall', 'Spring', 'Summer'].map((source) => ({
+    kind: 'term' as const,
+    source,
+    target: NO_TARGET,
+  })),
+};
 
 function buildSheet(...rows: string[]) {
   return buildTextFile('roster.csv', 'Student number,Name,Course,Period,Term', ...rows);
@@ -14,7 +23,7 @@ function buildSheet(...rows: string[]) {
 
 describe('importing the same files again', () => {
   it.each([
-    ['a sheet', [buildSheet('1,Ana,Art,1,Fall', '2,Ben,Art,2(A-B),Fall', '2,Ben,Band,HR,')]],
+    ['a sheet', [buildSheet('1,Ana,Art,1,S1', '2,Ben,Art,2(A-B),S1', '2,Ben,Band,HR,')]],
     ['OneRoster', buildOneRosterFiles()],
   ])('changes nothing for %s', async (_, files) => {
     const school = await createImportSchool(server);
@@ -42,9 +51,9 @@ describe('enrollments', () => {
     ['Fall', 'Spring'],
   ])('keeps those of %s when the file lists %s', async (firstTerm, secondTerm) => {
     const school = await createImportSchool(server);
-    await school.applyImport('roster', buildSheet(`1,Ana,Art,1,${firstTerm}`));
+    await school.applyImport('roster', buildSheet(`1,Ana,Art,1,${firstTerm}`), ALL_YEAR_OPTIONS);
 
-    await school.applyImport('roster', buildSheet(`1,Ana,Health,1,${secondTerm}`));
+    await school.applyImport('roster', buildSheet(`1,Ana,Health,1,${secondTerm}`), ALL_YEAR_OPTIONS);
 
     expect((await school.findStudent('1'))?.courses).toEqual(['Art', 'Health']);
   });
@@ -149,10 +158,31 @@ describe('students missing from the file', () => {
 });
 
 describe('terms', () => {
+  it('asks the admin for the dates of an unknown term before importing', async () => {
+    const school = await createImportSchool(server);
+
+    const report = await school.applyImport('roster', buildSheet('1,Ana,Art,1,Summer'));
+
+    expect(report.errors.problems).toMatchObject([{ row: 2, column: 'Term' }]);
+    expect(report.prompts).toContainEqual(expect.objectContaining({ kind: 'term', source: 'Summer' }));
+  });
+
+  it('limits an undated course to the term of its name that the admin adds', async () => {
+    const school = await createImportSchool(server);
+    await school.applyImport('roster', buildSheet(`${NOAH},Sailing,1,Summer`), ALL_YEAR_OPTIONS);
+
+    const { id } = await school.client.callEndpoint(calendarEndpoints.createTerm, {
+      body: { name: 'Summer 2027', startsOn: '2027-07-01', endsOn: '2027-07-30' },
+    });
+
+    const { courses } = await server.createClient(school.student).getPersonalData();
+    expect(courses.find(({ title }) => title === 'Sailing')?.termIds).toEqual([id]);
+  });
+
   it('limits a course to the dates given for its term in a later import', async () => {
     const school = await createImportSchool(server);
     const file = buildSheet('1,Ana,Art,1,Summer');
-    await school.applyImport('roster', file);
+    await school.applyImport('roster', file, ALL_YEAR_OPTIONS);
 
     const { changes } = await school.applyImport('roster', file, {
       terms: [{ name: 'Summer', startsOn: '2027-07-01', endsOn: '2027-07-30' }],

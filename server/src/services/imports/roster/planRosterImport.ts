@@ -11,6 +11,7 @@ import { importMessages } from '../../../messages/imports';
 import { combinePlans, type ImportPlan, summarizePerson, summarizeRecords } from '../importPlan';
 import { planDayTypes } from '../planDayTypes';
 import { listBellLabels, loadSchoolSetup } from '../schoolSetup';
+import { applyDelta } from './applyDelta';
 import { buildListedCourse, loadStoredCourses, type StoredCourse } from './courseRecords';
 import { matchCourses } from './matchCourses';
 import { buildNewCourse, mergeCourse } from './mergeCourse';
@@ -59,8 +60,8 @@ export async function planRosterImport(
     importContext,
   );
 
-  const studentPlan = await planPeople(context, 'student', roster.students, importContext);
-  const teacherPlan = await planPeople(context, 'teacher', roster.teachers, importContext);
+  const studentPlan = await planPeople(context, 'student', roster, importContext);
+  const teacherPlan = await planPeople(context, 'teacher', roster, importContext);
   const termPlan = planTerms(
     listDistinct(roster.courses.flatMap((course) => course.terms)),
     setup,
@@ -73,15 +74,20 @@ export async function planRosterImport(
   );
   const termScope = createTermScope(listedCourses, termPlan.termIdsByTerm);
   const matcher = matchCourses(listedCourses, await loadStoredCourses(context), termScope);
-  const revisions = listedCourses.map((listed) => {
+  const listedRevisions = listedCourses.map((listed) => {
     const stored = matcher.matches.get(listed);
     return {
       stored,
       course: stored ? mergeCourse(listed, stored, roster.hasDaysColumn) : buildNewCourse(listed),
     };
   });
-  const courses = revisions.map(({ course }) => course);
-  const unlistedCourses = [...matcher.unmatchedExisting].filter(termScope.isInListedTerms);
+  const courses = listedRevisions.map(({ course }) => course);
+  const otherCourses = [...matcher.unmatchedExisting];
+  const storedPeople = [...studentPlan.existingRows, ...teacherPlan.existingRows];
+  const revisions = roster.delta
+    ? applyDelta(roster.delta, listedRevisions, otherCourses, storedPeople)
+    : listedRevisions;
+  const unlistedCourses = roster.delta ? [] : otherCourses.filter(termScope.isInListedTerms);
   const abandonedCourses = unlistedCourses.filter((course) => isAbandoned(course, studentPlan.namesById));
   warnOfUncertainTimes(courses, setup.bellSchedules, importContext.problems);
 

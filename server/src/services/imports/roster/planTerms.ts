@@ -20,13 +20,15 @@ import { hasChangedFields, planInserts, planUpdates } from '../writeSteps';
 const FULL_YEAR_PATTERN = /^((full|all|school)?[ -]?year([ -]?long)?|fy|yr?|annual|anual|todo el año)$/i;
 const YEAR_PATTERN = /\b\d{4}([-–/]\d{2,4})?\b/g;
 
+type SchoolTerms = Pick<SchoolSetup, 'terms' | 'today'>;
+
 export interface TermPlan extends ImportPlan {
   /** Empty for a term that has no dates in the file or the school. */
   termIdsByTerm: Map<ImportedTerm, string[]>;
 }
 
 /** "Fall" also finds "Fall 2027". A term that is not over is preferred to one that is. */
-function findTermByName(name: string, { terms: schoolTerms, today }: SchoolSetup): Term | undefined {
+function findTermByName(name: string, { terms: schoolTerms, today }: SchoolTerms): Term | undefined {
   const termLists = [schoolTerms.filter((term) => term.endsOn >= today), schoolTerms.toReversed()];
   for (const candidates of termLists) {
     for (const names of [
@@ -41,7 +43,7 @@ function findTermByName(name: string, { terms: schoolTerms, today }: SchoolSetup
 }
 
 /** Finds one term, or every term of a list such as "Fall, Spring". */
-function findTermsByText(text: string, setup: SchoolSetup): Term[] {
+export function findTermsByText(text: string, setup: SchoolTerms): Term[] {
   const term = findTermByName(text, setup);
   if (term) return [term];
   const listedTerms = text.split(/[,;/&]/).map((name) => findTermByName(name.trim(), setup));
@@ -76,7 +78,8 @@ function resolveUndatedTerm(
     addTermPrompt(name, selectedTarget, setup, context);
   } else if (!firstTerm && !FULL_YEAR_PATTERN.test(name)) {
     addTermPrompt(name, null, setup, context);
-    context.problems.addWarning(location, importMessages.undatedTerm(name));
+    if (context.isInteractive) context.problems.addError(location, importMessages.termDatesRequired(name));
+    else context.problems.addWarning(location, importMessages.undatedTerm(name));
   } else if (firstTerm && matchedTerms.every((term) => term.endsOn < setup.today)) {
     addTermPrompt(name, firstTerm.name, setup, context);
     context.problems.addWarning(location, importMessages.endedTerm(firstTerm.name));
