@@ -25,7 +25,13 @@ export function isAnyOf(column: Column, values: readonly (string | number)[]): S
 /** The SQL equivalent of `matchesSearchQuery`. Returns undefined, which matches every row, if `search` is empty. */
 export function buildSearchCondition(search: string, columns: SQLWrapper[]): SQL | undefined {
   const joinedText = sql`concat_ws(' ', ${sql.join(columns, sql`, `)})`;
-  const searchableText = sql`lower(regexp_replace(normalize(${joinedText}, NFD), '[\\u0300-\\u036f]', '', 'g'))`;
+  // normalize() takes most of a search's time, and ASCII text does not need it.
+  const searchableText = sql`(
+    select lower(case
+      when octet_length(joined_text) = length(joined_text) then joined_text
+      else regexp_replace(normalize(joined_text, NFD), '[\\u0300-\\u036f]', '', 'g')
+    end)
+    from ${joinedText} as joined_text)`;
   const words = normalizeSearchText(search).split(/\s+/).filter(Boolean);
   return and(...words.map((word) => sql`strpos(${searchableText}, ${word}) > 0`));
 }
