@@ -3,6 +3,7 @@ import { convertToInstant, convertToLocalDateTime, isSupportedInstant } from '@b
 import { and, eq, gte } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../context';
+import { buildBulkUpdate } from '../../db/bulkStatements';
 import { assertVersion } from '../../db/queries';
 import { events } from '../../db/schema/events';
 import { schools } from '../../db/schema/schools';
@@ -34,17 +35,16 @@ async function moveEventsToTimezone(
     .select()
     .from(events)
     .where(and(eq(events.schoolId, schoolId), gte(events.endsAt, clock.getNow())));
-  for (const event of upcomingEvents) {
-    if (!event.startsAt || !event.endsAt) continue;
+  const movedEvents = upcomingEvents.flatMap((event) => {
+    if (!event.startsAt || !event.endsAt) return [];
     const { date, time } = convertToLocalDateTime(event.startsAt, oldTimezone);
     const startsAt = convertToInstant(date, time, newTimezone);
     const endsAt = new Date(startsAt.getTime() + event.endsAt.getTime() - event.startsAt.getTime());
-    if (!isSupportedInstant(startsAt) || !isSupportedInstant(endsAt)) continue;
-    await db
-      .update(events)
-      .set({ startsAt, endsAt, version: event.version + 1 })
-      .where(eq(events.id, event.id));
-  }
+    return isSupportedInstant(startsAt) && isSupportedInstant(endsAt)
+      ? { id: event.id, startsAt, endsAt }
+      : [];
+  });
+  if (movedEvents.length > 0) await db.execute(buildBulkUpdate(events, movedEvents, ['id']));
 }
 
 export function updateSchoolSettings(context: SchoolContext, input: SchoolSettingsInput): Promise<void> {
