@@ -115,6 +115,8 @@ export async function startMockFcmServer(clock: Clock): Promise<MockPushServer<F
   const server = createServer((request, response) => {
     handleRequest(request, response).catch((error: Error) => response.destroy(error));
   });
+  // Closing an idle connection would fail a request that the client is just sending on it.
+  server.keepAliveTimeout = 0;
   const { origin, close } = await listenOnLoopback(server);
 
   return {
