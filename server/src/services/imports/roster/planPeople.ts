@@ -15,6 +15,7 @@ import { deactivateRosterEntries } from '../../roster/deactivateRosterEntries';
 import { type ImportPlan, summarizeChanges, summarizePerson } from '../importPlan';
 import { RecordMatcher } from '../recordMatcher';
 import { hasChangedFields, planInserts, planUpdates } from '../writeSteps';
+import { reportTakenNumbers } from './reportTakenNumbers';
 
 export type PersonRow = Omit<typeof rosterEntries.$inferSelect, 'schoolId' | 'role' | 'version'>;
 
@@ -130,6 +131,7 @@ export async function planPeople(
   }
 
   const unlistedRows = [...matcher.unmatchedExisting];
+  reportTakenNumbers(rowsByPerson, unlistedRows, problems);
   const externalIds = new Set(people.map(({ externalId }) => externalId));
   const displacedRows = unlistedRows.filter(
     ({ externalId }) => externalId !== null && externalIds.has(externalId),
