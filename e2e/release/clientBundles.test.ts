@@ -14,13 +14,14 @@ import {
 import { runProgram } from './testing/installedServer';
 import { REPOSITORY_DIRECTORY } from './testing/replayDockerfile';
 
+const API_URL = 'https://api.bellpack.example';
 const MAX_BYTECODE_BYTES = 8_000_000;
 const EXPORT_TIMEOUT_MILLISECONDS = 20 * 60_000;
 
-let outputDirectory: string;
+const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'bellpack-client-'));
+const outputDirectory = path.join(temporaryDirectory, 'dist');
 
 beforeAll(async () => {
-  outputDirectory = await mkdtemp(path.join(tmpdir(), 'bellpack-client-'));
   await runProgram('npm', ['run', 'build', '--', '--source-maps', '--output-dir', outputDirectory], {
     cwd: path.join(REPOSITORY_DIRECTORY, 'client'),
     env: {
@@ -28,12 +29,14 @@ beforeAll(async () => {
       NODE_ENV: 'production',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_PUBLIC_API_URL: 'https://api.bellpack.example',
+      EXPO_PUBLIC_API_URL: API_URL,
+      // Metro's cache is under TMPDIR and keeps the inlined API_URL, which no other build may reuse.
+      TMPDIR: temporaryDirectory,
     },
   });
 }, EXPORT_TIMEOUT_MILLISECONDS);
 
-afterAll(() => rm(outputDirectory, { recursive: true, force: true }));
+afterAll(() => rm(temporaryDirectory, { recursive: true, force: true }));
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   const getBundleDirectory = () => path.join(outputDirectory, '_expo/static/js', platform);
@@ -47,6 +50,12 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
 
   it('holds no test login', async () => {
     expect(await findTestLoginTexts(getBundleDirectory())).toEqual([]);
+  });
+
+  it('holds the configured API address', async () => {
+    const [bytecode] = await readBundleFiles(getBundleDirectory(), '.hbc');
+
+    expect(bytecode.includes(API_URL)).toBe(true);
   });
 
   it(`has at most ${MAX_BYTECODE_BYTES} bytes of Hermes bytecode`, async () => {
