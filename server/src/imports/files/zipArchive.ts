@@ -28,7 +28,7 @@ function unzipEntries(archive: ImportFile, filter: (entry: UnzipFileInfo) => boo
   }
 }
 
-function createDamagedFileError(archive: ImportFile): FatalImportError {
+export function createDamagedFileError(archive: ImportFile): FatalImportError {
   return new FatalImportError(
     { file: archive.name },
     {
@@ -70,6 +70,20 @@ export function isWorkbook(file: ImportFile): boolean {
 export class ArchiveExtractor {
   private unzippedByteCount = 0;
 
+  /** Throws FatalImportError once the import's total exceeds MAX_UNZIPPED_BYTES. */
+  addUnzippedBytes(archive: ImportFile, byteCount: number): void {
+    this.unzippedByteCount += byteCount;
+    if (this.unzippedByteCount <= MAX_UNZIPPED_BYTES) return;
+    const megabytes = MAX_UNZIPPED_BYTES / BYTES_PER_MEGABYTE;
+    throw new FatalImportError(
+      { file: archive.name },
+      {
+        en: `Unzipped, this is over the limit of ${megabytes} MB. Import a smaller part.`,
+        es: `Al descomprimirlo se supera el límite de ${megabytes} MB. Importa una parte más pequeña.`,
+      },
+    );
+  }
+
   /** Returns the files whose path matches `pathPattern`, without directories and operating system files. */
   extractFiles(archive: ImportFile, pathPattern: RegExp): ImportFile[] {
     const isSelected = ({ name }: UnzipFileInfo): boolean =>
@@ -77,17 +91,7 @@ export class ArchiveExtractor {
 
     const entries = listEntries(archive);
     for (const entry of entries.filter(isSelected)) {
-      this.unzippedByteCount += Math.max(entry.originalSize, entry.size);
-    }
-    if (this.unzippedByteCount > MAX_UNZIPPED_BYTES) {
-      const megabytes = MAX_UNZIPPED_BYTES / BYTES_PER_MEGABYTE;
-      throw new FatalImportError(
-        { file: archive.name },
-        {
-          en: `Unzipped, this is over the limit of ${megabytes} MB. Import a smaller part.`,
-          es: `Al descomprimirlo se supera el límite de ${megabytes} MB. Importa una parte más pequeña.`,
-        },
-      );
+      this.addUnzippedBytes(archive, Math.max(entry.originalSize, entry.size));
     }
     const checksums = listChecksums(archive, entries.length);
     return Object.entries(unzipEntries(archive, isSelected)).map(([name, bytes]) => {

@@ -1,27 +1,32 @@
 // read-excel-file drops zero padding, reads error cells as empty, allocates every cell up to the last used one,
 // and holds several copies of a worksheet's XML. This module rewrites those cells, checks the used range, and
-// gives the library the rows in batches.
-import { BYTES_PER_MEGABYTE, type ImportFile } from '@bellpack/domain/imports/importUpload';
+// gives the library the rows in small batches, with shared strings inlined so that it need not parse them for each.
+import type { ImportFile } from '@bellpack/domain/imports/importUpload';
 import { zipSync } from 'fflate';
 
-import type { ArchiveExtractor } from '../files/zipArchive';
+import { type ArchiveExtractor, createDamagedFileError } from '../files/zipArchive';
 import { assertWithinLimit } from '../limits';
 import {
   countUsedRangeCells,
   getAttribute,
   listMergedRanges,
   listPaddedLengths,
+  listSharedStrings,
   listWorksheets,
   type MergedRange,
 } from './workbookXml';
 
 const INTEGER_CELL_PATTERN = /(<(?:\w+:)?c [^<>]*>\s*<(?:\w+:)?v>)(\d+)(?:\.0)?(?=<)/g;
 const ERROR_CELL_PATTERN = /(<(?:\w+:)?c [^<>]*)\bt="e"/g;
+const SHARED_STRING_CELL_PATTERN =
+  /\st=["']s["']([^<>]{0,200}>)\s*<(?:\w+:)?v\b[^<>]*>\s*(\d+)\s*<\/(?:\w+:)?v>/g;
+const SHARED_STRINGS_PATH_PATTERN = /sharedStrings\d*\.xml$/i;
+const SHARED_PART_PATH_PATTERN = /(workbook\.xml(\.rels)?|styles\d*\.xml)$/i;
 const ROW_NUMBER_PATTERN = /(?<=\sr=["'][A-Z]*)\d+/g;
 // These suffixes match a tag with any namespace prefix.
 const SHEET_DATA_TAG_SUFFIX = 'sheetData>';
 const ROW_TAG_SUFFIX = 'row>';
-const MIN_BATCH_BYTES = 2 * BYTES_PER_MEGABYTE;
+const MIN_BATCH_BYTES = 32 * 1024;
 
 /** A workbook whose worksheet has only the next rows, numbered from 1. */
 interface RowBatch {
@@ -76,19 +81,30 @@ export function prepareWorkbook(workbook: ImportFile, extractor: ArchiveExtracto
   const readXml = (path: string): string => partsByPath.get(path)?.toString() ?? '';
   const paddedLengths = listPaddedLengths(readXml('xl/styles.xml'));
   const worksheets = listWorksheets(readXml('xl/workbook.xml'), readXml('xl/_rels/workbook.xml.rels'));
-  const sharedParts = [...partsByPath].filter(
-    ([path]) => !worksheets.some((worksheet) => worksheet.path === path),
-  );
+  const stringsPath = [...partsByPath.keys()].find((path) => SHARED_STRINGS_PATH_PATTERN.test(path));
+  const sharedStrings = listSharedStrings(readXml(stringsPath ?? ''));
+  const sharedParts = [...partsByPath].filter(([path]) => SHARED_PART_PATH_PATTERN.test(path));
   // The shared parts are parsed again with each batch, so a batch is at least as large as any of them.
   const batchBytes = Math.max(MIN_BATCH_BYTES, ...sharedParts.map(([, part]) => part.length));
+
+  function inlineSharedStrings(rowsXml: string): string {
+    return rowsXml.replace(SHARED_STRING_CELL_PATTERN, (cell, tagEnd: string, index: string) => {
+      const content = sharedStrings[Number(index)];
+      if (content === undefined) return cell;
+      extractor.addUnzippedBytes(workbook, content.length);
+      return ` t="inlineStr"${tagEnd}<is>${content}</is>`;
+    });
+  }
 
   function* buildBatches(path: string, rows: Buffer): Generator<RowBatch> {
     for (const rowsXml of readRowBatches(rows, batchBytes)) {
       const precedingRowCount = Number(/\sr=["'][A-Z]*(\d+)/.exec(rowsXml)?.[1] ?? 1) - 1;
-      const xml = rewriteCells(rowsXml, paddedLengths).replace(ROW_NUMBER_PATTERN, (rowNumber) =>
+      const xml = rowsXml.replace(ROW_NUMBER_PATTERN, (rowNumber) =>
         String(Number(rowNumber) - precedingRowCount),
       );
-      const part = Buffer.from(`<worksheet><sheetData>${xml}</sheetData></worksheet>`);
+      const part = Buffer.from(
+        `<worksheet><sheetData>${rewriteCells(inlineSharedStrings(xml), paddedLengths)}</sheetData></worksheet>`,
+      );
       const workbookBytes = zipSync({ ...Object.fromEntries(sharedParts), [path]: part }, { level: 0 });
       yield { workbookBytes, precedingRowCount };
     }
@@ -98,7 +114,9 @@ export function prepareWorkbook(workbook: ImportFile, extractor: ArchiveExtracto
   return worksheets
     .filter(({ isHidden }) => !isHidden)
     .map(({ path, name, tabNumber }) => {
-      const { rows, trailingXml } = splitWorksheet(partsByPath.get(path) ?? Buffer.alloc(0));
+      const part = partsByPath.get(path);
+      if (!part) throw createDamagedFileError(workbook);
+      const { rows, trailingXml } = splitWorksheet(part);
       const mergedRanges = listMergedRanges(trailingXml);
       cellCount += countUsedRangeCells(readRowBatches(rows, batchBytes));
       for (const { rowIndex, lastRowIndex } of mergedRanges)

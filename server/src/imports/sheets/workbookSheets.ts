@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import type { ImportFile } from '@bellpack/domain/imports/importUpload';
 import { MILLISECONDS_PER_MINUTE } from '@bellpack/domain/time/timezone';
 
@@ -74,6 +76,7 @@ async function readWorksheet({
       if (rowIndex < HEADER_SEARCH_ROW_COUNT) leadingRows[rowIndex] = cells;
     });
     storedBatches.push({ rowsJson: Buffer.from(JSON.stringify(rows)), precedingRowCount });
+    await yieldToEventLoop();
   }
   return {
     name,
@@ -91,7 +94,8 @@ async function readWorksheet({
 export async function readWorkbookSheets(file: ImportFile, extractor: ArchiveExtractor): Promise<Sheet[]> {
   const worksheets: Worksheet[] = [];
   for (const preparedWorksheet of prepareWorkbook(file, extractor)) {
-    const worksheet = await readWorksheet(preparedWorksheet).catch(() => {
+    const worksheet = await readWorksheet(preparedWorksheet).catch((error: unknown) => {
+      if (error instanceof FatalImportError) throw error;
       throw new FatalImportError(
         { file: file.name },
         {

@@ -1,5 +1,7 @@
 // Reads the few facts about a workbook that read-excel-file does not report.
 
+const ATTRIBUTE_PATTERN = /\s(?:\w+:)?(\w+)=("[^"]*"|'[^']*')/g;
+
 export interface CellAddress {
   rowIndex: number;
   columnIndex: number;
@@ -14,8 +16,9 @@ export function listTags(xml: string, name: string): string[] {
   return xml.match(new RegExp(`<(?:\\w+:)?${name}\\b[^<>]*>`, 'g')) ?? [];
 }
 
+/** `name` matches with any namespace prefix. */
 export function getAttribute(tag: string, name: string): string | undefined {
-  return tag.split(` ${name}="`)[1]?.split('"')[0];
+  return [...tag.matchAll(ATTRIBUTE_PATTERN)].find((match) => match[1] === name)?.[2]?.slice(1, -1);
 }
 
 /** Parses `B12`, or the `12` of a row. */
@@ -60,6 +63,14 @@ export function listPaddedLengths(stylesXml: string): number[] {
   });
 }
 
+/** Returns the XML content of each shared string, by index. */
+export function listSharedStrings(sharedStringsXml: string): string[] {
+  return sharedStringsXml
+    .split(/<(?:\w+:)?si\b[^<>]*>/)
+    .slice(1)
+    .map((xml) => xml.replace(/<\/(?:\w+:)?(si|sst)>.*/s, ''));
+}
+
 /** Returns the worksheets in tab order. */
 export function listWorksheets(
   workbookXml: string,
@@ -72,7 +83,7 @@ export function listWorksheets(
     relationshipTags.map((tag) => [getAttribute(tag, 'Id'), getAttribute(tag, 'Target')]),
   );
   return listTags(workbookXml, 'sheet').flatMap((tag, index) => {
-    const path = targetsById.get(getAttribute(tag, 'r:id'))?.replace(/^(\/xl\/)?/, 'xl/');
+    const path = targetsById.get(getAttribute(tag, 'id'))?.replace(/^(\/xl\/)?/, 'xl/');
     const name = getAttribute(tag, 'name')?.replaceAll('&amp;', '&') ?? '';
     return path
       ? [
