@@ -3,6 +3,7 @@ import { addCalendarDays, type CalendarDate } from '../time/calendarDate';
 import type { EffectiveEntry } from './effectiveEntries';
 import { matchPeriods } from './matchPeriods';
 import { resolveSchoolDay, type SchoolCalendarSource, type SchoolDay } from './resolveSchoolDay';
+import { hasDayType } from './weekdayDayTypes';
 
 /** Longer than any rotation. */
 const SAMPLED_SCHOOL_DAY_COUNT = 20;
@@ -19,9 +20,9 @@ function isAnyDayTypeInUse(source: SchoolCalendarSource, dayTypes: string[], dat
 
   let schoolDayCount = 0;
   for (const offset of SAMPLED_DAY_OFFSETS) {
-    const { dayType } = resolveSchoolDay(source, addCalendarDays(date, offset));
-    if (dayType === null) continue;
-    if (dayTypes.includes(dayType)) return true;
+    const day = resolveSchoolDay(source, addCalendarDays(date, offset));
+    if (day.dayType === null) continue;
+    if (dayTypes.some((dayType) => hasDayType(day, dayType))) return true;
     schoolDayCount += 1;
     if (schoolDayCount === SAMPLED_SCHOOL_DAY_COUNT) break;
   }
