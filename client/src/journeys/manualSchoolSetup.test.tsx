@@ -56,7 +56,7 @@ async function fillRotation() {
 async function addCourse() {
   await pressControl('Courses & Rosters', 'tab');
   await pressControl('All courses, 0');
-  await pressControl('Add course');
+  await pressControl('Add a course');
   await fillField('Title', 'Astronomy');
   await fillField('Room', '214');
   await pickOption('Terms', /^School year/);
@@ -81,7 +81,7 @@ async function createJoinCode(): Promise<string> {
 async function addEnrolledStudent() {
   await pressControl('Courses & Rosters', 'tab');
   await pressControl('Students, 0');
-  await pressControl('Add student');
+  await pressControl('Add a student');
   await fillField('Full name', 'Lena Ortiz');
   await fillField('Student number', '0012345');
   await pressControl('Save');

@@ -34,7 +34,7 @@ export const importMessages = {
     es: `“${fileNumber}” se lee como el número “${rosterNumber}” de ${name}, que solo difiere en los ceros iniciales.`,
   }),
   replacedName: (rosterName: string, fileName: string) => ({
-    en: `This number belongs to ${rosterName}. That entry, with its account and card, is renamed ${fileName}.`,
+    en: `This number belongs to ${rosterName}. That school record, with its account and card, is renamed ${fileName}.`,
     es: `Este número pertenece a ${rosterName}. Ese registro, con su cuenta y credencial, pasa a llamarse ${fileName}.`,
   }),
   missingGroup: (title: string, periodLabel: string) => ({

@@ -11,7 +11,7 @@ export const adminCourses = {
   list: {
     title: 'Courses',
     search: 'Search courses or teachers',
-    add: 'Add course',
+    add: 'Add a course',
     emptyTitle: 'No courses yet',
     emptyMessage: 'Add a course here, or import them all from a roster file.',
   },

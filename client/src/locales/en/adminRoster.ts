@@ -1,7 +1,7 @@
 export const adminRoster = {
   title: 'Roster',
   student: {
-    add: 'Add student',
+    add: 'Add a student',
     edit: 'Edit student',
     number: 'Student number',
     numberHint: 'Needed to sign up, and used for the ID card’s barcode. Keep any leading zeros.',

@@ -61,7 +61,7 @@ describe('the course list', () => {
 
 describe('the course form', () => {
   it('creates a course from pickers', async () => {
-    await pressControl('Add course');
+    await pressControl('Add a course');
     await fillField('Title', 'Astronomy');
     await pickOption('Teachers', 'Mr. Patel');
     await pressControl('Done');

@@ -57,7 +57,7 @@ describe('the roster list', () => {
 describe('the roster entry form', () => {
   it("keeps a student number's leading zeros", async () => {
     await pressControl('Students, 4');
-    await pressControl('Add student');
+    await pressControl('Add a student');
     await fillField('Full name', 'Lena Ortiz');
     await fillField('Student number', '0012345');
     await pickOption('Grade', 'Kindergarten');

@@ -2,11 +2,11 @@ import type { EffectiveEntry } from '@bellpack/domain/schedule/effectiveEntries'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/buttons/Button';
 import { ColorBar } from '../../components/display/ColorBar';
 import { showToast } from '../../components/feedback/showToast';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
+import { RowActionButton } from '../../components/lists/RowActionButton';
 import { useSchoolMutation } from '../../hooks/useSchoolMutation';
 import { useMeetingFormatter } from './useMeetingFormatter';
 
@@ -30,8 +30,8 @@ export function DeletedClassesSection({ entries }: { entries: EffectiveEntry[] }
           title={entry.title}
           subtitle={formatMeeting(entry)}
           trailing={
-            <Button
-              variant="text"
+            <RowActionButton
+              compactIcon="restore"
               label={t('restore.action')}
               accessibilityLabel={[t('restore.action'), entry.title, formatMeeting(entry)].join(', ')}
               onPress={() => restoreEntry(entry)}

@@ -3,11 +3,12 @@ import { resolveSchoolDay } from '@bellpack/domain/schedule/resolveSchoolDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SyncFooter } from '../../components/feedback/SyncFooter';
 import { TimezoneBanner } from '../../components/feedback/TimezoneBanner';
 import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useEffectiveEntries } from '../../hooks/useEffectiveEntries';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -38,19 +39,21 @@ export function ClassDetailScreen({ route, navigation }: AppScreenProps<'ClassDe
 
   return (
     <Screen onRefresh={handleRefresh}>
+      {!student && (
+        <ScreenHeader>
+          <IconButton
+            icon="pencil-outline"
+            accessibilityLabel={t('common:actions.edit')}
+            onPress={() => navigation.navigate('EditEntry', { entryId })}
+          />
+        </ScreenHeader>
+      )}
       <TimezoneBanner />
       <ClassSummary entry={entry} date={date} />
       <ClassFactsSection
         entry={replaceObsoleteFields(schoolData, entry, resolveSchoolDay(schoolData, date))}
         student={student}
       />
-      {!student && (
-        <Button
-          icon="pencil-outline"
-          label={t('common:actions.edit')}
-          onPress={() => navigation.navigate('EditEntry', { entryId })}
-        />
-      )}
       <SyncFooter />
     </Screen>
   );
