@@ -10,6 +10,7 @@ import type { PushClient } from './pushClient';
 import type { FcmConfig } from './pushConfig';
 import type { PushMessage, PushOutcome } from './pushGateway';
 import { getRetryAfterMilliseconds, parseResponseBody, type PushResponse } from './responses';
+import { sendPostRequest } from './sendPostRequest';
 
 const OAUTH_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 const OAUTH_GRANT_TYPE = 'urn:ietf:params:oauth:grant-type:jwt-bearer';
@@ -27,20 +28,6 @@ const errorBodySchema = z.object({
   }),
 });
 
-async function sendPostRequest(
-  url: string,
-  request: Pick<RequestInit, 'headers' | 'body'>,
-  timeoutMilliseconds: number,
-): Promise<PushResponse> {
-  const signal = AbortSignal.timeout(timeoutMilliseconds);
-  const response = await fetch(url, { ...request, method: 'POST', redirect: 'error', signal });
-  return {
-    statusCode: response.status,
-    retryAfterHeader: response.headers.get('retry-after'),
-    bodyText: await response.text(),
-  };
-}
-
 async function requestAccessToken(
   config: FcmConfig,
   timeoutMilliseconds: number,
@@ -53,8 +40,9 @@ async function requestAccessToken(
     .setIssuedAt(now)
     .setExpirationTime(addHours(now, 1))
     .sign(config.privateKey);
-  const body = new URLSearchParams({ grant_type: OAUTH_GRANT_TYPE, assertion });
-  const response = await sendPostRequest(config.tokenUrl, { body }, timeoutMilliseconds);
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  const body = new URLSearchParams({ grant_type: OAUTH_GRANT_TYPE, assertion }).toString();
+  const response = await sendPostRequest(config.tokenUrl, { headers, body }, timeoutMilliseconds);
 
   const token = parseResponseBody(response, tokenBodySchema);
   if (!token) {

@@ -15,7 +15,7 @@ export interface PushClient {
 }
 
 function convertErrorToOutcome(error: unknown): PushOutcome {
-  // fetch reports every network error as "fetch failed", with the detail in `cause`.
+  // A cancelled HTTP/2 stream has the connection's error in `cause`.
   const cause = error instanceof Error && error.cause instanceof Error ? error.cause : error;
   return { status: 'failed', reason: String(cause) };
 }
