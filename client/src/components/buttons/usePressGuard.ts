@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { showToast } from '../feedback/showToast';
+import { CellKeyContext } from '../lists/cellKeyContext';
 
 /** The return value is ignored unless it is a promise. */
 export type PressHandler = () => unknown;
@@ -14,26 +15,28 @@ interface PressGuard {
 /** Ignores presses while the promise that `onPress` returned is pending, and shows its rejection as a toast. */
 export function usePressGuard(onPress: PressHandler | undefined): PressGuard {
   const getErrorMessage = useErrorMessage();
-  const [isPending, setIsPending] = useState(false);
+  // A recycled list cell keeps its state, so a pending press is recorded under the cell's key.
+  const cellKey = useContext(CellKeyContext);
+  const [pendingKeys, setPendingKeys] = useState<string[]>([]);
   // A second press can arrive before the state update is rendered.
-  const isPendingRef = useRef(false);
+  const pendingKeysRef = useRef(new Set<string>());
 
   async function handlePress(): Promise<void> {
-    if (isPendingRef.current) return;
+    if (pendingKeysRef.current.has(cellKey)) return;
     const result = onPress?.();
     if (!(result instanceof Promise)) return;
 
-    isPendingRef.current = true;
-    setIsPending(true);
+    pendingKeysRef.current.add(cellKey);
+    setPendingKeys([...pendingKeysRef.current]);
     try {
       await result;
     } catch (error) {
       showToast(getErrorMessage(error), 'error');
     } finally {
-      isPendingRef.current = false;
-      setIsPending(false);
+      pendingKeysRef.current.delete(cellKey);
+      setPendingKeys([...pendingKeysRef.current]);
     }
   }
 
-  return { handlePress, isPending };
+  return { handlePress, isPending: pendingKeys.includes(cellKey) };
 }

@@ -6,6 +6,7 @@ import { SCREEN_MARGIN } from '../../theme/spacing';
 import { useBottomInset } from '../layout/useBottomInset';
 import { type RefreshHandler, useRefreshControl } from '../layout/useRefreshControl';
 import { Text } from '../text/Text';
+import { CellKeyContext } from './cellKeyContext';
 import { buildListCells, type ItemSection, type ListCell } from './listCells';
 
 export interface GroupedListProps<Item> extends Pick<
@@ -23,7 +24,7 @@ export interface GroupedListProps<Item> extends Pick<
   onRefresh?: RefreshHandler;
 }
 
-/** A virtualized page with the look of ListSections. It scrolls, so it takes the place of Screen. */
+/** A virtualized page with the look of ListSections. It scrolls, so it replaces Screen. */
 export function GroupedList<Item>({
   sections,
   getItemKey,
@@ -49,7 +50,9 @@ export function GroupedList<Item>({
     return (
       <View className={cell.isLast ? 'pb-4' : 'pb-0'}>
         <View className={`overflow-hidden bg-surface ${cornerClass}`}>
-          <View className={cell.isLast ? '-mb-px' : 'mb-0'}>{renderItem(cell.item)}</View>
+          <View className={cell.isLast ? '-mb-px' : 'mb-0'}>
+            <CellKeyContext value={cell.key}>{renderItem(cell.item)}</CellKeyContext>
+          </View>
         </View>
       </View>
     );
