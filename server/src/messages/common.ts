@@ -12,6 +12,7 @@ export const commonMessages = {
     en: 'Someone else changed this while you were editing. Open it again to see their changes.',
     es: 'Otra persona cambió esto mientras lo editabas. Ábrelo de nuevo para ver sus cambios.',
   },
+  pastDate: { en: 'Choose today or a later date.', es: 'Elige hoy o una fecha posterior.' },
   malformedRequest: {
     en: 'Bellpack couldn’t read what was sent.',
     es: 'Bellpack no pudo leer lo que se envió.',

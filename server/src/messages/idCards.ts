@@ -7,7 +7,6 @@ export const idCardMessages = {
     en: `The card of ${holderName} already has this barcode. Enter another value.`,
     es: `La credencial de ${holderName} ya tiene este código de barras. Escribe otro valor.`,
   }),
-  pastDate: { en: 'Choose today or a later date.', es: 'Elige hoy o una fecha posterior.' },
   issued: (name: string) => ({ en: `Issued an ID card to ${name}`, es: `Emitió la credencial de ${name}` }),
   issuedAll: ({ issuedCount, renewedCount }: BulkIssueResult) => ({
     en: `Issued ID cards (new: ${issuedCount}, renewed: ${renewedCount})`,

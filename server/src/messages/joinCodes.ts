@@ -1,7 +1,6 @@
 import type { MessageCatalog } from './messageCatalog';
 
 export const joinCodeMessages = {
-  dateInPast: { en: 'Choose today or a later date.', es: 'Elige hoy o una fecha posterior.' },
   maxUsesBelowUses: (useCount: number) => ({
     en: `This code has already been used ${useCount} times.`,
     es: `Este código ya se usó ${useCount} veces.`,

@@ -33,6 +33,10 @@ export const rosterMessages = {
     en: `${holderName}, who is inactive, already has this number.`,
     es: `${holderName}, cuyo registro está inactivo, ya tiene este número.`,
   }),
+  numberOnAnotherCard: (holderName: string) => ({
+    en: `The ID card of ${holderName} already has this number as its barcode.`,
+    es: `La credencial de ${holderName} ya tiene este número como código de barras.`,
+  }),
   inUse: (entry: RosterEntryDetail) => ({
     en: `${entry.name} still has ${describeUsages(entry, 'en')}. Deactivate this record before deleting it.`,
     es: `${entry.name} aún tiene ${describeUsages(entry, 'es')}. Desactiva este registro antes de eliminarlo.`,

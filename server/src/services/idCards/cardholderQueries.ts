@@ -5,7 +5,6 @@ import type {
   IdCardState,
 } from '@bellpack/domain/api/idCards';
 import type { Page } from '@bellpack/domain/api/paging';
-import { getLocalDate } from '@bellpack/domain/time/timezone';
 import { and, eq, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../context';
@@ -14,14 +13,15 @@ import { images } from '../../db/schema/images';
 import { idCards, rosterEntries } from '../../db/schema/roster';
 import { buildImageUrl } from '../images/getImage';
 import { ROSTER_ORDER } from '../roster/rosterEntryRows';
+import { getSchoolDate } from '../schools/schoolDate';
 
 type CardholderRow = Omit<Cardholder, 'photoUrl'> & { photoId: string | null };
 
-function buildStateExpression({ clock, timezone }: SchoolContext): SQL<IdCardState> {
+function buildStateExpression(context: SchoolContext): SQL<IdCardState> {
   return sql`case
     when ${idCards.status} is null then 'notIssued'
     when ${idCards.status} = 'revoked' then 'revoked'
-    when ${idCards.validThrough} < ${getLocalDate(clock.getNow(), timezone)} then 'expired'
+    when ${idCards.validThrough} < ${getSchoolDate(context)} then 'expired'
     else 'valid' end`;
 }
 

@@ -11,8 +11,9 @@ import { rosterMessages } from '../../messages/roster';
 import { encodeImage } from '../images/encodeImage';
 import { replaceImage } from '../images/replaceImage';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
+import { assertDateIsNotPast } from '../schools/schoolDate';
+import { assertBarcodeIsUnused } from './barcodeConflicts';
 import { getCardholder } from './cardholderQueries';
-import { assertBarcodeIsUnused, assertDateIsNotPast } from './idCardRules';
 
 function requireCard({ card }: Cardholder): VersionedIdCard {
   if (!card) throw new ApiError('not_found', commonMessages.notFound);

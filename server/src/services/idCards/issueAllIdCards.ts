@@ -7,8 +7,8 @@ import { isAnyOf } from '../../db/queries';
 import { idCards, rosterEntries } from '../../db/schema/roster';
 import { idCardMessages } from '../../messages/idCards';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
+import { assertDateIsNotPast } from '../schools/schoolDate';
 import { selectCardholders } from './cardholderQueries';
-import { assertDateIsNotPast } from './idCardRules';
 
 /** Roster entry ids by outcome. */
 interface BulkIssuePlan {

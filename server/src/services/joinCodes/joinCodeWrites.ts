@@ -1,6 +1,6 @@
 import type { JoinCodeInput, JoinCodeUpdate } from '@bellpack/domain/api/joinCodes';
 import { addCalendarDays, type CalendarDate } from '@bellpack/domain/time/calendarDate';
-import { convertToInstant, getLocalDate } from '@bellpack/domain/time/timezone';
+import { convertToInstant } from '@bellpack/domain/time/timezone';
 import { and, eq, lte } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../context';
@@ -10,14 +10,13 @@ import { ApiError } from '../../http/apiError';
 import { joinCodeMessages } from '../../messages/joinCodes';
 import { insertJoinCode } from '../codes/insertJoinCode';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
+import { assertDateIsNotPast } from '../schools/schoolDate';
 import { getJoinCode } from './joinCodeQueries';
 
 /** Returns the school-local midnight that ends `validThrough`. Throws if that date has passed. */
-function resolveExpiresAt({ clock, timezone }: SchoolContext, validThrough: CalendarDate): Date {
-  if (validThrough < getLocalDate(clock.getNow(), timezone)) {
-    throw new ApiError('validation_failed', joinCodeMessages.dateInPast, 'validThrough');
-  }
-  return convertToInstant(addCalendarDays(validThrough, 1), '00:00', timezone);
+function resolveExpiresAt(context: SchoolContext, validThrough: CalendarDate): Date {
+  assertDateIsNotPast(context, validThrough);
+  return convertToInstant(addCalendarDays(validThrough, 1), '00:00', context.timezone);
 }
 
 export function createJoinCode(

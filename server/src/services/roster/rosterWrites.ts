@@ -7,6 +7,7 @@ import { assertVersion, requireRow } from '../../db/queries';
 import { rosterEntries } from '../../db/schema/roster';
 import { ApiError } from '../../http/apiError';
 import { rosterMessages } from '../../messages/roster';
+import { assertNumberKeepsBarcodeUnique } from '../idCards/barcodeConflicts';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
 import { deactivateRosterEntries } from './deactivateRosterEntries';
 import { releaseClaim } from './rosterAccess';
@@ -63,6 +64,7 @@ export function updateRosterEntry(
     assertVersion(entry, version);
     if (input.studentNumber !== entry.studentNumber) {
       await assertNumberIsUnused(transaction, entry.role, input.studentNumber);
+      await assertNumberKeepsBarcodeUnique(transaction, rosterEntryId, input.studentNumber);
     }
     await transaction.db
       .update(rosterEntries)

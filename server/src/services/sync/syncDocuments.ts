@@ -1,10 +1,10 @@
 import { personalDataSchema, schoolDataSchema } from '@bellpack/domain/models/syncData';
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
-import { getLocalDate } from '@bellpack/domain/time/timezone';
 import { LRUCache } from 'lru-cache';
 
 import { type MemberContext, runInTransaction } from '../../context';
 import { compressJson, VersionedDocument } from '../../http/versionedDocument';
+import { getSchoolDate } from '../schools/schoolDate';
 import { buildPersonalData } from './buildPersonalData';
 import { buildSchoolData } from './buildSchoolData';
 
@@ -34,7 +34,7 @@ function getSchoolDataVersion(
 }
 
 export function getSchoolDataDocument(context: MemberContext): VersionedDocument {
-  const today = getLocalDate(context.clock.getNow(), context.timezone);
+  const today = getSchoolDate(context);
   const version = getSchoolDataVersion(context, today);
   return new VersionedDocument(version, () =>
     schoolDataCache.forceFetch(version, {
@@ -44,7 +44,7 @@ export function getSchoolDataDocument(context: MemberContext): VersionedDocument
 }
 
 export function getPersonalDataDocument(context: MemberContext): VersionedDocument {
-  const today = getLocalDate(context.clock.getNow(), context.timezone);
+  const today = getSchoolDate(context);
   const version = [
     getSchoolDataVersion(context, today),
     context.membershipId,
