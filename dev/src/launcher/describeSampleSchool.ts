@@ -1,10 +1,10 @@
 import { formatLongCode } from '@bellpack/domain/models/codes';
 import type { RosterRole } from '@bellpack/domain/models/membership';
-import { loadOperatorContext } from '@bellpack/server/cli/runCommand';
 import type { SchoolContext, ServiceContext } from '@bellpack/server/context';
 import { joinCodes, memberships } from '@bellpack/server/db/schema/memberships';
 import { rosterEntries } from '@bellpack/server/db/schema/roster';
 import { schools } from '@bellpack/server/db/schema/schools';
+import { loadOperatorContext } from '@bellpack/server/services/schools/loadOperatorContext';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { issueRosterCode } from '../seed/issueSampleCodes';

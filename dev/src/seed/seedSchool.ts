@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { getLocalDate } from '@bellpack/domain/time/timezone';
-import { loadOperatorContext } from '@bellpack/server/cli/runCommand';
 import { runInTransaction, type ServiceContext } from '@bellpack/server/context';
 import { schools } from '@bellpack/server/db/schema/schools';
+import { loadOperatorContext } from '@bellpack/server/services/schools/loadOperatorContext';
 
 import { issueSampleCodes } from './issueSampleCodes';
 import { lakeview } from './lakeview';
@@ -29,15 +29,13 @@ export function seedSchool(
 ): Promise<SampleSchool> {
   return runInTransaction(serviceContext, async (transaction) => {
     const schoolId = randomUUID();
-    await transaction.db
-      .insert(schools)
-      .values({
-        ...definition,
-        id: schoolId,
-        countryCode: 'US',
-        defaultDayType: definition.dayTypes[0],
-        helplines: HELPLINES,
-      });
+    await transaction.db.insert(schools).values({
+      ...definition,
+      id: schoolId,
+      countryCode: 'US',
+      defaultDayType: definition.dayTypes[0],
+      helplines: HELPLINES,
+    });
 
     const ids: Record<string, string> = {};
     const context: SeedContext = {

@@ -1,13 +1,10 @@
-import { DEFAULT_LANGUAGE } from '@bellpack/domain/localization/localizedText';
-import { idSchema } from '@bellpack/domain/models/primitives';
 import { systemClock } from '@bellpack/domain/time/clock';
-import { eq } from 'drizzle-orm';
 import type pg from 'pg';
 
 import { databaseConfigSchema, readConfig } from '../config';
 import type { SchoolContext, ServiceContext } from '../context';
 import { createDatabase, createPool } from '../db/database';
-import { schools } from '../db/schema/schools';
+import { loadOperatorContext } from '../services/schools/loadOperatorContext';
 
 /** Connects to DATABASE_URL, runs `action` and prints its result, if it has one, as JSON. */
 export async function runCommand(
@@ -20,14 +17,6 @@ export async function runCommand(
   } finally {
     await pool.end();
   }
-}
-
-export async function loadOperatorContext(context: ServiceContext, schoolId: string): Promise<SchoolContext> {
-  const [school] = idSchema.safeParse(schoolId).success
-    ? await context.db.select().from(schools).where(eq(schools.id, schoolId))
-    : [];
-  if (!school) throw new Error(`--school-id "${schoolId}" matches no school`);
-  return { ...context, schoolId, timezone: school.timezone, language: DEFAULT_LANGUAGE, membershipId: null };
 }
 
 export function runSchoolCommand(

@@ -7,9 +7,9 @@ import {
 import { encodeImportUpload, type ImportFile } from '@bellpack/domain/imports/importUpload';
 import type { SampleName } from '@bellpack/dev/seed/sampleSchool';
 
-import { loadOperatorContext } from '../cli/runCommand';
 import { exportEvents } from '../services/imports/exportEvents';
 import { exportRoster } from '../services/imports/exportRoster';
+import { loadOperatorContext } from '../services/schools/loadOperatorContext';
 import type { TestServer } from './testServer';
 
 export function buildImportRequest(

@@ -2,10 +2,10 @@ import { membershipEndpoints } from '@bellpack/domain/api/memberships';
 import { syncEndpoints } from '@bellpack/domain/api/sync';
 import { beforeEach, expect, it } from 'vitest';
 
-import { loadOperatorContext } from '../../cli/runCommand';
 import { scheduleEntries } from '../../db/schema/scheduleEntries';
 import { countOutcomes } from '../../testing/identityFixtures';
 import { setUpTestServer } from '../../testing/testServer';
+import { loadOperatorContext } from '../schools/loadOperatorContext';
 import { endMembership } from './endMembership';
 
 const server = await setUpTestServer();
@@ -37,18 +37,16 @@ it("ends access to the school's data", async () => {
 it('leaves no personal data for a student who rejoins', async () => {
   const { events } = await student.getSchoolData();
   await student.sendMutation({ type: 'setEventReminder', eventId: events[0].id, remind: true });
-  await server.db
-    .insert(scheduleEntries)
-    .values({
-      membershipId: school.student.membershipId,
-      id: crypto.randomUUID(),
-      title: 'Piano',
-      weekdays: [7],
-      start: '10:00',
-      end: '11:00',
-      isCustomized: true,
-      deleted: false,
-    });
+  await server.db.insert(scheduleEntries).values({
+    membershipId: school.student.membershipId,
+    id: crypto.randomUUID(),
+    title: 'Piano',
+    weekdays: [7],
+    start: '10:00',
+    end: '11:00',
+    isCustomized: true,
+    deleted: false,
+  });
 
   await leaveSchool(school.student);
   await student.callEndpoint(membershipEndpoints.joinSchool, {

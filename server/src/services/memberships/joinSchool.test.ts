@@ -2,11 +2,11 @@ import { membershipEndpoints } from '@bellpack/domain/api/memberships';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { loadOperatorContext } from '../../cli/runCommand';
 import { requireRow } from '../../db/queries';
 import { joinCodes, memberships } from '../../db/schema/memberships';
 import { countOutcomes, UNKNOWN_SHORT_CODE } from '../../testing/identityFixtures';
 import { setUpTestServer } from '../../testing/testServer';
+import { loadOperatorContext } from '../schools/loadOperatorContext';
 import { endMembership } from './endMembership';
 
 const server = await setUpTestServer();

@@ -1,11 +1,11 @@
 import { authEndpoints } from '@bellpack/domain/api/auth';
 import { beforeEach, expect, it } from 'vitest';
 
-import { loadOperatorContext } from '../../cli/runCommand';
 import { createIdentityFixtures } from '../../testing/identityFixtures';
 import { setUpTestServer } from '../../testing/testServer';
 import { endMembership } from '../memberships/endMembership';
 import { addAdmin } from './addAdmin';
+import { loadOperatorContext } from './loadOperatorContext';
 
 const server = await setUpTestServer();
 const { readMailedCode, signIn, signUp } = createIdentityFixtures(server);

@@ -1,12 +1,11 @@
-import { DEFAULT_LANGUAGE } from '@bellpack/domain/localization/localizedText';
-
-import { runInTransaction, type SchoolContext, type ServiceContext } from '../../context';
+import { runInTransaction, type ServiceContext } from '../../context';
 import { requireRow } from '../../db/queries';
 import { schools } from '../../db/schema/schools';
 import { membershipMessages } from '../../messages/memberships';
 import { addAdmin } from './addAdmin';
 import { recordAuditLog } from './adminTransaction';
 import { assertKnownHolidayRegion, type HolidayRegion } from './holidayFeed';
+import { loadOperatorContext } from './loadOperatorContext';
 import { refreshSchoolHolidays } from './refreshHolidays';
 
 const DEFAULT_DAY_TYPE = 'Regular day';
@@ -31,13 +30,7 @@ export async function createSchool(
         .values({ ...newSchool, defaultDayType: DEFAULT_DAY_TYPE, dayTypes: [DEFAULT_DAY_TYPE] })
         .returning(),
     );
-    const schoolContext: SchoolContext = {
-      ...transaction,
-      schoolId: school.id,
-      timezone: school.timezone,
-      language: DEFAULT_LANGUAGE,
-      membershipId: null,
-    };
+    const schoolContext = await loadOperatorContext(transaction, school.id);
     await recordAuditLog(schoolContext, membershipMessages.schoolCreated(school.name));
     await refreshSchoolHolidays(schoolContext, school.id);
     await addAdmin(schoolContext, adminEmail);

@@ -7,10 +7,10 @@ import type { Role } from '@bellpack/domain/models/membership';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 
-import { loadOperatorContext } from '../../cli/runCommand';
 import { clubs } from '../../db/schema/clubs';
 import { images } from '../../db/schema/images';
 import { joinCodes } from '../../db/schema/memberships';
+import { loadOperatorContext } from '../../services/schools/loadOperatorContext';
 import type { TestServer } from '../testServer';
 
 export const PNG_BYTES = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
