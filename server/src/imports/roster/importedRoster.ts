@@ -41,8 +41,8 @@ export interface ImportedCourse {
 
 /** The deletions of a file that lists only changes, by the file's own ids. A record that it omits is unchanged. */
 export interface RosterDelta {
-  isPersonDeleted(personId: string): boolean;
-  isEnrollmentDeleted(courseId: string, personId: string): boolean;
+  isPersonDeleted(personExternalId: string | null): boolean;
+  isEnrollmentDeleted(courseExternalId: string | null, personExternalId: string | null): boolean;
 }
 
 export interface ImportedRoster {

@@ -46,6 +46,17 @@ it.each([
   expect((await school.findStudent('0071'))?.courses).toEqual([]);
 });
 
+it('removes nothing, with a warning, if a deleted enrollment has only its sourcedId', async () => {
+  const school = await createSchoolWithAlgebra();
+
+  const report = await school.applyImport('roster', buildDelta({ enrollments: ['e1,tobedeleted,,,'] }));
+
+  expect(report).toMatchObject({
+    changes: [],
+    warnings: { problems: [{ file: 'enrollments.csv', row: 2 }] },
+  });
+});
+
 it('counts only deleted students as missing', async () => {
   const school = await createSchoolWithAlgebra();
 

@@ -15,6 +15,13 @@ import { readIdentifier } from './personCells';
 
 const ROSTER_FILE_PROPERTY_PATTERN = /^file\.(users|roles|classes|enrollments)$/i;
 
+/** For each sourcedId of a file, whether its row is marked as deleted. The null key has no entry. */
+type DeletionMarks = ReadonlyMap<string | null, boolean>;
+
+function buildEnrollmentKey(classId: string | null, userId: string | null): string {
+  return JSON.stringify([classId, userId]);
+}
+
 function isDeltaExport(files: ExportFileSet): boolean {
   const modes: string[] = [];
   files.visitRows(manifestFile, (row) => {
@@ -24,11 +31,10 @@ function isDeltaExport(files: ExportFileSet): boolean {
   return modes.includes('delta');
 }
 
-/** Returns, for each sourcedId in `file`, whether its row is marked as deleted. */
 function readDeletionMarks<Field extends string>(
   files: ExportFileSet,
   file: ExportFile<Field | 'sourcedId' | 'status'>,
-): Map<string, boolean> {
+): DeletionMarks {
   const marksById = new Map<string, boolean>();
   files.visitRows(file, (row) => marksById.set(readIdentifier(row, 'sourcedId'), isMarkedDeleted(row)));
   return marksById;
@@ -37,7 +43,7 @@ function readDeletionMarks<Field extends string>(
 function assertReferencesAreListed<Field extends string>(
   row: TableRow<Field>,
   field: Field,
-  marksById: ReadonlyMap<string, boolean>,
+  marksById: DeletionMarks,
 ): void {
   const unlistedId = readIdList(row, field).find((id) => !marksById.has(id));
   if (unlistedId === undefined) return;
@@ -59,7 +65,17 @@ export function readOneRosterDelta(files: ExportFileSet): RosterDelta | null {
     if (!isMarkedDeleted(row)) assertReferencesAreListed(row, 'termSourcedIds', sessionMarks);
   });
   files.visitRows(enrollmentsFile, (row) => {
-    const key = `${readIdentifier(row, 'classSourcedId')}\n${readIdentifier(row, 'userSourcedId')}`;
+    const classId = readIdentifier(row, 'classSourcedId');
+    const userId = readIdentifier(row, 'userSourcedId');
+    // An enrollment's own sourcedId is not stored, so it cannot identify the enrollment.
+    if (isMarkedDeleted(row) && (classId === '' || userId === '')) {
+      row.addWarning(classId === '' ? 'classSourcedId' : 'userSourcedId', {
+        en: 'This row doesn’t name both the class and the user, so it removes no enrollment. Import a full (bulk) export.',
+        es: 'Esta fila no indica tanto la clase como el usuario, así que no elimina ninguna inscripción. Importa una exportación completa (bulk).',
+      });
+      return;
+    }
+    const key = buildEnrollmentKey(classId, userId);
     // A deleted row does not undo another row for the same user and class.
     enrollmentMarks.set(key, isMarkedDeleted(row) && enrollmentMarks.get(key) !== false);
     if (isMarkedDeleted(row)) return;
@@ -69,6 +85,6 @@ export function readOneRosterDelta(files: ExportFileSet): RosterDelta | null {
   return {
     isPersonDeleted: (userId) => userMarks.get(userId) === true,
     isEnrollmentDeleted: (classId, userId) =>
-      classMarks.get(classId) === true || enrollmentMarks.get(`${classId}\n${userId}`) === true,
+      classMarks.get(classId) === true || enrollmentMarks.get(buildEnrollmentKey(classId, userId)) === true,
   };
 }

@@ -20,7 +20,7 @@ export function applyDelta(
   return [...listedRevisions, ...unlistedRevisions].map(({ course, stored }) => {
     if (!stored) return { course, stored };
     const isKept = (personId: string): boolean =>
-      !delta.isEnrollmentDeleted(course.externalId ?? '', externalIdsById.get(personId) ?? '');
+      !delta.isEnrollmentDeleted(course.externalId, externalIdsById.get(personId) ?? null);
     const keptEnrollments = [...stored.enrollmentsByStudentId].filter(([studentId]) => isKept(studentId));
     return {
       stored,

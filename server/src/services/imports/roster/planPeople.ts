@@ -137,7 +137,7 @@ export async function planPeople(
     ({ externalId }) => externalId !== null && externalIds.has(externalId),
   );
   const missingRows = unlistedRows.filter(
-    ({ active, externalId }) => active && (!delta || delta.isPersonDeleted(externalId ?? '')),
+    ({ active, externalId }) => active && (!delta || delta.isPersonDeleted(externalId)),
   );
   const removed = role === 'student' && options.shouldDeactivateMissing ? missingRows : [];
   return {
