@@ -83,7 +83,16 @@ describe('times', () => {
     });
   });
 
-  it('reports the line of an impossible date', async () => {
+  it.each([
+    ['DTSTART:20270303T180000', 'DTEND:21991231T235900'],
+    ['DTSTART:21991231', 'DURATION:P2D'],
+  ])('reports %s with %s, which ends after the supported years', async (...lines) => {
+    expect((await readEntries([...ENTRY, ...lines])).errors).toMatchObject([
+      { row: 2, message: expect.stringContaining('too far') },
+    ]);
+  });
+
+  it('reports the line of an invalid date', async () => {
     expect((await readEntries([...ENTRY, 'DTSTART:20270230T180000'])).errors).toMatchObject([
       { row: 5, column: 'DTSTART' },
     ]);
