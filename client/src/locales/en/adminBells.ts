@@ -31,6 +31,5 @@ export const adminBells = {
   madeDefault: 'This is now the default',
   duplicate: 'Duplicate',
   delete: 'Delete bell schedule',
-  deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'This can’t be undone.',
 };

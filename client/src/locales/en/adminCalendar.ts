@@ -8,7 +8,6 @@ export const adminCalendar = {
   noSchool: 'No school',
   bells: 'Bell schedule',
   defaultBells: 'Default bells',
-  deleteTitle: 'Delete {{name}}?',
   days: {
     titles: {
       range: 'Edit several days',

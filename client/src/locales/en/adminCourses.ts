@@ -46,7 +46,6 @@ export const adminCourses = {
     periodGroup: 'Period group',
     periodGroupHint: 'This period runs at a different time for each group.',
     delete: 'Delete course',
-    deleteTitle: 'Delete {{title}}?',
     deleteMessage_zero: 'No students are enrolled. This can’t be undone.',
     deleteMessage_one: 'It will leave the schedule of {{count}} student. This can’t be undone.',
     deleteMessage_other: 'It will leave the schedules of {{count}} students. This can’t be undone.',

@@ -23,7 +23,6 @@ export const adminEvents = {
     audience: 'Who sees it',
     description: 'Description',
     delete: 'Delete event',
-    deleteTitle: 'Delete {{title}}?',
     deleteMessage: 'It will be removed for everyone, with its reminders. Nobody is sent a message about it.',
   },
 };

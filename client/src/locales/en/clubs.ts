@@ -88,7 +88,6 @@ export const clubs = {
     active: 'Active',
     activeHint: 'An inactive club is hidden but keeps its members and messages.',
     delete: 'Delete club',
-    deleteTitle: 'Delete {{name}}?',
     deleteMessage: 'Its member list and messages will be deleted too. To keep them, turn off Active instead.',
   },
 };

@@ -72,6 +72,7 @@ export const common = {
     decrease: 'Decrease {{label}}',
     invalidFields: 'Check the marked fields',
     connectionNeeded: 'You need an internet connection for this. What you entered is still here.',
+    deleteTitle: 'Delete {{recordName}}?',
     discardTitle: 'Discard changes?',
     discardMessage: 'What you entered won’t be saved.',
     discard: 'Discard',

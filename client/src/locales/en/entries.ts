@@ -56,7 +56,6 @@ export const entries = {
   },
   delete: {
     action: 'Delete from my schedule',
-    title: 'Delete {{title}}?',
     generatedMessage:
       'This hides it from your schedule ({{meetings}}) and doesn’t change the school’s records. You can restore it in “Edit schedule”.',
     personalMessage: 'Its reminders stop too. This can’t be undone.',

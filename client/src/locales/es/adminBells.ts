@@ -33,6 +33,5 @@ export const adminBells: typeof english = {
   madeDefault: 'Ahora es el predeterminado',
   duplicate: 'Duplicar',
   delete: 'Eliminar horario',
-  deleteTitle: '¿Eliminar {{name}}?',
   deleteMessage: 'Esto no se puede deshacer.',
 };

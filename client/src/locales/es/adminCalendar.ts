@@ -10,7 +10,6 @@ export const adminCalendar: typeof english = {
   noSchool: 'Sin clases',
   bells: 'Horario de timbres',
   defaultBells: 'Habituales',
-  deleteTitle: '¿Eliminar {{name}}?',
   days: {
     titles: {
       range: 'Editar varios días',

@@ -48,7 +48,6 @@ export const adminCourses: typeof english = {
     periodGroup: 'Grupo del período',
     periodGroupHint: 'Este período tiene un horario distinto para cada grupo.',
     delete: 'Eliminar curso',
-    deleteTitle: '¿Eliminar {{title}}?',
     deleteMessage_zero: 'No hay estudiantes inscritos. No se puede deshacer.',
     deleteMessage_one: 'Desaparecerá del horario de {{count}} estudiante. No se puede deshacer.',
     deleteMessage_other: 'Desaparecerá del horario de {{count}} estudiantes. No se puede deshacer.',

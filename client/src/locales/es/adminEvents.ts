@@ -29,7 +29,6 @@ export const adminEvents: typeof english = {
     audience: 'Quién lo ve',
     description: 'Descripción',
     delete: 'Eliminar evento',
-    deleteTitle: '¿Eliminar {{title}}?',
     deleteMessage: 'Se quitará para todos, junto con sus recordatorios. No se enviará ningún aviso.',
   },
 };

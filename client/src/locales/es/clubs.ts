@@ -90,7 +90,6 @@ export const clubs: typeof english = {
     active: 'Activo',
     activeHint: 'Un club inactivo se oculta, pero conserva sus miembros y mensajes.',
     delete: 'Eliminar club',
-    deleteTitle: '¿Eliminar {{name}}?',
     deleteMessage:
       'También se eliminarán su lista de miembros y sus mensajes. Para conservarlos, desactiva el club.',
   },

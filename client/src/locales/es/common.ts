@@ -74,6 +74,7 @@ export const common: typeof english = {
     decrease: 'Reducir {{label}}',
     invalidFields: 'Revisa los campos marcados',
     connectionNeeded: 'Necesitas conexión a internet para esto. Lo que escribiste sigue aquí.',
+    deleteTitle: '¿Eliminar {{recordName}}?',
     discardTitle: '¿Descartar los cambios?',
     discardMessage: 'Lo que escribiste no se guardará.',
     discard: 'Descartar',

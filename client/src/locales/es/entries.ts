@@ -58,7 +58,6 @@ export const entries: typeof english = {
   },
   delete: {
     action: 'Eliminar de mi horario',
-    title: '¿Eliminar {{title}}?',
     generatedMessage:
       'Se oculta de tu horario ({{meetings}}) sin cambiar los registros de la escuela. Puedes recuperarla en “Editar horario”.',
     personalMessage: 'También se eliminan sus recordatorios. No se puede deshacer.',

@@ -3,30 +3,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/feedback/showToast';
-import { useConfirm } from '../../components/feedback/useConfirm';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
-import { useApiMutation } from '../../hooks/useApiMutation';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useAdminNavigation } from '../../routes/navigation';
 
 export function BellScheduleActions({ bellScheduleId }: { bellScheduleId: string }): ReactElement {
   const { t } = useTranslation('adminBells');
   const navigation = useAdminNavigation();
-  const confirmAction = useConfirm();
-  const setDefault = useApiMutation(bellScheduleEndpoints.setDefaultBellSchedule);
+  const setDefaultSchedule = useConfirmedMutation(bellScheduleEndpoints.setDefaultBellSchedule);
   const isDefault = useActiveSchool().schoolData.school.defaultBellScheduleId === bellScheduleId;
 
   async function handleSetDefault(): Promise<void> {
-    const isConfirmed = await confirmAction({
+    const confirmation = {
       title: t('makeDefaultTitle'),
       message: t('makeDefaultMessage'),
       confirmLabel: t('makeDefault'),
       isDestructive: false,
-    });
-    if (!isConfirmed) return;
-    await setDefault.mutateAsync({ params: { bellScheduleId } });
-    showToast(t('madeDefault'));
+    };
+    if (await setDefaultSchedule({ params: { bellScheduleId } }, confirmation)) showToast(t('madeDefault'));
   }
 
   return (

@@ -9,14 +9,14 @@ import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/feedback/showToast';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
+import { useDeleteAction } from '../../components/forms/useDeleteAction';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { ListSection } from '../../components/lists/ListSection';
 import { SwitchRow } from '../../components/lists/SwitchRow';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { BellScheduleActions } from './BellScheduleActions';
 import { PeriodList } from './PeriodList';
 import { usePeriodRenames } from './usePeriodRenames';
@@ -35,10 +35,11 @@ export function BellScheduleForm({
   schoolPeriods,
 }: BellScheduleFormProps): ReactElement {
   const { t } = useTranslation(['adminBells', 'common']);
-  const navigation = useAdminNavigation();
+  const closeWithToast = useCloseWithToast();
   const createSchedule = useApiMutation(bellScheduleEndpoints.createBellSchedule);
   const updateSchedule = useApiMutation(bellScheduleEndpoints.updateBellSchedule);
   const deleteSchedule = useApiMutation(bellScheduleEndpoints.deleteBellSchedule);
+  const buildDeleteAction = useDeleteAction();
   const form = useZodForm(bellScheduleInputSchema, initialValues);
   const periodArray = useFieldArray({ control: form.control, name: 'periods' });
   const { renames, acceptedRenames, toggleRename } = usePeriodRenames(
@@ -54,28 +55,20 @@ export function BellScheduleForm({
     } else {
       await createSchedule.mutateAsync({ body: input });
     }
-    showToast(t('common:saved'));
-    navigation.goBack();
+    closeWithToast(t('common:saved'));
   }
 
-  async function handleDelete(bellScheduleId: string): Promise<void> {
-    await deleteSchedule.mutateAsync({ params: { bellScheduleId } });
-    showToast(t('common:deleted'));
-    navigation.goBack();
-  }
-
-  const destructiveAction = savedSchedule && {
-    label: t('delete'),
-    confirmation: {
-      title: t('deleteTitle', { name: savedSchedule.name }),
+  const deleteAction =
+    savedSchedule &&
+    buildDeleteAction({
+      label: t('delete'),
+      recordName: savedSchedule.name,
       message: t('deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-    },
-    onConfirm: () => handleDelete(savedSchedule.id),
-  };
+      deleteRecord: () => deleteSchedule.mutateAsync({ params: { bellScheduleId: savedSchedule.id } }),
+    });
 
   return (
-    <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={destructiveAction}>
+    <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={deleteAction}>
       <TextField control={form.control} name="name" label={t('name')} placeholder={t('namePlaceholder')} />
       <PeriodList control={form.control} periodArray={periodArray} />
       {savedSchedule && renames.length > 0 && (

@@ -9,7 +9,6 @@ import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/feedback/showToast';
 import { useConfirm } from '../../components/feedback/useConfirm';
 import { ChipSelectField } from '../../components/forms/ChipSelectField';
 import { DateField } from '../../components/forms/DateField';
@@ -21,7 +20,7 @@ import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAdapters } from '../../providers/AdaptersProvider';
-import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { ClosureDeliveryNotice } from './ClosureDeliveryNotice';
 import { DelayFields } from './DelayFields';
 import { RotationShiftField } from './RotationShiftField';
@@ -39,7 +38,7 @@ export function ClosureForm({ calendar }: { calendar: AdminCalendar }): ReactEle
   const { t } = useTranslation('adminCalendar');
   const { formatLongDate } = useFormatters();
   const { clock } = useAdapters();
-  const navigation = useAdminNavigation();
+  const closeWithToast = useCloseWithToast();
   const confirmAction = useConfirm();
   const closeOrDelay = useApiMutation(calendarEndpoints.closeOrDelaySchool);
   const [initialDate] = useState(() =>
@@ -65,8 +64,7 @@ export function ClosureForm({ calendar }: { calendar: AdminCalendar }): ReactEle
     if (!isConfirmed) return false;
     const expectedDays = filterDaysByRange(calendar.calendarDays, { startsOn: date, endsOn: date });
     await closeOrDelay.mutateAsync({ body: { ...closure, expectedDays } });
-    showToast(t('closure.done'));
-    navigation.goBack();
+    closeWithToast(t('closure.done'));
     return true;
   }
 

@@ -4,53 +4,45 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
-import { showToast } from '../../components/feedback/showToast';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
+import { useDeleteAction } from '../../components/forms/useDeleteAction';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import type { AdminScreenProps } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 
-export function EditDayTypeScreen({ navigation, route }: AdminScreenProps<'EditDayType'>): ReactElement {
+export function EditDayTypeScreen({ route }: AdminScreenProps<'EditDayType'>): ReactElement {
   const { t } = useTranslation(['adminCalendar', 'common']);
+  const closeWithToast = useCloseWithToast();
   const savedName = route.params?.dayType;
   const { defaultDayType } = useActiveSchool().schoolData.school;
   const createDayType = useApiMutation(calendarEndpoints.createDayType);
   const updateDayType = useApiMutation(calendarEndpoints.updateDayType);
   const deleteDayType = useApiMutation(calendarEndpoints.deleteDayType);
+  const buildDeleteAction = useDeleteAction();
   const form = useZodForm(dayTypeInputSchema, { name: savedName ?? '', isDefault: false });
 
   async function handleSubmit(body: DayTypeInput): Promise<void> {
     if (savedName) await updateDayType.mutateAsync({ query: { dayType: savedName }, body });
     else await createDayType.mutateAsync({ body });
-    showToast(t('common:saved'));
-    navigation.goBack();
+    closeWithToast(t('common:saved'));
   }
 
-  async function handleDelete(dayType: string): Promise<void> {
-    await deleteDayType.mutateAsync({ query: { dayType } });
-    showToast(t('common:deleted'));
-    navigation.goBack();
-  }
-
-  const destructiveAction =
-    savedName === undefined
-      ? undefined
-      : {
-          label: t('dayTypes.delete'),
-          confirmation: {
-            title: t('deleteTitle', { name: savedName }),
-            message: t('dayTypes.deleteMessage'),
-            confirmLabel: t('common:actions.delete'),
-          },
-          onConfirm: () => handleDelete(savedName),
-        };
+  const deleteAction = savedName
+    ? buildDeleteAction({
+        label: t('dayTypes.delete'),
+        recordName: savedName,
+        message: t('dayTypes.deleteMessage'),
+        deleteRecord: () => deleteDayType.mutateAsync({ query: { dayType: savedName } }),
+      })
+    : undefined;
 
   return (
-    <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={destructiveAction}>
+    <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={deleteAction}>
       <ScreenHeader title={t(savedName ? 'dayTypes.editTitle' : 'dayTypes.newTitle')} />
       <TextField
         control={form.control}

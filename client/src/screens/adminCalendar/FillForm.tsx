@@ -6,7 +6,6 @@ import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/feedback/showToast';
 import { DateField } from '../../components/forms/DateField';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -17,7 +16,7 @@ import { ListSection } from '../../components/lists/ListSection';
 import { Text } from '../../components/text/Text';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
-import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { FillPreview } from './FillPreview';
 import { PatternFields } from './PatternFields';
 
@@ -29,7 +28,7 @@ interface FillFormProps {
 
 export function FillForm({ calendar, dayTypes }: FillFormProps): ReactElement {
   const { t } = useTranslation('adminCalendar');
-  const navigation = useAdminNavigation();
+  const closeWithToast = useCloseWithToast();
   const today = useSchoolToday();
   const fillCalendar = useApiMutation(calendarEndpoints.fillCalendar);
   const [initialFill] = useState(() => suggestFill(calendar, 'rotation', today));
@@ -48,8 +47,7 @@ export function FillForm({ calendar, dayTypes }: FillFormProps): ReactElement {
     await fillCalendar.mutateAsync({
       body: { ...fill, expectedDays: filterDaysByRange(calendar.calendarDays, fill) },
     });
-    showToast(t('fill.done'));
-    navigation.goBack();
+    closeWithToast(t('fill.done'));
   }
 
   return (

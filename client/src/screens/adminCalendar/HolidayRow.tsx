@@ -3,21 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/feedback/showToast';
-import { useConfirm } from '../../components/feedback/useConfirm';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowActionButton } from '../../components/lists/RowActionButton';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
-import { useApiMutation } from '../../hooks/useApiMutation';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useAdminNavigation } from '../../routes/navigation';
 
 export function HolidayRow({ holiday }: { holiday: FeedHoliday }): ReactElement {
   const { t } = useTranslation(['adminCalendar', 'common']);
   const { formatDayNote, formatFullDate } = useFormatters();
   const navigation = useAdminNavigation();
-  const confirmAction = useConfirm();
-  const editDays = useApiMutation(calendarEndpoints.editCalendarDays);
-  const clearDays = useApiMutation(calendarEndpoints.clearCalendarDays);
+  const editDays = useConfirmedMutation(calendarEndpoints.editCalendarDays);
+  const clearDays = useConfirmedMutation(calendarEndpoints.clearCalendarDays);
   const { date, calendarDay } = holiday;
   const name = formatDayNote(holiday.name);
   const action = calendarDay.noSchool ? 'reopen' : 'close';
@@ -25,12 +23,13 @@ export function HolidayRow({ holiday }: { holiday: FeedHoliday }): ReactElement 
 
   async function toggleHoliday(): Promise<void> {
     const message = t(`holidays.${action}.message`, { date: formatFullDate(date) });
-    if (!(await confirmAction({ title: name, message, confirmLabel: actionLabel, isDestructive: false })))
-      return;
+    const confirmation = { title: name, message, confirmLabel: actionLabel, isDestructive: false };
     const body = { startsOn: date, endsOn: date, expectedDays: [calendarDay] };
-    if (action === 'reopen') await editDays.mutateAsync({ body: { ...body, noSchool: false } });
-    else await clearDays.mutateAsync({ body });
-    showToast(t('common:saved'));
+    const isSaved =
+      action === 'reopen'
+        ? await editDays({ body: { ...body, noSchool: false } }, confirmation)
+        : await clearDays({ body }, confirmation);
+    if (isSaved) showToast(t('common:saved'));
   }
 
   return (

@@ -5,21 +5,22 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
-import { showToast } from '../../components/feedback/showToast';
 import { DateField } from '../../components/forms/DateField';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
+import { useDeleteAction } from '../../components/forms/useDeleteAction';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 
 export function TermForm({ term }: { term?: AdminTerm }): ReactElement {
   const { t } = useTranslation(['adminCalendar', 'common']);
-  const navigation = useAdminNavigation();
+  const closeWithToast = useCloseWithToast();
   const createTerm = useApiMutation(calendarEndpoints.createTerm);
   const updateTerm = useApiMutation(calendarEndpoints.updateTerm);
   const deleteTerm = useApiMutation(calendarEndpoints.deleteTerm);
+  const buildDeleteAction = useDeleteAction();
   const form = useZodForm(termInputSchema, term ?? { name: '', startsOn: '', endsOn: '' });
   const { control } = form;
   const [startsOn, endsOn] = useWatch({ control, name: ['startsOn', 'endsOn'] });
@@ -34,28 +35,20 @@ export function TermForm({ term }: { term?: AdminTerm }): ReactElement {
     } else {
       await createTerm.mutateAsync({ body: input });
     }
-    showToast(t('common:saved'));
-    navigation.goBack();
+    closeWithToast(t('common:saved'));
   }
 
-  async function handleDelete(termId: string): Promise<void> {
-    await deleteTerm.mutateAsync({ params: { termId } });
-    showToast(t('common:deleted'));
-    navigation.goBack();
-  }
-
-  const destructiveAction = term && {
-    label: t('terms.delete'),
-    confirmation: {
-      title: t('deleteTitle', { name: term.name }),
+  const deleteAction =
+    term &&
+    buildDeleteAction({
+      label: t('terms.delete'),
+      recordName: term.name,
       message: t('terms.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-    },
-    onConfirm: () => handleDelete(term.id),
-  };
+      deleteRecord: () => deleteTerm.mutateAsync({ params: { termId: term.id } }),
+    });
 
   return (
-    <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={destructiveAction}>
+    <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={deleteAction}>
       <TextField control={control} name="name" label={t('name')} placeholder={t('terms.namePlaceholder')} />
       <FieldRow>
         <DateField control={control} name="startsOn" label={t('firstDay')} />

@@ -4,11 +4,10 @@ import { filterDaysByRange } from '@bellpack/domain/calendar/openDays';
 import type { DateRange } from '@bellpack/domain/time/calendarDate';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/feedback/showToast';
 import type { DestructiveAction } from '../../components/forms/FormScreen';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 
 interface DayActions {
   saveEdit: (edit: DayEdit) => Promise<void>;
@@ -20,7 +19,7 @@ interface DayActions {
 export function useDayActions(calendar: AdminCalendar): DayActions {
   const { t } = useTranslation(['adminCalendar', 'common']);
   const { formatDateRange } = useFormatters();
-  const navigation = useAdminNavigation();
+  const closeWithToast = useCloseWithToast();
   const editDays = useApiMutation(calendarEndpoints.editCalendarDays);
   const clearDays = useApiMutation(calendarEndpoints.clearCalendarDays);
 
@@ -28,16 +27,14 @@ export function useDayActions(calendar: AdminCalendar): DayActions {
     await editDays.mutateAsync({
       body: { ...edit, expectedDays: filterDaysByRange(calendar.calendarDays, edit) },
     });
-    showToast(t('common:saved'));
-    navigation.goBack();
+    closeWithToast(t('common:saved'));
   }
 
   async function resetRange(range: DateRange): Promise<void> {
     await clearDays.mutateAsync({
       body: { ...range, expectedDays: filterDaysByRange(calendar.calendarDays, range) },
     });
-    showToast(t('days.resetDone'));
-    navigation.goBack();
+    closeWithToast(t('days.resetDone'));
   }
 
   function buildResetAction(range: DateRange): DestructiveAction {

@@ -11,8 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/buttons/Button';
-import { showToast } from '../../components/feedback/showToast';
 import { SubmitButton } from '../../components/forms/SubmitButton';
+import { useBackNavigationLock } from '../../components/forms/useBackNavigationLock';
 import { useDiscardConfirmation } from '../../components/forms/useDiscardConfirmation';
 import { useFormSubmit } from '../../components/forms/useFormSubmit';
 import { useZodForm } from '../../components/forms/useZodForm';
@@ -23,7 +23,7 @@ import { PagedList } from '../../components/lists/PagedList';
 import { Text } from '../../components/text/Text';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { CourseFixFields } from './CourseFixFields';
 import { NoProblemsState } from './NoProblemsState';
 import { useCourseFormatters } from './useCourseFormatters';
@@ -50,7 +50,7 @@ function buildDefaultValues({ kind, label, courseIds }: CourseProblemGroup): Cou
 export function CourseFixForm({ group, options }: CourseFixFormProps): ReactElement {
   const { t } = useTranslation('adminCourses');
   const { formatTitle, formatSummary, formatProblem } = useCourseFormatters();
-  const navigation = useAdminNavigation();
+  const closeWithToast = useCloseWithToast();
   const bottomInset = useBottomInset();
   const [search, setSearch] = useState('');
   const query = usePagedQuery(courseEndpoints.listCourses, {
@@ -63,11 +63,11 @@ export function CourseFixForm({ group, options }: CourseFixFormProps): ReactElem
   const selectedIds = useWatch({ control: form.control, name: 'courseIds' });
 
   useDiscardConfirmation(isDirty, submission.isActionRunning);
+  useBackNavigationLock(submission.isSubmitting);
 
   async function handleSubmit(body: CourseFixInput): Promise<void> {
     await fixCourses.mutateAsync({ body });
-    showToast(t('problems.fixed', { count: body.courseIds.length }));
-    navigation.goBack();
+    closeWithToast(t('problems.fixed', { count: body.courseIds.length }));
   }
 
   function setSelectedIds(courseIds: string[]): void {

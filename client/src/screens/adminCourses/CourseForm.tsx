@@ -14,16 +14,15 @@ import { FieldRow } from '../../components/forms/FieldRow';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { MultiSelectField } from '../../components/forms/MultiSelectField';
 import { TextField } from '../../components/forms/TextField';
+import { useDeleteAction } from '../../components/forms/useDeleteAction';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { BLANK_MEETING, MeetingsSection } from './MeetingsSection';
 import { RosterEntriesField } from './RosterEntriesField';
-
-/** The edit screen and the course's own screen under it. */
-const COURSE_SCREEN_COUNT = 2;
 
 interface CourseFormProps {
   options: CourseOptions;
@@ -48,9 +47,11 @@ export function CourseForm({ options, course }: CourseFormProps): ReactElement {
   const { t } = useTranslation(['adminCourses', 'common']);
   const { formatDateRange } = useFormatters();
   const navigation = useAdminNavigation();
+  const closeWithToast = useCloseWithToast();
   const createCourse = useApiMutation(courseEndpoints.createCourse);
   const updateCourse = useApiMutation(courseEndpoints.updateCourse);
   const deleteCourse = useApiMutation(courseEndpoints.deleteCourse);
+  const buildDeleteAction = useDeleteAction();
   const form = useZodForm(courseInputSchema, buildDefaultValues({ options, course }));
   const { control } = form;
 
@@ -60,29 +61,23 @@ export function CourseForm({ options, course }: CourseFormProps): ReactElement {
         params: { courseId: course.id },
         body: { ...input, version: course.version },
       });
-      navigation.goBack();
+      closeWithToast(t('common:saved'));
     } else {
       const { id } = await createCourse.mutateAsync({ body: input });
+      showToast(t('common:saved'));
       navigation.replace('AdminCourse', { courseId: id });
     }
-    showToast(t('common:saved'));
   }
 
-  async function handleDelete(courseId: string): Promise<void> {
-    await deleteCourse.mutateAsync({ params: { courseId } });
-    showToast(t('common:deleted'));
-    navigation.pop(COURSE_SCREEN_COUNT);
-  }
-
-  const deleteAction = course && {
-    label: t('form.delete'),
-    confirmation: {
-      title: t('form.deleteTitle', { title: course.title }),
+  const deleteAction =
+    course &&
+    buildDeleteAction({
+      label: t('form.delete'),
+      recordName: course.title,
       message: t('form.deleteMessage', { count: course.enrollmentCount }),
-      confirmLabel: t('common:actions.delete'),
-    },
-    onConfirm: () => handleDelete(course.id),
-  };
+      deleteRecord: () => deleteCourse.mutateAsync({ params: { courseId: course.id } }),
+      closedScreenCount: 2,
+    });
 
   return (
     <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={deleteAction}>

@@ -6,27 +6,24 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/feedback/showToast';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import type { AdminScreenProps } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { RosterEntriesField } from './RosterEntriesField';
 
-export function EnrollStudentsScreen({
-  navigation,
-  route,
-}: AdminScreenProps<'EnrollStudents'>): ReactElement {
+export function EnrollStudentsScreen({ route }: AdminScreenProps<'EnrollStudents'>): ReactElement {
   const { t } = useTranslation('adminCourses');
+  const closeWithToast = useCloseWithToast();
   const { courseId } = route.params;
   const addEnrollments = useApiMutation(enrollmentEndpoints.addEnrollments);
   const form = useZodForm(enrollmentInputSchema, { rosterEntryIds: [], startsOn: null, endsOn: null });
 
   async function handleSubmit(body: EnrollmentInput): Promise<void> {
     await addEnrollments.mutateAsync({ params: { courseId }, body });
-    showToast(t('enrollment.added', { count: body.rosterEntryIds.length }));
-    navigation.goBack();
+    closeWithToast(t('enrollment.added', { count: body.rosterEntryIds.length }));
   }
 
   return (

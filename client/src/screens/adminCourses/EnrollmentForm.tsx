@@ -8,7 +8,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/feedback/showToast';
-import { useConfirm } from '../../components/feedback/useConfirm';
 import { DateField } from '../../components/forms/DateField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { useFormSubmit } from '../../components/forms/useFormSubmit';
@@ -16,6 +15,7 @@ import { useZodForm } from '../../components/forms/useZodForm';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useAdminNavigation } from '../../routes/navigation';
 
 interface EnrollmentFormProps {
@@ -28,9 +28,8 @@ interface EnrollmentFormProps {
 export function EnrollmentForm({ courseId, enrollment, onClose }: EnrollmentFormProps): ReactElement {
   const { t } = useTranslation(['adminCourses', 'common']);
   const navigation = useAdminNavigation();
-  const confirmAction = useConfirm();
   const updateEnrollment = useApiMutation(enrollmentEndpoints.updateEnrollment);
-  const removeEnrollment = useApiMutation(enrollmentEndpoints.removeEnrollment);
+  const removeEnrollment = useConfirmedMutation(enrollmentEndpoints.removeEnrollment);
   const { rosterEntryId, name, startsOn, endsOn } = enrollment;
   const params = { courseId, rosterEntryId };
   const form = useZodForm(enrollmentDatesSchema, { startsOn, endsOn });
@@ -43,8 +42,8 @@ export function EnrollmentForm({ courseId, enrollment, onClose }: EnrollmentForm
   }
 
   async function handleRemove(): Promise<void> {
-    if (!(await confirmAction(t('enrollment.removeConfirmation', { name, returnObjects: true })))) return;
-    await removeEnrollment.mutateAsync({ params });
+    const confirmation = t('enrollment.removeConfirmation', { name, returnObjects: true });
+    if (!(await removeEnrollment({ params }, confirmation))) return;
     showToast(t('enrollment.removed'));
     onClose();
   }

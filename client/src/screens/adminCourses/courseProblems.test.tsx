@@ -16,8 +16,9 @@ beforeEach(async () => {
 });
 
 async function launchCoursesTab() {
-  await launchAppAs(school.admin);
+  const phone = await launchAppAs(school.admin);
   await openScreen('Admin', { screen: 'AdminConsole', params: { tab: 'courses' } });
+  return phone;
 }
 
 async function createCourse(title: string, periodLabel?: string) {
@@ -115,4 +116,18 @@ it('sets the period group of only the selected courses', async () => {
   await screen.findByText('1 course');
   expect((await findCourse('Choir'))?.periodGroup).toBe('Grade 7');
   expect((await findCourse('Band'))?.periodGroup).toBeNull();
+});
+
+it('disables the back button while a fix is being saved', async () => {
+  await createCourse('Band');
+  const phone = await launchCoursesTab();
+  await pressControl('Needs attention, 1');
+  await pressControl(/^No period yet/);
+  await pickOption('Period', /^Period 7/);
+  await pressControl('Select all');
+  phone.network.mode = 'hanging';
+
+  await pressControl('Set period');
+
+  expect(await screen.findByRole('button', { name: 'Back', disabled: true })).toBeOnTheScreen();
 });

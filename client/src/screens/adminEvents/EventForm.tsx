@@ -5,23 +5,22 @@ import {
   type EventInput,
   eventInputSchema,
 } from '@bellpack/domain/events/eventInput';
-import type { SchoolEvent } from '@bellpack/domain/models/event';
 import { roleSchema } from '@bellpack/domain/models/membership';
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
-import { showToast } from '../../components/feedback/showToast';
-import { type DestructiveAction, FormScreen } from '../../components/forms/FormScreen';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { RolesField } from '../../components/forms/RolesField';
 import { TextField } from '../../components/forms/TextField';
+import { useDeleteAction } from '../../components/forms/useDeleteAction';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
-import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { EventTimingFields } from './EventTimingFields';
 
 function buildBlankEvent(date: CalendarDate): EventInput {
@@ -40,12 +39,13 @@ function buildBlankEvent(date: CalendarDate): EventInput {
 /** Creates an event if `record` is omitted. */
 export function EventForm({ record }: { record?: AdminEvent }): ReactElement {
   const { t } = useTranslation(['adminEvents', 'common']);
-  const navigation = useAdminNavigation();
+  const closeWithToast = useCloseWithToast();
   const { timezone } = useActiveSchool().schoolData.school;
   const today = useSchoolToday();
   const createEvent = useApiMutation(eventEndpoints.createEvent);
   const updateEvent = useApiMutation(eventEndpoints.updateEvent);
   const deleteEvent = useApiMutation(eventEndpoints.deleteEvent);
+  const buildDeleteAction = useDeleteAction();
   const form = useZodForm(
     eventInputSchema,
     record ? convertEventToInput(record.event, timezone) : buildBlankEvent(today),
@@ -61,32 +61,20 @@ export function EventForm({ record }: { record?: AdminEvent }): ReactElement {
     } else {
       await createEvent.mutateAsync({ body: input });
     }
-    showToast(t('common:saved'));
-    navigation.goBack();
+    closeWithToast(t('common:saved'));
   }
 
-  function buildDeleteAction({ id, title }: SchoolEvent): DestructiveAction {
-    return {
+  const deleteAction =
+    record &&
+    buildDeleteAction({
       label: t('form.delete'),
-      confirmation: {
-        title: t('form.deleteTitle', { title }),
-        message: t('form.deleteMessage'),
-        confirmLabel: t('common:actions.delete'),
-      },
-      async onConfirm() {
-        await deleteEvent.mutateAsync({ params: { eventId: id } });
-        showToast(t('common:deleted'));
-        navigation.goBack();
-      },
-    };
-  }
+      recordName: record.event.title,
+      message: t('form.deleteMessage'),
+      deleteRecord: () => deleteEvent.mutateAsync({ params: { eventId: record.event.id } }),
+    });
 
   return (
-    <FormScreen
-      form={form}
-      onSubmit={handleSubmit}
-      destructiveAction={record && buildDeleteAction(record.event)}
-    >
+    <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={deleteAction}>
       <ScreenHeader title={t(record ? 'form.editTitle' : 'form.newTitle')} />
       {record?.isImported && <Banner message={t('form.imported')} />}
       <TextField control={control} name="title" label={t('form.title')} returnKeyType="next" />

@@ -9,7 +9,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
-import { showToast } from '../../components/feedback/showToast';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
@@ -17,7 +16,7 @@ import { useZodForm } from '../../components/forms/useZodForm';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
-import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { RecordHeading } from '../adminRoster/RecordHeading';
 import { useRosterDetails } from '../adminRoster/useRosterDetails';
 import { CARD_ACTIONS } from './cardActions';
@@ -25,7 +24,7 @@ import { useSuggestedValidThrough } from './useSuggestedValidThrough';
 
 export function IdCardForm({ holder }: { holder: Cardholder }): ReactElement {
   const { t } = useTranslation('adminIdCards');
-  const navigation = useAdminNavigation();
+  const closeWithToast = useCloseWithToast();
   const formatDetails = useRosterDetails();
   const today = useSchoolToday();
   const suggestedValidThrough = useSuggestedValidThrough();
@@ -45,8 +44,7 @@ export function IdCardForm({ holder }: { holder: Cardholder }): ReactElement {
     const params = { rosterEntryId };
     if (card) await saveCard.mutateAsync({ params, body: { ...input, version: card.version } });
     else await issueCard.mutateAsync({ params, body: input });
-    showToast(t(`${action}.success`));
-    navigation.goBack();
+    closeWithToast(t(`${action}.success`));
   }
 
   return (

@@ -14,11 +14,12 @@ import { SwitchField } from '../../components/forms/SwitchField';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import type { AdminScreenProps } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { useSuggestedValidThrough } from './useSuggestedValidThrough';
 
-export function IssueAllIdCardsScreen({ navigation }: AdminScreenProps<'IssueAllIdCards'>): ReactElement {
+export function IssueAllIdCardsScreen(): ReactElement {
   const { t } = useTranslation(['adminIdCards', 'common']);
+  const closeWithToast = useCloseWithToast();
   const { formatFullDate } = useFormatters();
   const confirmAction = useConfirm();
   const previewIssue = useApiMutation(idCardEndpoints.previewBulkIssue, { shouldRefreshData: false });
@@ -46,8 +47,9 @@ export function IssueAllIdCardsScreen({ navigation }: AdminScreenProps<'IssueAll
     if (!(await confirmAction({ ...confirmation, isDestructive: false }))) return false;
 
     const result = await issueCards.mutateAsync({ body });
-    showToast(t('issueAll.success', { count: result.issuedCount + result.renewedCount }));
-    if (preview.duplicateCount === 0) navigation.goBack();
+    const message = t('issueAll.success', { count: result.issuedCount + result.renewedCount });
+    if (preview.duplicateCount > 0) showToast(message);
+    else closeWithToast(message);
     return true;
   }
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/buttons/IconButton';
 import { showToast } from '../../components/feedback/showToast';
-import { useConfirm } from '../../components/feedback/useConfirm';
 import { ListRow } from '../../components/lists/ListRow';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useAdapters } from '../../providers/AdaptersProvider';
 
 const MAX_UPLOAD_DIMENSION = 1200;
@@ -14,9 +14,8 @@ const MAX_UPLOAD_DIMENSION = 1200;
 export function PhotoRow({ holder }: { holder: Cardholder }): ReactElement {
   const { t } = useTranslation('adminIdCards');
   const { imagePicker } = useAdapters();
-  const confirmAction = useConfirm();
   const setPhoto = useApiMutation(idCardEndpoints.setIdPhoto);
-  const deletePhoto = useApiMutation(idCardEndpoints.deleteIdPhoto);
+  const deletePhoto = useConfirmedMutation(idCardEndpoints.deleteIdPhoto);
   const { rosterEntryId, name } = holder;
   const hasPhoto = holder.photoUrl !== null;
 
@@ -28,8 +27,8 @@ export function PhotoRow({ holder }: { holder: Cardholder }): ReactElement {
   }
 
   async function removePhoto(): Promise<void> {
-    if (!(await confirmAction(t('photo.removeConfirmation', { name, returnObjects: true })))) return;
-    await deletePhoto.mutateAsync({ params: { rosterEntryId } });
+    const confirmation = t('photo.removeConfirmation', { name, returnObjects: true });
+    await deletePhoto({ params: { rosterEntryId } }, confirmation);
   }
 
   return (

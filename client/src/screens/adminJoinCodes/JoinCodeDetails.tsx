@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { showToast } from '../../components/feedback/showToast';
-import { useConfirm } from '../../components/feedback/useConfirm';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
-import { useApiMutation } from '../../hooks/useApiMutation';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useAdapters } from '../../providers/AdaptersProvider';
-import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { CodeCard } from './CodeCard';
 
 export function JoinCodeDetails({ joinCode }: { joinCode: JoinCode }): ReactElement {
@@ -21,10 +20,9 @@ export function JoinCodeDetails({ joinCode }: { joinCode: JoinCode }): ReactElem
   const { formatFullDate, formatRole } = useFormatters();
   const { sharing } = useAdapters();
   const { schoolName } = useActiveMembership();
-  const navigation = useAdminNavigation();
-  const confirmAction = useConfirm();
-  const revokeJoinCode = useApiMutation(joinCodeEndpoints.revokeJoinCode);
-  const deleteJoinCode = useApiMutation(joinCodeEndpoints.deleteJoinCode);
+  const closeWithToast = useCloseWithToast();
+  const revokeJoinCode = useConfirmedMutation(joinCodeEndpoints.revokeJoinCode);
+  const deleteJoinCode = useConfirmedMutation(joinCodeEndpoints.deleteJoinCode);
   const { code, role, status, uses, maxUses } = joinCode;
   const request = { params: { joinCodeId: joinCode.id } };
   const link = buildJoinLink({ code, role });
@@ -34,16 +32,13 @@ export function JoinCodeDetails({ joinCode }: { joinCode: JoinCode }): ReactElem
   }
 
   async function handleRevoke(): Promise<void> {
-    if (!(await confirmAction(t('revokeConfirmation', { code, returnObjects: true })))) return;
-    await revokeJoinCode.mutateAsync(request);
-    showToast(t('revoked'));
+    const confirmation = t('revokeConfirmation', { code, returnObjects: true });
+    if (await revokeJoinCode(request, confirmation)) showToast(t('revoked'));
   }
 
   async function handleDelete(): Promise<void> {
-    if (!(await confirmAction(t('deleteConfirmation', { code, returnObjects: true })))) return;
-    await deleteJoinCode.mutateAsync(request);
-    showToast(t('common:deleted'));
-    navigation.goBack();
+    const confirmation = t('deleteConfirmation', { code, returnObjects: true });
+    if (await deleteJoinCode(request, confirmation)) closeWithToast(t('common:deleted'));
   }
 
   return (

@@ -9,7 +9,6 @@ import { addCalendarDays } from '@bellpack/domain/time/calendarDate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/feedback/showToast';
 import { ChipSelectField } from '../../components/forms/ChipSelectField';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -19,6 +18,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
 import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { CodeCard } from './CodeCard';
 
 const DEFAULT_LIFETIME_DAYS = 30;
@@ -32,6 +32,7 @@ interface JoinCodeFormProps {
 export function JoinCodeForm({ joinCode }: JoinCodeFormProps): ReactElement {
   const { t } = useTranslation(['adminJoinCodes', 'common']);
   const navigation = useAdminNavigation();
+  const closeWithToast = useCloseWithToast();
   const today = useSchoolToday();
   const createJoinCode = useApiMutation(joinCodeEndpoints.createJoinCode);
   const updateJoinCode = useApiMutation(joinCodeEndpoints.updateJoinCode);
@@ -54,8 +55,7 @@ export function JoinCodeForm({ joinCode }: JoinCodeFormProps): ReactElement {
         params: { joinCodeId: joinCode.id },
         body: { ...limits, version: joinCode.version },
       });
-      showToast(t('common:saved'));
-      navigation.goBack();
+      closeWithToast(t('common:saved'));
     } else {
       const { id } = await createJoinCode.mutateAsync({ body: { role, ...limits } });
       navigation.replace('JoinCode', { joinCodeId: id });

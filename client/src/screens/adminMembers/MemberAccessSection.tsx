@@ -3,20 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/feedback/showToast';
-import { useConfirm } from '../../components/feedback/useConfirm';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
-import { useApiMutation } from '../../hooks/useApiMutation';
-import { useAdminNavigation } from '../../routes/navigation';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 
 export function MemberAccessSection({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation('adminMembers');
-  const navigation = useAdminNavigation();
-  const confirmAction = useConfirm();
-  const promoteMember = useApiMutation(memberEndpoints.promoteMember);
-  const demoteMember = useApiMutation(memberEndpoints.demoteMember);
-  const removeMember = useApiMutation(memberEndpoints.removeMember);
+  const closeWithToast = useCloseWithToast();
+  const promoteMember = useConfirmedMutation(memberEndpoints.promoteMember);
+  const demoteMember = useConfirmedMutation(memberEndpoints.demoteMember);
+  const removeMember = useConfirmedMutation(memberEndpoints.removeMember);
   const isOwnMembership = useActiveMembership().id === member.id;
   const { name, email, roles } = member;
   const request = { params: { membershipId: member.id } };
@@ -25,26 +23,23 @@ export function MemberAccessSection({ member }: { member: Member }): ReactElemen
 
   async function handlePromote(): Promise<void> {
     const confirmation = t('promoteConfirmation', { name, email, returnObjects: true });
-    if (!(await confirmAction({ ...confirmation, isDestructive: false }))) return;
-    await promoteMember.mutateAsync(request);
-    showToast(t('promoted', { name }));
+    const isPromoted = await promoteMember(request, { ...confirmation, isDestructive: false });
+    if (isPromoted) showToast(t('promoted', { name }));
   }
 
   async function handleDemote(): Promise<void> {
     const hasOtherRole = roles.length > 1;
     const confirmation = t('demoteConfirmation', { name, returnObjects: true });
     const message = hasOtherRole ? confirmation.message : t('demoteOnlyRoleMessage');
-    if (!(await confirmAction({ ...confirmation, message }))) return;
-    await demoteMember.mutateAsync(request);
-    showToast(t('demoted'));
+    if (!(await demoteMember(request, { ...confirmation, message }))) return;
     // When the user demotes themselves, the sync has already closed the admin console.
-    if (!hasOtherRole && !isOwnMembership) navigation.goBack();
+    if (hasOtherRole || isOwnMembership) showToast(t('demoted'));
+    else closeWithToast(t('demoted'));
   }
 
   async function handleRemove(): Promise<void> {
-    if (!(await confirmAction(t('removeConfirmation', { name, returnObjects: true })))) return;
-    await removeMember.mutateAsync(request);
-    showToast(t('removed'));
+    const confirmation = t('removeConfirmation', { name, returnObjects: true });
+    if (await removeMember(request, confirmation)) showToast(t('removed'));
   }
 
   return (

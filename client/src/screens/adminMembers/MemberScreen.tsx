@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { showToast } from '../../components/feedback/showToast';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
@@ -12,11 +11,13 @@ import { useFormatters } from '../../formatting/useFormatters';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { RecordHeading } from '../adminRoster/RecordHeading';
 import { MemberAccessSection } from './MemberAccessSection';
 
 export function MemberScreen({ navigation, route }: AdminScreenProps<'Member'>): ReactElement {
   const { t } = useTranslation('adminMembers');
+  const closeWithToast = useCloseWithToast();
   const { formatRoles, formatInstant } = useFormatters();
   const { params } = route;
   const query = useApiQuery(memberEndpoints.getMember, { params });
@@ -24,8 +25,7 @@ export function MemberScreen({ navigation, route }: AdminScreenProps<'Member'>):
 
   async function handleAllowRejoin({ name }: Member): Promise<void> {
     await allowRejoin.mutateAsync({ params });
-    showToast(t('rejoinAllowed', { name }));
-    navigation.goBack();
+    closeWithToast(t('rejoinAllowed', { name }));
   }
 
   function renderMember(member: Member): ReactElement {

@@ -3,25 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/feedback/showToast';
-import { useConfirm } from '../../components/feedback/useConfirm';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
-import { useApiMutation } from '../../hooks/useApiMutation';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useAdminNavigation } from '../../routes/navigation';
 import { IssueCodeRow } from './IssueCodeRow';
 
 export function AccountSection({ entry }: { entry: RosterEntryDetail }): ReactElement | null {
   const { t } = useTranslation('adminRoster');
   const navigation = useAdminNavigation();
-  const confirmAction = useConfirm();
-  const resetClaim = useApiMutation(rosterEndpoints.resetClaim);
+  const resetClaim = useConfirmedMutation(rosterEndpoints.resetClaim);
   const { claimedBy } = entry;
 
   async function handleReset({ id: membershipId, email }: MemberReference): Promise<void> {
     const confirmation = t('account.resetConfirmation', { email, name: entry.name, returnObjects: true });
-    if (!(await confirmAction(confirmation))) return;
-    await resetClaim.mutateAsync({ params: { rosterEntryId: entry.id, membershipId } });
-    showToast(t('account.resetDone'));
+    const request = { params: { rosterEntryId: entry.id, membershipId } };
+    if (await resetClaim(request, confirmation)) showToast(t('account.resetDone'));
   }
 
   if (claimedBy) {

@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/buttons/IconButton';
 import { showToast } from '../../components/feedback/showToast';
-import { useConfirm } from '../../components/feedback/useConfirm';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
-import { useApiMutation } from '../../hooks/useApiMutation';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useAdminNavigation } from '../../routes/navigation';
 import { IssueCodeRow } from './IssueCodeRow';
 
 export function ParentsSection({ entry }: { entry: RosterEntryDetail }): ReactElement | null {
   const { t } = useTranslation('adminRoster');
   const navigation = useAdminNavigation();
-  const confirmAction = useConfirm();
-  const unlinkParent = useApiMutation(rosterEndpoints.unlinkParent);
+  const unlinkParent = useConfirmedMutation(rosterEndpoints.unlinkParent);
 
   async function handleUnlink(parent: MemberReference): Promise<void> {
     const confirmation = t('parents.unlinkConfirmation', {
@@ -23,9 +21,8 @@ export function ParentsSection({ entry }: { entry: RosterEntryDetail }): ReactEl
       studentName: entry.name,
       returnObjects: true,
     });
-    if (!(await confirmAction(confirmation))) return;
-    await unlinkParent.mutateAsync({ params: { rosterEntryId: entry.id, membershipId: parent.id } });
-    showToast(t('parents.unlinked'));
+    const request = { params: { rosterEntryId: entry.id, membershipId: parent.id } };
+    if (await unlinkParent(request, confirmation)) showToast(t('parents.unlinked'));
   }
 
   if (!entry.active && entry.linkedParents.length === 0) return null;

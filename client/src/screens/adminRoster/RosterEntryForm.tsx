@@ -17,6 +17,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 
 const BLANK_ENTRY: RosterEntryInput = { name: '', studentNumber: null, grade: null, email: null };
 
@@ -30,6 +31,7 @@ export function RosterEntryForm({ role, entry }: RosterEntryFormProps): ReactEle
   const { t } = useTranslation(['adminRoster', 'common']);
   const { formatGrade } = useFormatters();
   const navigation = useAdminNavigation();
+  const closeWithToast = useCloseWithToast();
   const createEntry = useApiMutation(rosterEndpoints.createRosterEntry);
   const updateEntry = useApiMutation(rosterEndpoints.updateRosterEntry);
   const form = useZodForm(rosterEntryInputSchema, entry ?? BLANK_ENTRY);
@@ -42,12 +44,12 @@ export function RosterEntryForm({ role, entry }: RosterEntryFormProps): ReactEle
         params: { rosterEntryId: entry.id },
         body: { ...input, version: entry.version },
       });
-      navigation.goBack();
+      closeWithToast(t('common:saved'));
     } else {
       const { id } = await createEntry.mutateAsync({ body: { ...input, role } });
+      showToast(t('common:saved'));
       navigation.replace('RosterEntry', { rosterEntryId: id });
     }
-    showToast(t('common:saved'));
   }
 
   // Autofill is off, because it would offer the admin's own name and address.

@@ -3,26 +3,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/feedback/showToast';
-import { useConfirm } from '../../components/feedback/useConfirm';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useAdminNavigation } from '../../routes/navigation';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 
 export function StatusSection({ entry }: { entry: RosterEntryDetail }): ReactElement {
   const { t } = useTranslation(['adminRoster', 'common']);
-  const navigation = useAdminNavigation();
-  const confirmAction = useConfirm();
-  const deactivateEntry = useApiMutation(rosterEndpoints.deactivateRosterEntry);
+  const closeWithToast = useCloseWithToast();
+  const deactivateEntry = useConfirmedMutation(rosterEndpoints.deactivateRosterEntry);
   const reactivateEntry = useApiMutation(rosterEndpoints.reactivateRosterEntry);
-  const deleteEntry = useApiMutation(rosterEndpoints.deleteRosterEntry);
+  const deleteEntry = useConfirmedMutation(rosterEndpoints.deleteRosterEntry);
   const { name } = entry;
   const request = { params: { rosterEntryId: entry.id } };
 
   async function handleDeactivate(): Promise<void> {
-    if (!(await confirmAction(t('status.deactivateConfirmation', { name, returnObjects: true })))) return;
-    await deactivateEntry.mutateAsync(request);
-    showToast(t('status.deactivated'));
+    const confirmation = t('status.deactivateConfirmation', { name, returnObjects: true });
+    if (await deactivateEntry(request, confirmation)) showToast(t('status.deactivated'));
   }
 
   async function handleReactivate(): Promise<void> {
@@ -31,10 +29,8 @@ export function StatusSection({ entry }: { entry: RosterEntryDetail }): ReactEle
   }
 
   async function handleDelete(): Promise<void> {
-    if (!(await confirmAction(t('status.deleteConfirmation', { name, returnObjects: true })))) return;
-    await deleteEntry.mutateAsync(request);
-    showToast(t('common:deleted'));
-    navigation.goBack();
+    const confirmation = t('status.deleteConfirmation', { name, returnObjects: true });
+    if (await deleteEntry(request, confirmation)) closeWithToast(t('common:deleted'));
   }
 
   return (

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/buttons/IconButton';
 import { showToast } from '../../components/feedback/showToast';
-import { useConfirm } from '../../components/feedback/useConfirm';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useCachedImage } from '../../hooks/useCachedImage';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useAdapters } from '../../providers/AdaptersProvider';
 
 const MAX_UPLOAD_DIMENSION = 512;
@@ -20,9 +20,8 @@ const LOGO_STYLE = { width: 40, height: 40, borderRadius: 8 };
 export function LogoSection(): ReactElement {
   const { t } = useTranslation(['adminSchool', 'common']);
   const { imagePicker } = useAdapters();
-  const confirmAction = useConfirm();
   const setLogo = useApiMutation(schoolEndpoints.setSchoolLogo);
-  const deleteLogo = useApiMutation(schoolEndpoints.deleteSchoolLogo);
+  const deleteLogo = useConfirmedMutation(schoolEndpoints.deleteSchoolLogo);
   const { logoUrl } = useActiveSchool().schoolData.school;
   const logoUri = useCachedImage(logoUrl);
 
@@ -37,12 +36,12 @@ export function LogoSection(): ReactElement {
   }
 
   async function removeLogo(): Promise<void> {
-    const isConfirmed = await confirmAction({
+    const confirmation = {
       title: t('logo.removeTitle'),
       message: t('logo.removeMessage'),
       confirmLabel: t('common:actions.remove'),
-    });
-    if (isConfirmed) await deleteLogo.mutateAsync({});
+    };
+    await deleteLogo({}, confirmation);
   }
 
   return (

@@ -7,7 +7,6 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/feedback/showToast';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
@@ -17,6 +16,7 @@ import { ListSection } from '../../components/lists/ListSection';
 import { Text } from '../../components/text/Text';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAdminNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { HelplineFields } from './HelplineFields';
 import { LogoSection } from './LogoSection';
 import { useTimezoneOptions } from './useTimezoneOptions';
@@ -24,6 +24,7 @@ import { useTimezoneOptions } from './useTimezoneOptions';
 export function SchoolSettingsForm({ settings }: { settings: SchoolSettings }): ReactElement {
   const { t } = useTranslation(['adminSchool', 'common']);
   const navigation = useAdminNavigation();
+  const closeWithToast = useCloseWithToast();
   const updateSettings = useApiMutation(schoolEndpoints.updateSchoolSettings);
   const form = useZodForm(schoolSettingsInputSchema, settings);
   const { control } = form;
@@ -35,8 +36,7 @@ export function SchoolSettingsForm({ settings }: { settings: SchoolSettings }): 
 
   async function handleSubmit(body: SchoolSettingsInput): Promise<void> {
     await updateSettings.mutateAsync({ body });
-    showToast(t('common:saved'));
-    navigation.goBack();
+    closeWithToast(t('common:saved'));
   }
 
   return (

@@ -10,15 +10,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/buttons/IconButton';
-import { showToast } from '../../components/feedback/showToast';
-import { type DestructiveAction, FormScreen } from '../../components/forms/FormScreen';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
+import { useDeleteAction } from '../../components/forms/useDeleteAction';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAppNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { AdvisorField } from './AdvisorField';
 import { CategoryField } from './CategoryField';
 import { ClubMeetingsEditor } from './ClubMeetingsEditor';
@@ -37,10 +38,12 @@ const BLANK_CLUB: ClubInput = {
 export function ClubForm({ club }: { club?: ManagedClub }): ReactElement {
   const { t } = useTranslation(['clubs', 'common']);
   const navigation = useAppNavigation();
+  const closeWithToast = useCloseWithToast();
   const { membership, schoolData } = useActiveSchool();
   const createClub = useApiMutation(clubEndpoints.createClub);
   const updateClub = useApiMutation(clubEndpoints.updateClub);
   const deleteClub = useApiMutation(clubEndpoints.deleteClub);
+  const buildDeleteAction = useDeleteAction();
   const form = useZodForm(clubInputSchema, club ?? BLANK_CLUB);
   const { control } = form;
   const isAdmin = membership.roles.includes('admin');
@@ -56,32 +59,20 @@ export function ClubForm({ club }: { club?: ManagedClub }): ReactElement {
     } else {
       await createClub.mutateAsync({ body: input });
     }
-    showToast(t('common:saved'));
-    navigation.goBack();
+    closeWithToast(t('common:saved'));
   }
 
-  function buildDeleteAction({ id, name }: ManagedClub): DestructiveAction {
-    return {
+  const deleteAction =
+    club &&
+    buildDeleteAction({
       label: t('form.delete'),
-      confirmation: {
-        title: t('form.deleteTitle', { name }),
-        message: t('form.deleteMessage'),
-        confirmLabel: t('common:actions.delete'),
-      },
-      async onConfirm() {
-        await deleteClub.mutateAsync({ params: { clubId: id } });
-        showToast(t('common:deleted'));
-        navigation.goBack();
-      },
-    };
-  }
+      recordName: club.name,
+      message: t('form.deleteMessage'),
+      deleteRecord: () => deleteClub.mutateAsync({ params: { clubId: club.id } }),
+    });
 
   return (
-    <FormScreen
-      form={form}
-      onSubmit={handleSubmit}
-      destructiveAction={club && isAdmin ? buildDeleteAction(club) : undefined}
-    >
+    <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={isAdmin ? deleteAction : undefined}>
       <ScreenHeader title={t(club ? 'form.editTitle' : 'form.newTitle')}>
         {club && (
           <IconButton

@@ -2,20 +2,21 @@ import { type EntryFields, entryFieldsSchema } from '@bellpack/domain/models/sch
 import { listCourseEntries } from '@bellpack/domain/mutations/entryEdit';
 import type { EffectiveEntry } from '@bellpack/domain/schedule/effectiveEntries';
 import type { PeriodChoice } from '@bellpack/domain/schedule/periodChoices';
+import { useNavigationState } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/feedback/showToast';
 import { TimezoneBanner } from '../../components/feedback/TimezoneBanner';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
+import { useDeleteAction } from '../../components/forms/useDeleteAction';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { CheckRow } from '../../components/lists/CheckRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { Text } from '../../components/text/Text';
 import { useEffectiveEntries } from '../../hooks/useEffectiveEntries';
-import { useAppNavigation } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { ColorField } from './ColorField';
 import { DaysFields } from './DaysFields';
 import { buildEntryFormValues } from './entryFormValues';
@@ -35,7 +36,8 @@ interface EntryFormProps {
 
 export function EntryForm({ entry, isNew, periodChoices }: EntryFormProps): ReactElement {
   const { t } = useTranslation(['entries', 'common']);
-  const navigation = useAppNavigation();
+  const previousRouteName = useNavigationState(({ routes }) => routes.at(-2)?.name);
+  const closeWithToast = useCloseWithToast();
   const formatMeeting = useMeetingFormatter();
   const entries = useEffectiveEntries();
   const [courseEntries] = useState(() => listCourseEntries(entries, entry));
@@ -44,6 +46,7 @@ export function EntryForm({ entry, isNew, periodChoices }: EntryFormProps): Reac
     () => (isSingleMeeting ? [entry] : courseEntries),
     [isSingleMeeting, entry, courseEntries],
   );
+  const buildDeleteAction = useDeleteAction();
   const form = useZodForm(entryFieldsSchema, buildEntryFormValues(entry, periodChoices));
   const { control } = form;
   const overlaps = useEntryOverlaps(control, entry, targets);
@@ -53,28 +56,18 @@ export function EntryForm({ entry, isNew, periodChoices }: EntryFormProps): Reac
   async function handleSubmit(fields: EntryFields): Promise<void> {
     await (isNew ? createEntry(fields) : updateTargets(fields));
     const titles = overlaps.map(({ occurrence }) => occurrence.entry.title).join(', ');
-    showToast(titles ? t('overlap.saved', { titles }) : t('common:saved'));
-    navigation.goBack();
+    closeWithToast(titles ? t('overlap.saved', { titles }) : t('common:saved'));
   }
 
-  async function handleDelete(): Promise<void> {
-    await deleteTargets();
-    showToast(t('common:deleted'));
-    // The deleted entry's Class Detail closes too.
-    navigation.pop(navigation.getState().routes.at(-2)?.name === 'ClassDetail' ? 2 : 1);
-  }
-
-  const deleteAction = {
+  const deleteAction = buildDeleteAction({
     label: t('delete.action'),
-    confirmation: {
-      title: t('delete.title', { title: entry.title }),
-      message: isGenerated
-        ? t('delete.generatedMessage', { meetings: targets.map(formatMeeting).join('; ') })
-        : t('delete.personalMessage'),
-      confirmLabel: t('common:actions.delete'),
-    },
-    onConfirm: handleDelete,
-  };
+    recordName: entry.title,
+    message: isGenerated
+      ? t('delete.generatedMessage', { meetings: targets.map(formatMeeting).join('; ') })
+      : t('delete.personalMessage'),
+    deleteRecord: deleteTargets,
+    closedScreenCount: previousRouteName === 'ClassDetail' ? 2 : 1,
+  });
 
   return (
     <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={isNew ? undefined : deleteAction}>

@@ -9,7 +9,6 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/feedback/showToast';
 import { ChipSelectField } from '../../components/forms/ChipSelectField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
@@ -17,11 +16,12 @@ import { useZodForm } from '../../components/forms/useZodForm';
 import { Text } from '../../components/text/Text';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAdapters } from '../../providers/AdaptersProvider';
-import type { AppScreenProps } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { ScreenshotField } from './ScreenshotField';
 
-export function FeedbackScreen({ navigation }: AppScreenProps<'Feedback'>): ReactElement {
+export function FeedbackScreen(): ReactElement {
   const { t } = useTranslation(['feedback', 'common']);
+  const closeWithToast = useCloseWithToast();
   const { appVersion, deviceModel } = useAdapters().deviceInfo;
   const createFeedback = useApiMutation(feedbackEndpoints.createFeedback, { shouldRefreshData: false });
   const form = useZodForm(feedbackInputSchema, {
@@ -37,8 +37,7 @@ export function FeedbackScreen({ navigation }: AppScreenProps<'Feedback'>): Reac
 
   async function handleSubmit(body: FeedbackInput): Promise<void> {
     await createFeedback.mutateAsync({ body });
-    showToast(t('sent'));
-    navigation.goBack();
+    closeWithToast(t('sent'));
   }
 
   return (

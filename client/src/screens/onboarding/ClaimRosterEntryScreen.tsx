@@ -3,21 +3,19 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/feedback/showToast';
 import { FormIntroduction } from '../../components/forms/FormIntroduction';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import type { AppScreenProps } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { ClaimFields } from './ClaimFields';
 import { formatPrefilledCode } from './longCodes';
 
-export function ClaimRosterEntryScreen({
-  route,
-  navigation,
-}: AppScreenProps<'ClaimRosterEntry'>): ReactElement {
+export function ClaimRosterEntryScreen({ route }: AppScreenProps<'ClaimRosterEntry'>): ReactElement {
   const { t } = useTranslation('onboarding');
+  const closeWithToast = useCloseWithToast();
   const claimRosterEntry = useApiMutation(membershipEndpoints.claimRosterEntry);
   const { studentNumber } = useActiveMembership();
   const form = useZodForm(claimInputSchema, {
@@ -27,8 +25,7 @@ export function ClaimRosterEntryScreen({
 
   async function handleSubmit(body: ClaimInput): Promise<void> {
     await claimRosterEntry.mutateAsync({ body });
-    showToast(t('claim.claimed'));
-    navigation.goBack();
+    closeWithToast(t('claim.claimed'));
   }
 
   return (

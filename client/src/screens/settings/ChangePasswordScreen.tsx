@@ -6,24 +6,23 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/feedback/showToast';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { Text } from '../../components/text/Text';
 import { useServices } from '../../providers/ServicesProvider';
-import type { AppScreenProps } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { NewPasswordField } from '../auth/NewPasswordField';
 
-export function ChangePasswordScreen({ navigation }: AppScreenProps<'ChangePassword'>): ReactElement {
+export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
+  const closeWithToast = useCloseWithToast();
   const { api } = useServices();
   const form = useZodForm(passwordChangeInputSchema, { currentPassword: '', newPassword: '' });
 
   async function handleSubmit(body: PasswordChangeInput): Promise<void> {
     await api.callEndpoint(authEndpoints.changePassword, { body });
-    showToast(t('changePassword.done'));
-    navigation.goBack();
+    closeWithToast(t('changePassword.done'));
   }
 
   return (

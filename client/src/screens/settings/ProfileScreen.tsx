@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AvatarHeading } from '../../components/display/AvatarHeading';
-import { showToast } from '../../components/feedback/showToast';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
@@ -13,21 +12,20 @@ import { ListSection } from '../../components/lists/ListSection';
 import { useAccountMutation } from '../../hooks/useAccountMutation';
 import { useUser } from '../../hooks/useUser';
 import type { AppScreenProps } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 
 const displayNameInputSchema = profileInputSchema.pick({ displayName: true });
 
 export function ProfileScreen({ navigation }: AppScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation(['settings', 'auth', 'common', 'onboarding']);
+  const closeWithToast = useCloseWithToast();
   const saveMutation = useAccountMutation();
   const user = useUser();
   const form = useZodForm(displayNameInputSchema, { displayName: user.displayName });
 
   async function handleSubmit({ displayName }: { displayName: string }): Promise<boolean> {
     const isSaved = await saveMutation({ type: 'setDisplayName', displayName });
-    if (isSaved) {
-      showToast(t('common:saved'));
-      navigation.goBack();
-    }
+    if (isSaved) closeWithToast(t('common:saved'));
     return isSaved;
   }
 

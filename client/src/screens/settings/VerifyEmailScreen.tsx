@@ -7,7 +7,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { showToast } from '../../components/feedback/showToast';
 import { FormIntroduction } from '../../components/forms/FormIntroduction';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useZodForm } from '../../components/forms/useZodForm';
@@ -15,11 +14,12 @@ import { Screen } from '../../components/layout/Screen';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useUser } from '../../hooks/useUser';
 import { useServices } from '../../providers/ServicesProvider';
-import type { AppScreenProps } from '../../routes/navigation';
+import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { EmailCodeField } from '../auth/EmailCodeField';
 
-export function VerifyEmailScreen({ navigation }: AppScreenProps<'VerifyEmail'>): ReactElement {
+export function VerifyEmailScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
+  const closeWithToast = useCloseWithToast();
   const { api } = useServices();
   const { email } = useUser();
   const verifyEmail = useApiMutation(authEndpoints.verifyEmail);
@@ -33,8 +33,7 @@ export function VerifyEmailScreen({ navigation }: AppScreenProps<'VerifyEmail'>)
 
   async function handleSubmit(body: EmailVerificationInput): Promise<void> {
     await verifyEmail.mutateAsync({ body });
-    showToast(t('verifyEmail.done'));
-    navigation.goBack();
+    closeWithToast(t('verifyEmail.done'));
   }
 
   if (!isCodeRequested) {
