@@ -1,3 +1,4 @@
+import { formatCount } from './formatCount';
 import type { MessageCatalog } from './messageCatalog';
 
 export const accountMessages = {
@@ -14,12 +15,12 @@ export const accountMessages = {
     en: 'This code is incorrect or has expired. Check it, or ask for a new one.',
     es: 'El código es incorrecto o ya venció. Revísalo o pide uno nuevo.',
   },
-  lastAdminWarning: (schoolNames: string) => ({
-    en: `You are the only admin of ${schoolNames}. Without your account, nobody can manage it until whoever runs Bellpack for the school adds another admin.`,
-    es: `Eres la única persona que administra ${schoolNames}. Sin tu cuenta, nadie podrá hacerlo hasta que quien opera Bellpack para la escuela agregue a otra.`,
+  lastAdminWarning: (schoolNames: string[]) => ({
+    en: `You are the only admin of ${new Intl.ListFormat('en').format(schoolNames)}. Without your account, nobody can manage it until whoever runs Bellpack for the school adds another admin.`,
+    es: `Eres la única persona que administra ${new Intl.ListFormat('es').format(schoolNames)}. Sin tu cuenta, nadie podrá hacerlo hasta que quien opera Bellpack para la escuela agregue a otra.`,
   }),
   rateLimited: (minuteCount: number) => ({
-    en: `Too many tries. Try again in ${minuteCount} ${minuteCount === 1 ? 'minute' : 'minutes'}.`,
-    es: `Demasiados intentos. Vuelve a intentarlo en ${minuteCount} ${minuteCount === 1 ? 'minuto' : 'minutos'}.`,
+    en: `Too many tries. Try again in ${formatCount(minuteCount, 'minute', 'minutes')}.`,
+    es: `Demasiados intentos. Vuelve a intentarlo en ${formatCount(minuteCount, 'minuto', 'minutos')}.`,
   }),
 } satisfies MessageCatalog;

@@ -1,3 +1,4 @@
+import { formatCount } from './formatCount';
 import type { MessageCatalog } from './messageCatalog';
 
 export const courseMessages = {
@@ -17,20 +18,20 @@ export const courseMessages = {
   updated: (title: string) => ({ en: `Edited the course “${title}”`, es: `Editó el curso “${title}”` }),
   deleted: (title: string) => ({ en: `Deleted the course “${title}”`, es: `Eliminó el curso “${title}”` }),
   periodSet: (courseCount: number, periodLabel: string) => ({
-    en: `Set the period of ${courseCount} ${courseCount === 1 ? 'course' : 'courses'} to “${periodLabel}”`,
-    es: `Asignó el período “${periodLabel}” a ${courseCount} ${courseCount === 1 ? 'curso' : 'cursos'}`,
+    en: `Set the period of ${formatCount(courseCount, 'course', 'courses')} to “${periodLabel}”`,
+    es: `Asignó el período “${periodLabel}” a ${formatCount(courseCount, 'curso', 'cursos')}`,
   }),
   dayTypeReplaced: (courseCount: number, previousDayType: string) => ({
-    en: `Replaced the day type “${previousDayType}” in ${courseCount} ${courseCount === 1 ? 'course' : 'courses'}`,
-    es: `Reemplazó el tipo de día “${previousDayType}” en ${courseCount} ${courseCount === 1 ? 'curso' : 'cursos'}`,
+    en: `Replaced the day type “${previousDayType}” in ${formatCount(courseCount, 'course', 'courses')}`,
+    es: `Reemplazó el tipo de día “${previousDayType}” en ${formatCount(courseCount, 'curso', 'cursos')}`,
   }),
   periodGroupSet: (courseCount: number, periodGroup: string) => ({
-    en: `Set the period group of ${courseCount} ${courseCount === 1 ? 'course' : 'courses'} to “${periodGroup}”`,
-    es: `Asignó el grupo “${periodGroup}” a ${courseCount} ${courseCount === 1 ? 'curso' : 'cursos'}`,
+    en: `Set the period group of ${formatCount(courseCount, 'course', 'courses')} to “${periodGroup}”`,
+    es: `Asignó el grupo “${periodGroup}” a ${formatCount(courseCount, 'curso', 'cursos')}`,
   }),
   enrolled: (studentCount: number, title: string) => ({
-    en: `Enrolled ${studentCount} ${studentCount === 1 ? 'student' : 'students'} in “${title}”`,
-    es: `Inscribió a ${studentCount} ${studentCount === 1 ? 'estudiante' : 'estudiantes'} en “${title}”`,
+    en: `Enrolled ${formatCount(studentCount, 'student', 'students')} in “${title}”`,
+    es: `Inscribió a ${formatCount(studentCount, 'estudiante', 'estudiantes')} en “${title}”`,
   }),
   enrollmentUpdated: (name: string, title: string) => ({
     en: `Changed the dates of ${name} in “${title}”`,

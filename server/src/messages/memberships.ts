@@ -67,8 +67,4 @@ export const membershipMessages = {
     en: `Created the school “${schoolName}”`,
     es: `Creó la escuela “${schoolName}”`,
   }),
-  adminAdded: (email: string) => ({
-    en: `Made ${email} an admin`,
-    es: `Dio acceso de administración a ${email}`,
-  }),
 } satisfies MessageCatalog;

@@ -1,6 +1,7 @@
 import type { RosterEntryDetail } from '@bellpack/domain/api/roster';
 import type { Language, LocalizedText } from '@bellpack/domain/localization/localizedText';
 
+import { formatCount } from './formatCount';
 import type { MessageCatalog } from './messageCatalog';
 
 function describeUsages(
@@ -10,15 +11,15 @@ function describeUsages(
   const usages: LocalizedText[] = [];
   if (courses.length > 0) {
     usages.push({
-      en: `${courses.length} ${courses.length === 1 ? 'course' : 'courses'}`,
-      es: `${courses.length} ${courses.length === 1 ? 'curso' : 'cursos'}`,
+      en: formatCount(courses.length, 'course', 'courses'),
+      es: formatCount(courses.length, 'curso', 'cursos'),
     });
   }
   if (claimedBy) usages.push({ en: 'an account', es: 'una cuenta' });
   if (linkedParents.length > 0) {
     usages.push({
-      en: `${linkedParents.length} linked ${linkedParents.length === 1 ? 'parent' : 'parents'}`,
-      es: `${linkedParents.length} ${linkedParents.length === 1 ? 'padre vinculado' : 'padres vinculados'}`,
+      en: formatCount(linkedParents.length, 'linked parent', 'linked parents'),
+      es: formatCount(linkedParents.length, 'padre vinculado', 'padres vinculados'),
     });
   }
   return new Intl.ListFormat(language).format(usages.map((usage) => usage[language]));

@@ -36,7 +36,7 @@ async function assertNoSchoolLosesLastAdmin(
     if (await isLastAdmin(context, schoolId, id)) schoolNames.push(schoolName);
   }
   if (schoolNames.length > 0) {
-    throw new ApiError('invalid_state', accountMessages.lastAdminWarning(schoolNames.join(', ')));
+    throw new ApiError('invalid_state', accountMessages.lastAdminWarning(schoolNames));
   }
 }
 

@@ -43,7 +43,12 @@ export function issueRosterCode(
     const entry = await getRosterEntry(transaction, rosterEntryId);
     assertCodeIsRedeemable(entry, kind);
     const { code, expiresAt } = requireRow(await issueRosterCodes(transaction, kind, [rosterEntryId]));
-    await recordAuditLog(transaction, rosterMessages[`${kind}CodeIssued`](entry.name));
+    await recordAuditLog(
+      transaction,
+      kind === 'claim'
+        ? rosterMessages.claimCodeIssued(entry.name)
+        : rosterMessages.parentLinkCodeIssued(entry.name),
+    );
     return {
       code,
       validThrough: addCalendarDays(getLocalDate(expiresAt, transaction.timezone), -1),

@@ -9,7 +9,7 @@ import { schools } from '../../db/schema/schools';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import type { JobPayloads } from '../../jobs/jobPayloads';
 import { accountMailMessages } from '../../messages/accountMail';
-import { membershipMessages } from '../../messages/memberships';
+import { memberMessages } from '../../messages/members';
 import type { UserRow } from '../accounts/credentials';
 import { replaceCredentials } from '../accounts/passwordReset';
 import { grantRole } from '../memberships/grantRole';
@@ -44,7 +44,7 @@ export function addAdmin(context: SchoolContext, email: string): Promise<void> {
         .returning(),
     );
 
-    await recordAuditLog(transaction, membershipMessages.adminAdded(email));
+    await recordAuditLog(transaction, memberMessages.promoted(email));
     await enqueueJob(transaction, 'sendAdminInvitation', { membershipId: membership.id });
   });
 }
