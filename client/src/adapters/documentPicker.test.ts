@@ -35,6 +35,14 @@ it('deletes the cached copy after reading it', async () => {
   expect(cachedCopy.exists).toBe(false);
 });
 
+it('deletes the cached copy of a file that is not read', async () => {
+  const document = await pickRoster();
+
+  document.deleteCopy();
+
+  expect(cachedCopy.exists).toBe(false);
+});
+
 it('returns no document if the user cancels', async () => {
   documentPickerModule.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 

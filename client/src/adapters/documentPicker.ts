@@ -9,6 +9,8 @@ export interface PickedDocument {
    * It works once: it deletes the app's cached copy, which may hold students' personal data.
    */
   readBytes(): Promise<Uint8Array>;
+  /** Deletes the cached copy of a refused file. Call it instead of `readBytes`. */
+  deleteCopy(): void;
 }
 
 export interface DocumentPickerAdapter {
@@ -22,7 +24,8 @@ export const nativeDocumentPicker: DocumentPickerAdapter = {
     const { assets } = await getDocumentAsync({ multiple: allowsMultiple, copyToCacheDirectory: true });
     return (assets ?? []).map(({ name, uri }) => {
       const file = new File(uri);
-      return { name, sizeBytes: file.size, readBytes: () => file.bytes().finally(() => file.delete()) };
+      const deleteCopy = (): void => file.delete();
+      return { name, sizeBytes: file.size, readBytes: () => file.bytes().finally(deleteCopy), deleteCopy };
     });
   },
 };

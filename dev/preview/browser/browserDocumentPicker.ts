@@ -5,6 +5,7 @@ function convertFile(file: File): PickedDocument {
     name: file.name,
     sizeBytes: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    deleteCopy: () => undefined,
   };
 }
 
