@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { buildRefinementOptions } from '../localization/validationMessages';
-import { createTextSchema, nameSchema } from '../models/primitives';
-import { dateRangeSchema } from '../time/calendarDate';
+import { type TermInput, termInputSchema } from '../calendar/calendarInputs';
+import { createTextSchema } from '../models/primitives';
 
 export const importKindSchema = z.enum(['roster', 'bells', 'calendar', 'photos']);
 export type ImportKind = z.infer<typeof importKindSchema>;
@@ -35,15 +34,10 @@ export const importMappingSchema = z.object({
 });
 export type ImportMapping = z.infer<typeof importMappingSchema>;
 
-export const importTermSchema = dateRangeSchema
-  .extend({ name: nameSchema })
-  .refine((term) => term.startsOn <= term.endsOn, buildRefinementOptions('endNotBeforeStart', 'endsOn'));
-export type ImportTerm = z.infer<typeof importTermSchema>;
-
 export const importOptionsSchema = z.object({
   mappings: z.array(importMappingSchema).max(2000),
   /** Dates for the terms that a roster names without dates. */
-  terms: z.array(importTermSchema).max(100),
+  terms: z.array(termInputSchema).max(100),
   shouldDeactivateMissing: z.boolean(),
 });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
@@ -78,7 +72,7 @@ export function setMapping(options: ImportOptions, mapping: ImportMapping): Impo
   return { ...clearedOptions, mappings: [...clearedOptions.mappings, mapping] };
 }
 
-export function setTermDates(options: ImportOptions, term: ImportTerm): ImportOptions {
+export function setTermDates(options: ImportOptions, term: TermInput): ImportOptions {
   const clearedOptions = clearSource(options, { kind: 'term', source: term.name });
   return { ...clearedOptions, terms: [...clearedOptions.terms, term] };
 }

@@ -5,7 +5,8 @@ import { createTextSchema, idSchema } from './primitives';
 
 export const calendarDaySourceSchema = z.enum(['admin', 'holiday_feed']);
 
-export const calendarNoteSchema = createTextSchema(0, 200);
+export const MAX_NOTE_LENGTH = 200;
+export const calendarNoteSchema = createTextSchema(0, MAX_NOTE_LENGTH);
 
 export const calendarDaySchema = z.object({
   date: calendarDateSchema,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../time/calendarDate';
-import { createTextSchema, idSchema } from './primitives';
+import { createTextSchema, idSchema, MAX_NAME_LENGTH } from './primitives';
 
-export const roomSchema = createTextSchema(0, 120);
+export const roomSchema = createTextSchema(0, MAX_NAME_LENGTH);
 
 export const courseMeetingSchema = z.object({
   /** Stays the same through a re-import or a move to another period. */

@@ -5,9 +5,13 @@ import { instantSchema } from '../time/timezone';
 import { roleSchema } from './membership';
 import { createTextSchema, idSchema } from './primitives';
 
-export const eventTitleSchema = createTextSchema(1, 300);
-export const eventDescriptionSchema = createTextSchema(0, 10_000);
-export const locationSchema = createTextSchema(0, 500);
+export const MAX_EVENT_TITLE_LENGTH = 300;
+export const MAX_EVENT_DESCRIPTION_LENGTH = 10_000;
+export const MAX_LOCATION_LENGTH = 500;
+
+export const eventTitleSchema = createTextSchema(1, MAX_EVENT_TITLE_LENGTH);
+export const eventDescriptionSchema = createTextSchema(0, MAX_EVENT_DESCRIPTION_LENGTH);
+export const locationSchema = createTextSchema(0, MAX_LOCATION_LENGTH);
 
 const eventBaseSchema = z.object({
   id: idSchema,

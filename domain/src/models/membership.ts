@@ -20,8 +20,10 @@ export const MAX_GRADE = 13;
 export const gradeSchema = z.int().min(MIN_GRADE).max(MAX_GRADE);
 export const GRADES = Array.from({ length: MAX_GRADE - MIN_GRADE + 1 }, (_, index) => MIN_GRADE + index);
 
+export const MAX_STUDENT_NUMBER_LENGTH = 64;
+
 /** Text, so that `0012345` and `12345` are different students. */
-export const studentNumberSchema = createTextSchema(1, 64);
+export const studentNumberSchema = createTextSchema(1, MAX_STUDENT_NUMBER_LENGTH);
 
 export const membershipSchema = z.object({
   id: idSchema,

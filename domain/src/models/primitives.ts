@@ -25,10 +25,13 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .refine(isStorableText, buildRefinementOptions('unsupportedCharacters'));
 }
 
+export const MAX_NAME_LENGTH = 120;
+export const MAX_LABEL_LENGTH = 60;
+
 /** A name or title. */
-export const nameSchema = createTextSchema(1, 120);
+export const nameSchema = createTextSchema(1, MAX_NAME_LENGTH);
 
 /** A day type, period label, period group or club category. */
-export const labelSchema = createTextSchema(1, 60);
+export const labelSchema = createTextSchema(1, MAX_LABEL_LENGTH);
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { SchoolSnapshot } from '../models/syncData';
 import type { NotificationKind } from '../models/user';
 import { addCalendarDays } from '../time/calendarDate';
@@ -7,7 +9,7 @@ import { listSchoolReminders, type Reminder } from './schoolReminders';
 export const REMINDER_WINDOW_DAYS = 14;
 export const MAX_PENDING_NOTIFICATION_COUNT = 60;
 
-const REMINDER_WINDOW_MILLISECONDS = REMINDER_WINDOW_DAYS * 24 * 60 * MILLISECONDS_PER_MINUTE;
+const REMINDER_WINDOW_MILLISECONDS = REMINDER_WINDOW_DAYS * millisecondsInDay;
 
 export interface ReminderPlanOptions {
   disabledKinds?: readonly NotificationKind[];

@@ -1,4 +1,5 @@
 import type { TimeRange } from '../time/wallClockTime';
+import { listSchoolPeriodLabels } from './courseProblems';
 import { listPeriodGroups, matchPeriods, type PeriodReference } from './matchPeriods';
 import type { SchoolCalendarSource } from './resolveSchoolDay';
 
@@ -22,7 +23,7 @@ export function listPeriodChoices({ school, bellSchedules }: SchoolCalendarSourc
     return { ...reference, timeRanges: timeRanges ?? [] };
   }
 
-  return [...new Set(allPeriods.map(({ label }) => label))].flatMap((periodLabel) => {
+  return listSchoolPeriodLabels(orderedSchedules).flatMap((periodLabel) => {
     const groups = listPeriodGroups(allPeriods, periodLabel);
     return (groups.length > 1 ? groups : [null]).map((periodGroup) =>
       buildChoice({ periodLabel, periodGroup }),

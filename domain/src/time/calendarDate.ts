@@ -1,6 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** A date without a time or timezone, formatted `yyyy-MM-dd`. String order equals chronological order. */
 export type CalendarDate = string;
@@ -24,12 +23,12 @@ export const dateRangeSchema = z.object({ startsOn: calendarDateSchema, endsOn: 
 // The arithmetic below runs on UTC midnights, so the process timezone and DST cannot affect it.
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Returns a negative number if `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 export function getWeekday(date: CalendarDate): Weekday {

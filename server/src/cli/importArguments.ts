@@ -1,11 +1,10 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 
+import { type TermInput, termInputSchema } from '@bellpack/domain/calendar/calendarInputs';
 import {
   type ImportMapping,
   importMappingSchema,
-  type ImportTerm,
-  importTermSchema,
   mappingKindSchema,
 } from '@bellpack/domain/imports/importOptions';
 import {
@@ -25,8 +24,8 @@ export function collectMapping(value: string, mappings: ImportMapping[] = []): I
   );
 }
 
-export function collectTerm(value: string, terms: ImportTerm[] = []): ImportTerm[] {
-  const term = importTermSchema.safeParse(
+export function collectTerm(value: string, terms: TermInput[] = []): TermInput[] {
+  const term = termInputSchema.safeParse(
     /^(?<name>.+)=(?<startsOn>.+)\.\.(?<endsOn>.+)$/.exec(value)?.groups,
   ).data;
   if (term) return [...terms, term];

@@ -1,7 +1,7 @@
+import type { TermInput } from '@bellpack/domain/calendar/calendarInputs';
 import type {
   ImportMapping,
   ImportOptions,
-  ImportTerm,
   MappingKind,
   SheetKind,
 } from '@bellpack/domain/imports/importOptions';
@@ -21,7 +21,7 @@ interface ImportCommandOptions {
   dateOrder?: string;
   sourceSchoolId?: string;
   studentNumberColumn?: string;
-  term?: ImportTerm[];
+  term?: TermInput[];
   deactivateMissing?: boolean;
 }
 

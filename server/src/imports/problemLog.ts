@@ -1,5 +1,7 @@
 import type { LocalizedText } from '@bellpack/domain/localization/localizedText';
 
+import { truncateText } from './values/cleanText';
+
 const MAX_LISTED_PROBLEM_COUNT = 100;
 const MAX_QUOTED_LENGTH = 60;
 
@@ -50,5 +52,5 @@ export class ProblemLog {
 
 /** Quotes text from a file for a message, truncated to MAX_QUOTED_LENGTH. */
 export function quoteValue(text: string): string {
-  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+  return `“${truncateText(text, MAX_QUOTED_LENGTH)}”`;
 }

@@ -1,7 +1,7 @@
+import type { TermInput } from '@bellpack/domain/calendar/calendarInputs';
 import {
   findMapping,
   type ImportOptions,
-  type ImportTerm,
   setMapping,
   setTermDates,
 } from '@bellpack/domain/imports/importOptions';
@@ -48,7 +48,7 @@ export function PromptRow({ prompt, options, onOptionsChange }: PromptRowProps):
     else onOptionsChange(setMapping(options, { kind, source, target: selectedTarget }));
   }
 
-  function handleTermDates(term: ImportTerm): void {
+  function handleTermDates(term: TermInput): void {
     setIsDateFormOpen(false);
     onOptionsChange(setTermDates(options, term));
   }

@@ -1,4 +1,4 @@
-import { type ImportTerm, importTermSchema } from '@bellpack/domain/imports/importOptions';
+import { type TermInput, termInputSchema } from '@bellpack/domain/calendar/calendarInputs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,13 +8,13 @@ import { useFormSubmit } from '../../components/forms/useFormSubmit';
 import { useZodForm } from '../../components/forms/useZodForm';
 
 interface TermDatesFormProps {
-  initialTerm: Partial<ImportTerm>;
-  onSubmit: (term: ImportTerm) => void;
+  initialTerm: Partial<TermInput>;
+  onSubmit: (term: TermInput) => void;
 }
 
 export function TermDatesForm({ initialTerm, onSubmit }: TermDatesFormProps): ReactElement {
   const { t } = useTranslation('adminImports');
-  const form = useZodForm(importTermSchema, initialTerm);
+  const form = useZodForm(termInputSchema, initialTerm);
   const submission = useFormSubmit(form, onSubmit);
 
   return (

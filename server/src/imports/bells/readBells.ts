@@ -1,5 +1,6 @@
 import type { ImportFile } from '@bellpack/domain/imports/importUpload';
 import { MAX_PERIOD_COUNT, type Period } from '@bellpack/domain/models/bellSchedule';
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '@bellpack/domain/models/primitives';
 
 import { getOrInsert } from '../collections';
 import type { ImportContext } from '../importContext';
@@ -9,7 +10,7 @@ import { createHeaderScorer } from '../sheets/columns';
 import { readSheets } from '../sheets/readSheets';
 import { locateFormatTables, visitFormatRows } from '../sheets/sheetFormat';
 import type { Table } from '../sheets/table';
-import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, type TableRow } from '../sheets/tableRow';
+import type { TableRow } from '../sheets/tableRow';
 import { removeZeroFraction } from '../values/cleanText';
 import { buildTextKey } from '../values/matchKeys';
 import { parseTime, type TimeReading } from '../values/times';

@@ -1,12 +1,13 @@
 import { convertMinutesToTime, type TimeRange } from '@bellpack/domain/time/wallClockTime';
+import { minutesInHour } from 'date-fns/constants';
 
-import { MINUTES_PER_HOUR, type TimeReading } from '../values/times';
+import type { TimeReading } from '../values/times';
 
 /** Without AM or PM, a start before 5:00 is never read as AM, and one from 7:00 is AM by default. */
-const EARLIEST_MORNING_START = 5 * MINUTES_PER_HOUR;
-const DEFAULT_MORNING_START = 7 * MINUTES_PER_HOUR;
-const MAX_INFERRED_DURATION = 9 * MINUTES_PER_HOUR;
-const MAX_PASSING_TIME = MINUTES_PER_HOUR;
+const EARLIEST_MORNING_START = 5 * minutesInHour;
+const DEFAULT_MORNING_START = 7 * minutesInHour;
+const MAX_INFERRED_DURATION = 9 * minutesInHour;
+const MAX_PASSING_TIME = minutesInHour;
 
 export interface PeriodReading {
   start: TimeReading;

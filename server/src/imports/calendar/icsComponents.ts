@@ -6,6 +6,9 @@ import { decodeText } from '../files/decodeText';
 import { assertWithinLimit } from '../limits';
 import { FatalImportError, type ProblemLocation } from '../problemLog';
 
+/** A line with its continuation lines, which start with a space or a tab. */
+const FOLDED_LINE_PATTERN = /[^\n]*(?:\n[ \t][^\n]*){0,100000}\n?/g;
+/** Captures name, parameters and value. A parameter may have a colon in quotes, in a URL or in `(UTC-05:00)`. */
 const CONTENT_LINE_PATTERN = /^([\w-]+)((?:;(?:"[^"]*"|:\/\/|:(?=\d\d\))|[^";:]){0,2000}){0,100}):(.*)$/s;
 
 export interface IcsProperty {
@@ -45,10 +48,9 @@ function repairSplitCharacters({ name, bytes }: ImportFile): ImportFile {
 }
 
 function* readProperties(file: ImportFile): Generator<IcsProperty> {
+  const text = decodeText(repairSplitCharacters(file));
   let lineNumber = 1;
-  for (const [foldedLine] of decodeText(repairSplitCharacters(file)).matchAll(
-    /[^\n]*(?:\n[ \t][^\n]*){0,100000}\n?/g,
-  )) {
+  for (const [foldedLine] of text.matchAll(FOLDED_LINE_PATTERN)) {
     const [, rawName, parameters = '', value = ''] =
       CONTENT_LINE_PATTERN.exec(foldedLine.replace(/\n[ \t]/g, '').trim()) ?? [];
     const name = rawName?.toUpperCase();

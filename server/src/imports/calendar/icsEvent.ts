@@ -1,8 +1,17 @@
+import {
+  MAX_EVENT_DESCRIPTION_LENGTH,
+  MAX_EVENT_TITLE_LENGTH,
+  MAX_LOCATION_LENGTH,
+} from '@bellpack/domain/models/event';
 import { addCalendarDays, countDaysBetween, type DateRange } from '@bellpack/domain/time/calendarDate';
-import { convertToLocalDateTime, MILLISECONDS_PER_MINUTE } from '@bellpack/domain/time/timezone';
+import {
+  convertToLocalDateTime,
+  getLocalDate,
+  MILLISECONDS_PER_MINUTE,
+} from '@bellpack/domain/time/timezone';
+import { minutesInDay } from 'date-fns/constants';
 
 import { FatalImportError, type ProblemLocation, type ProblemLog, quoteValue } from '../problemLog';
-import { MINUTES_PER_DAY } from '../values/times';
 import type { IcsEntry, IcsProperty } from './icsComponents';
 import { readMultilineText, readSingleLineText } from './icsText';
 import type { TimezoneResolver } from './icsTimezones';
@@ -13,10 +22,6 @@ import {
   parseDateTimeList,
   parseDurationMinutes,
 } from './icsValues';
-
-const MAX_TITLE_LENGTH = 300;
-const MAX_DESCRIPTION_LENGTH = 10_000;
-const MAX_LOCATION_LENGTH = 500;
 
 export interface EventText {
   title: string;
@@ -57,16 +62,16 @@ function readDurationMinutes(entry: IcsEntry, start: IcsDateTime, resolveTimezon
   const durationProperty = findProperty(entry, 'DURATION');
   if (!endProperty) return durationProperty ? parseDurationMinutes(durationProperty) : 0;
   const end = parseDateTime(endProperty, resolveTimezone);
-  if (start.time === null) return countDaysBetween(start.date, end.date) * MINUTES_PER_DAY;
+  if (start.time === null) return countDaysBetween(start.date, end.date) * minutesInDay;
   return (getInstant(end).getTime() - getInstant(start).getTime()) / MILLISECONDS_PER_MINUTE;
 }
 
 function readText(entry: IcsEntry): EventText {
   return {
-    title: readSingleLineText(getValue(entry, 'SUMMARY'), MAX_TITLE_LENGTH),
+    title: readSingleLineText(getValue(entry, 'SUMMARY'), MAX_EVENT_TITLE_LENGTH),
     description: readMultilineText(
       getValue(entry, 'DESCRIPTION') || getValue(entry, 'X-ALT-DESC'),
-      MAX_DESCRIPTION_LENGTH,
+      MAX_EVENT_DESCRIPTION_LENGTH,
     ),
     location: readSingleLineText(getValue(entry, 'LOCATION'), MAX_LOCATION_LENGTH),
   };
@@ -75,7 +80,7 @@ function readText(entry: IcsEntry): EventText {
 /** Outlook writes an all-day event as midnight to midnight with a flag, at times in UTC. */
 export function convertToAllDay(start: IcsDateTime, schoolTimezone: string): IcsDateTime {
   const isMidnight = start.time === null || start.time === '00:00';
-  const date = isMidnight ? start.date : convertToLocalDateTime(getInstant(start), schoolTimezone).date;
+  const date = isMidnight ? start.date : getLocalDate(getInstant(start), schoolTimezone);
   return { date, time: null, timezone: isMidnight ? start.timezone : schoolTimezone };
 }
 
@@ -150,7 +155,7 @@ export function readIcsEvent(
 /** An all-day DTEND is exclusive. An all-day event lasts at least one day. */
 export function getEventBounds(start: IcsDateTime, durationMinutes: number): EventBounds {
   if (start.time === null) {
-    const dayCount = Math.max(1, Math.round(durationMinutes / MINUTES_PER_DAY));
+    const dayCount = Math.max(1, Math.round(durationMinutes / minutesInDay));
     return { allDay: true, startsOn: start.date, endsOn: addCalendarDays(start.date, dayCount - 1) };
   }
   const startsAt = getInstant(start);

@@ -43,6 +43,23 @@ function getLastStart(
   return lastStart.date > lastDate ? horizon : lastStart;
 }
 
+/** Returns undefined if node-ical rejects `ruleParts`. */
+function expandRuleParts(ruleParts: readonly string[], start: IcsDateTime): Date[] | undefined {
+  const lines = [
+    'BEGIN:VEVENT',
+    'UID:entry',
+    `DTSTART:${formatAsUtc({ date: start.date, time: start.time ?? '00:00' })}`,
+    `RRULE:${ruleParts.join(';')}`,
+    'END:VEVENT',
+  ];
+  try {
+    const { entry } = ical.sync.parseICS(lines.join('\n'));
+    return entry?.type === 'VEVENT' ? entry.rrule?.all() : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
 /**
  * Returns the starts that an RRULE produces up to `lastDate`. The rule is expanded on the wall clock, written as
  * UTC, so neither DST nor the process's timezone can shift an occurrence.
@@ -71,21 +88,9 @@ export function expandRecurrenceRule(
     COUNT_LIMITS.occurrences.maximum + 1,
   );
   const otherParts = parts.filter((part) => !/^(FREQ|UNTIL|COUNT)=/.test(part));
-  const lines = [
-    'BEGIN:VEVENT',
-    'UID:entry',
-    `DTSTART:${formatAsUtc({ date: start.date, time: start.time ?? '00:00' })}`,
-    `RRULE:${[frequency, ...otherParts, ...listImpliedParts(ruleText, start.date), `COUNT=${maxCount}`, `UNTIL=${formatAsUtc(lastStart)}`].join(';')}`,
-    'END:VEVENT',
-  ];
-
-  let starts: Date[] | undefined;
-  try {
-    const { entry } = ical.sync.parseICS(lines.join('\n'));
-    if (entry?.type === 'VEVENT') starts = entry.rrule?.all();
-  } catch {
-    throw createInvalidValueError(rule);
-  }
+  const boundParts = [`COUNT=${maxCount}`, `UNTIL=${formatAsUtc(lastStart)}`];
+  const impliedParts = listImpliedParts(ruleText, start.date);
+  const starts = expandRuleParts([frequency, ...otherParts, ...impliedParts, ...boundParts], start);
   if (!starts) throw createInvalidValueError(rule);
   assertWithinLimit('occurrences', starts.length, rule.location);
   return starts.map((wallClock) => {

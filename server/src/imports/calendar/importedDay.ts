@@ -10,7 +10,6 @@ import {
 import { assertWithinLimit } from '../limits';
 import type { ProblemLocation, ProblemLog } from '../problemLog';
 
-export const MAX_NOTE_LENGTH = 200;
 const MAX_RANGE_DAY_COUNT = 366;
 
 /** An undefined field is one that the file has no column for. */
@@ -22,6 +21,15 @@ export interface ImportedDayRange extends DateRange {
   location: ProblemLocation;
   /** Where ranges overlap, the lowest value wins. */
   precedence: number;
+}
+
+export function buildClosedDay(note: ImportedDay['note']): ImportedDay {
+  return { noSchool: true, dayType: null, bellScheduleId: null, note };
+}
+
+/** A shorter range overrides a longer one. */
+export function getRangePrecedence({ startsOn, endsOn }: DateRange): number {
+  return countDaysBetween(startsOn, endsOn);
 }
 
 /** A range of school days skips its weekends, unless it has no other days. */

@@ -1,5 +1,6 @@
 import { NO_TARGET } from '@bellpack/domain/imports/importOptions';
-import { countDaysBetween } from '@bellpack/domain/time/calendarDate';
+import { MAX_NOTE_LENGTH } from '@bellpack/domain/models/calendar';
+import { MAX_LABEL_LENGTH } from '@bellpack/domain/models/primitives';
 
 import { getOrInsert } from '../collections';
 import type { ImportContext } from '../importContext';
@@ -8,12 +9,17 @@ import { buildMappingOptions } from '../mappingRegistry';
 import { quoteValue } from '../problemLog';
 import type { Sheet } from '../sheets/sheet';
 import { locateFormatTables, visitFormatRows } from '../sheets/sheetFormat';
-import { MAX_LABEL_LENGTH, type TableRow } from '../sheets/tableRow';
+import type { TableRow } from '../sheets/tableRow';
 import { readDateRangeCells, resolveDateOrder } from '../values/dateCells';
-import { createLabelMatcher, createLabelNormalizer } from '../values/labels';
+import { createBellScheduleMatcher, createLabelNormalizer } from '../values/labels';
 import { type CalendarField, calendarSheetFormat } from './calendarSheetFormat';
 import { NO_SCHOOL_OPTION, parseClosure, suggestsClosure } from './closureText';
-import { type ImportedDay, type ImportedDayRange, MAX_NOTE_LENGTH } from './importedDay';
+import { buildClosedDay, getRangePrecedence, type ImportedDay, type ImportedDayRange } from './importedDay';
+
+const DEFAULT_SCHEDULE_OPTION = {
+  target: NO_TARGET,
+  label: { en: 'Default bell schedule', es: 'Horario predeterminado' },
+};
 
 type CalendarRow = TableRow<CalendarField>;
 
@@ -28,32 +34,22 @@ function createDayReader(
   { mappings }: ImportContext,
 ): (row: CalendarRow) => ImportedDay {
   const scheduleNames = bellSchedules.map(({ name }) => name);
-  const matchScheduleName = createLabelMatcher('bellSchedule', scheduleNames);
+  const matchSchedule = createBellScheduleMatcher(bellSchedules);
   const normalizeDayType = createLabelNormalizer('day', dayTypes);
   const dayTypesByText = new Map<string, string>();
   const scheduleIdsByText = new Map<string, string | null>();
 
-  function findScheduleId(text: string): string | null {
-    const scheduleName = matchScheduleName(text);
-    return bellSchedules.find(({ name }) => name === scheduleName)?.id ?? null;
-  }
-
   function resolveScheduleId(text: string, row: CalendarRow): string | null {
-    const matchedId = findScheduleId(text);
-    if (matchedId) return matchedId;
+    const matchedSchedule = matchSchedule(text);
+    if (matchedSchedule) return matchedSchedule.id;
+
     const selectedTarget = mappings.getTarget('bellSchedule', text);
-    const target = (selectedTarget ? matchScheduleName(selectedTarget) : selectedTarget) ?? null;
-    const defaultOption = {
-      target: NO_TARGET,
-      label: { en: 'Default bell schedule', es: 'Horario predeterminado' },
-    };
-    mappings.addPrompt({
-      kind: 'bellSchedule',
-      source: text,
-      target,
-      options: [...buildMappingOptions(scheduleNames), defaultOption],
-    });
-    if (target !== null) return findScheduleId(target);
+    const selectedSchedule = selectedTarget ? matchSchedule(selectedTarget) : undefined;
+    const target = selectedTarget === NO_TARGET ? NO_TARGET : (selectedSchedule?.name ?? null);
+    const options = [...buildMappingOptions(scheduleNames), DEFAULT_SCHEDULE_OPTION];
+    mappings.addPrompt({ kind: 'bellSchedule', source: text, target, options });
+    if (target !== null) return selectedSchedule?.id ?? null;
+
     row.addError('bellSchedule', {
       en: `There is no bell schedule named ${quoteValue(text)}. Import the bell schedules first, or choose one for it.`,
       es: `No existe el horario de timbres ${quoteValue(text)}. Importa primero los horarios o elige uno en su lugar.`,
@@ -84,9 +80,8 @@ function createDayReader(
     const note = row.hasColumn('note') ? row.getText('note', MAX_NOTE_LENGTH) || null : undefined;
     const dayType = getOrInsert(dayTypesByText, text, () => resolveDayType(text, row));
     const closure =
-      parseClosure(dayType) ?? (findScheduleId(scheduleText) ? null : parseClosure(scheduleText));
-    if (closure)
-      return { noSchool: true, dayType: null, bellScheduleId: null, note: note ?? closure.reason ?? note };
+      parseClosure(dayType) ?? (matchSchedule(scheduleText) ? null : parseClosure(scheduleText));
+    if (closure) return buildClosedDay(closure.reason && !note ? closure.reason : note);
 
     // A later import of the bells links each day to the schedule named like its day type.
     const isLinkedLater = bellSchedules.length === 0 && scheduleText === text;
@@ -96,7 +91,7 @@ function createDayReader(
       );
       return { noSchool: false, dayType: dayType || null, bellScheduleId, note };
     }
-    const bellScheduleId = findScheduleId(dayType) ?? (row.hasColumn('bellSchedule') ? null : undefined);
+    const bellScheduleId = matchSchedule(dayType)?.id ?? (row.hasColumn('bellSchedule') ? null : undefined);
     return { noSchool: false, dayType, bellScheduleId, note };
   };
 }
@@ -135,14 +130,8 @@ export function readCalendarSheets(
       context.problems,
     );
     if (!range) return [];
-    // A shorter range is an exception within a longer one.
     return [
-      {
-        ...range,
-        day: readDay(row),
-        location: startCell.location,
-        precedence: countDaysBetween(range.startsOn, range.endsOn),
-      },
+      { ...range, day: readDay(row), location: startCell.location, precedence: getRangePrecedence(range) },
     ];
   });
 }

@@ -3,7 +3,7 @@ import type { ImportContext } from '../importContext';
 import { assertWithinLimit } from '../limits';
 import { buildMappingOptions } from '../mappingRegistry';
 import { FatalImportError, type ProblemLog, quoteValue } from '../problemLog';
-import { buildHeaderKey, defineColumn } from '../sheets/columns';
+import { buildHeaderKey, defineStandardColumns } from '../sheets/columns';
 import type { Sheet } from '../sheets/sheet';
 import { describeMissingColumn } from '../sheets/sheetFormat';
 import { locateTable, visitTableRows } from '../sheets/table';
@@ -65,9 +65,7 @@ export class ExportFileSet {
 
   /** Does nothing if the file is absent. */
   visitRows<Field extends string>(file: ExportFile<Field>, visitRow: (row: TableRow<Field>) => void): void {
-    const columns = [...file.requiredFields, ...file.optionalFields].map((field) =>
-      defineColumn(field, { en: field, es: field }, file.synonyms[field] ?? field),
-    );
+    const columns = defineStandardColumns([...file.requiredFields, ...file.optionalFields], file.synonyms);
     for (const sheet of this.listSheets(file)) {
       const table = locateTable(sheet, columns);
       const missingField = file.requiredFields.find((field) => !table.columnIndexes.has(field));

@@ -1,5 +1,6 @@
+import type { EnrollmentDates } from '@bellpack/domain/api/enrollments';
 import type { MeetingSlot } from '@bellpack/domain/schedule/courseProblems';
-import type { CalendarDate, DateRange } from '@bellpack/domain/time/calendarDate';
+import type { DateRange } from '@bellpack/domain/time/calendarDate';
 
 import type { ProblemLocation } from '../problemLog';
 
@@ -17,12 +18,6 @@ export interface ImportedTerm {
   name: string;
   dateRange: DateRange | null;
   location: ProblemLocation;
-}
-
-/** Null is unbounded. */
-export interface EnrollmentDates {
-  startsOn: CalendarDate | null;
-  endsOn: CalendarDate | null;
 }
 
 export const UNBOUNDED_ENROLLMENT: EnrollmentDates = { startsOn: null, endsOn: null };

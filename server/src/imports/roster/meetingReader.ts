@@ -1,5 +1,6 @@
 import { NO_TARGET } from '@bellpack/domain/imports/importOptions';
 import type { LocalizedText } from '@bellpack/domain/localization/localizedText';
+import { MAX_LABEL_LENGTH } from '@bellpack/domain/models/primitives';
 import type { MeetingSlot } from '@bellpack/domain/schedule/courseProblems';
 import { findDayTypeWeekday, WEEKDAY_NAMES } from '@bellpack/domain/schedule/weekdayDayTypes';
 
@@ -7,7 +8,7 @@ import { getOrInsert } from '../collections';
 import type { ImportContext } from '../importContext';
 import { buildMappingOptions } from '../mappingRegistry';
 import { type ProblemLocation, quoteValue } from '../problemLog';
-import { describeExcessLength, MAX_LABEL_LENGTH, type TableRow } from '../sheets/tableRow';
+import { describeExcessLength, type TableRow } from '../sheets/tableRow';
 import { removeZeroFraction } from '../values/cleanText';
 import { buildLabelKey, createLabelMatcher, type LabelMatcher } from '../values/labels';
 import { findWeekday } from '../values/weekdays';

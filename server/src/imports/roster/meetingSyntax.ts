@@ -1,6 +1,7 @@
 // Splits the Period and Days cells into single periods and days, as written.
 import { WEEKDAY_NAMES } from '@bellpack/domain/schedule/weekdayDayTypes';
 
+import { splitList } from '../values/cleanText';
 import { findWeekday } from '../values/weekdays';
 
 const LIST_SEPARATOR_PATTERN = /[,;&+]| and | y /i;
@@ -28,13 +29,6 @@ export function parsePeriodExpressions(text: string): PeriodExpression[] | null 
     periodsText: periodsText.trim(),
     daysText: daysText.trim(),
   }));
-}
-
-function splitList(text: string, separator: RegExp): string[] {
-  return text
-    .split(separator)
-    .map((item) => item.trim())
-    .filter((item) => item !== '');
 }
 
 function listIntegers(first: number, last: number): number[] | undefined {
@@ -71,7 +65,7 @@ export function splitPeriods(text: string, isKnownPeriod: LabelPredicate): strin
   if (isKnownPeriod(text)) return [text];
   return splitList(text, LIST_SEPARATOR_PATTERN).flatMap((item) => {
     if (isKnownPeriod(item)) return [item];
-    const parts = splitList(item, item.includes('/') ? /\// : / /);
+    const parts = splitList(item, item.includes('/') ? '/' : ' ');
     if (parts.every((part) => isKnownPeriod(part) || /^\d+$/.test(part))) return parts;
     return expandNumberRange(item) ?? [item];
   });
@@ -79,7 +73,7 @@ export function splitPeriods(text: string, isKnownPeriod: LabelPredicate): strin
 
 function splitDayItem(item: string, isKnownDay: LabelPredicate): string[] {
   if (isKnownDay(item)) return [item];
-  const words = splitList(item, / /);
+  const words = splitList(item, ' ');
   if (words.every((word) => (word.length === 1 && /\w/.test(word)) || findWeekday(word))) return words;
   if (/^A?B?C?D?E?F?G?H?$/.test(item)) return [...item];
   return expandDayRange(item) ?? expandNumberRange(item) ?? [item];
@@ -94,7 +88,7 @@ export function splitDays(text: string, isKnownDay: LabelPredicate): string[] {
   const days =
     weekdays ??
     splitList(text, LIST_SEPARATOR_PATTERN)
-      .flatMap((item) => splitList(item, /\//))
+      .flatMap((item) => splitList(item, '/'))
       .flatMap((item) => splitDayItem(item, isKnownDay));
   const coversSchoolWeek = [1, 2, 3, 4, 5].every((weekday) =>
     days.some((day) => findWeekday(day) === weekday),

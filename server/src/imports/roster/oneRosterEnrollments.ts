@@ -1,3 +1,5 @@
+import type { EnrollmentDates } from '@bellpack/domain/api/enrollments';
+
 import { getOrInsert } from '../collections';
 import type { ImportContext } from '../importContext';
 import { assertWithinLimit } from '../limits';
@@ -5,7 +7,7 @@ import type { Cell } from '../sheets/tableRow';
 import { readDateCell } from '../values/dateCells';
 import type { DateOrder } from '../values/dates';
 import { type ExportFileSet, reportUnknownReference } from './exportFiles';
-import type { EnrollmentDates, ImportedCourse, ImportedPerson } from './importedRoster';
+import type { ImportedCourse, ImportedPerson } from './importedRoster';
 import { classesFile, enrollmentsFile, isMarkedDeleted } from './oneRosterFiles';
 import { type OneRosterPeople, readRosterRole } from './oneRosterPeople';
 import { readIdentifier } from './personCells';

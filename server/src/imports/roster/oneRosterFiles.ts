@@ -1,5 +1,6 @@
 // The synonyms are those of version 1.0, of the REST API's field names and of Microsoft School Data Sync.
 import type { TableRow } from '../sheets/tableRow';
+import { splitList } from '../values/cleanText';
 import { defineExportFile } from './exportFiles';
 
 export const manifestFile = defineExportFile('manifest', [], ['propertyName', 'value']);
@@ -43,9 +44,5 @@ export function isMarkedDeleted<Field extends string>(row: TableRow<Field | 'sta
 }
 
 export function readIdList<Field extends string>(row: TableRow<Field>, field: Field): string[] {
-  return row
-    .getUncheckedText(field)
-    .split(',')
-    .map((id) => id.trim())
-    .filter((id) => id !== '');
+  return splitList(row.getUncheckedText(field), ',');
 }

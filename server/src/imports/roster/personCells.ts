@@ -1,13 +1,13 @@
 import type { LocalizedText } from '@bellpack/domain/localization/localizedText';
-import { emailSchema } from '@bellpack/domain/models/primitives';
+import { MAX_STUDENT_NUMBER_LENGTH } from '@bellpack/domain/models/membership';
+import { emailSchema, MAX_NAME_LENGTH } from '@bellpack/domain/models/primitives';
 
 import { quoteValue } from '../problemLog';
-import { MAX_NAME_LENGTH, type TableRow } from '../sheets/tableRow';
+import type { TableRow } from '../sheets/tableRow';
 import { removeZeroFraction } from '../values/cleanText';
 import { parseGrade } from '../values/grades';
 import type { ImportedPerson } from './importedRoster';
 
-const MAX_STUDENT_NUMBER_LENGTH = 64;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 
 /** Reads a student number or another identifier, and reports one whose digits a spreadsheet has rounded. */

@@ -1,7 +1,9 @@
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '@bellpack/domain/models/primitives';
+
 import { getOrInsert, listDistinct } from '../collections';
 import type { ImportContext } from '../importContext';
 import { assertWithinLimit } from '../limits';
-import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, type TableRow } from '../sheets/tableRow';
+import type { TableRow } from '../sheets/tableRow';
 import {
   assignStudentNumbers,
   defineExportFile,

@@ -1,5 +1,6 @@
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '@bellpack/domain/models/primitives';
+
 import type { ImportContext } from '../importContext';
-import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '../sheets/tableRow';
 import { truncateText } from '../values/cleanText';
 import { resolveDateOrder } from '../values/dateCells';
 import { type ExportFileSet, type ExportRow, reportUnknownReference } from './exportFiles';

@@ -1,3 +1,5 @@
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '@bellpack/domain/models/primitives';
+
 import { getOrInsert } from '../collections';
 import type { ImportContext } from '../importContext';
 import { assertWithinLimit } from '../limits';
@@ -5,7 +7,7 @@ import { ProblemLog } from '../problemLog';
 import type { Sheet } from '../sheets/sheet';
 import { locateFormatTables, visitFormatRows } from '../sheets/sheetFormat';
 import { type Table, visitTableRows } from '../sheets/table';
-import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, type TableRow } from '../sheets/tableRow';
+import type { TableRow } from '../sheets/tableRow';
 import { removeZeroFraction } from '../values/cleanText';
 import { resolveDateOrder } from '../values/dateCells';
 import type { ImportedPerson, ImportedRoster } from './importedRoster';

@@ -14,15 +14,13 @@ import {
 export type CourseDetails = Omit<ImportedCourse, 'externalId' | 'enrollments'>;
 
 /** `01` and `1` are one section, because spreadsheets drop the zero. */
-export function buildSectionKey(title: string, section: string): string {
+export function buildSectionKey({ title, section }: Pick<ImportedCourse, 'title' | 'section'>): string {
   return `${buildTextKey(title)}\n${removeLeadingZeros(buildTextKey(section))}`;
 }
 
-function buildCourseKey({ title, section, terms }: CourseDetails): string {
-  return [
-    buildSectionKey(title, section),
-    ...terms.map((term) => `${term.name} ${term.dateRange?.startsOn}`),
-  ].join('\n');
+function buildCourseKey(details: CourseDetails): string {
+  const termKeys = details.terms.map((term) => `${term.name} ${term.dateRange?.startsOn}`);
+  return [buildSectionKey(details), ...termKeys].join('\n');
 }
 
 function listDistinguishingValues({ meetings, teachers, room, periodGroup }: CourseDetails): string[] {
@@ -108,10 +106,8 @@ export function buildSheetCourses(
   for (const [student, studentDetails] of detailsByStudent) {
     for (const courseRows of groupByKey(studentDetails, getCourseKey).values()) {
       for (const details of mergeWhere(courseRows, canShareRoom, mergeDetails)) {
-        getOrInsert(coursesByDetails, details, () => getCourse(details)).enrollments.set(
-          student,
-          UNBOUNDED_ENROLLMENT,
-        );
+        const course = getOrInsert(coursesByDetails, details, () => getCourse(details));
+        course.enrollments.set(student, UNBOUNDED_ENROLLMENT);
       }
     }
   }

@@ -1,7 +1,9 @@
+import { MAX_NAME_LENGTH } from '@bellpack/domain/models/primitives';
+
 import { getOrInsert } from '../collections';
 import { assertWithinLimit } from '../limits';
 import { quoteValue } from '../problemLog';
-import { describeExcessLength, MAX_NAME_LENGTH, type TableRow } from '../sheets/tableRow';
+import { describeExcessLength, type TableRow } from '../sheets/tableRow';
 import { buildCompactKey } from '../values/matchKeys';
 import { formatPersonName, splitTeacherNames } from '../values/personNames';
 import type { ImportedPerson } from './importedRoster';

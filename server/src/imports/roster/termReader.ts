@@ -1,7 +1,9 @@
+import { MAX_NAME_LENGTH } from '@bellpack/domain/models/primitives';
+
 import { getOrInsert } from '../collections';
 import type { ImportContext } from '../importContext';
 import { assertWithinLimit } from '../limits';
-import { type Cell, MAX_NAME_LENGTH, type TableRow } from '../sheets/tableRow';
+import type { Cell, TableRow } from '../sheets/tableRow';
 import { readDateRangeCells } from '../values/dateCells';
 import type { DateOrder } from '../values/dates';
 import { buildTextKey } from '../values/matchKeys';

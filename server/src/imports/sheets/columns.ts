@@ -46,12 +46,9 @@ export function defineColumn<Field extends string>(
 /** Defines the columns of a standard format, whose headers are the field names. */
 export function defineStandardColumns<const Field extends string>(
   fields: readonly Field[],
+  synonyms: Partial<Record<NoInfer<Field>, string>> = {},
 ): ColumnDefinition<Field>[] {
-  return fields.map((field) => ({
-    field,
-    title: { en: field, es: field },
-    headerKeys: [buildHeaderKey(field)],
-  }));
+  return fields.map((field) => defineColumn(field, { en: field, es: field }, synonyms[field] ?? field));
 }
 
 /** Scores a row by its known headers. Among rows without any, the one with the most values scores highest. */

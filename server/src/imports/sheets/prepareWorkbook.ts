@@ -12,7 +12,7 @@ import {
   listMergedRanges,
   listPaddedLengths,
   listSharedStrings,
-  listWorksheets,
+  listVisibleWorksheets,
   type MergedRange,
 } from './workbookXml';
 
@@ -80,7 +80,7 @@ export function prepareWorkbook(workbook: ImportFile, extractor: ArchiveExtracto
   );
   const readXml = (path: string): string => partsByPath.get(path)?.toString() ?? '';
   const paddedLengths = listPaddedLengths(readXml('xl/styles.xml'));
-  const worksheets = listWorksheets(readXml('xl/workbook.xml'), readXml('xl/_rels/workbook.xml.rels'));
+  const worksheets = listVisibleWorksheets(readXml('xl/workbook.xml'), readXml('xl/_rels/workbook.xml.rels'));
   const stringsPath = [...partsByPath.keys()].find((path) => SHARED_STRINGS_PATH_PATTERN.test(path));
   const sharedStrings = listSharedStrings(readXml(stringsPath ?? ''));
   const sharedParts = [...partsByPath].filter(([path]) => SHARED_PART_PATH_PATTERN.test(path));
@@ -111,17 +111,15 @@ export function prepareWorkbook(workbook: ImportFile, extractor: ArchiveExtracto
   }
 
   let cellCount = 0;
-  return worksheets
-    .filter(({ isHidden }) => !isHidden)
-    .map(({ path, name, tabNumber }) => {
-      const part = partsByPath.get(path);
-      if (!part) throw createDamagedFileError(workbook);
-      const { rows, trailingXml } = splitWorksheet(part);
-      const mergedRanges = listMergedRanges(trailingXml);
-      cellCount += countUsedRangeCells(readRowBatches(rows, batchBytes));
-      for (const { rowIndex, lastRowIndex } of mergedRanges)
-        cellCount += lastRowIndex > rowIndex ? lastRowIndex - rowIndex : 0;
-      assertWithinLimit('workbookCells', cellCount, { file: workbook.name });
-      return { name, tabNumber, mergedRanges, batches: buildBatches(path, rows) };
-    });
+  return worksheets.map(({ path, name, tabNumber }) => {
+    const part = partsByPath.get(path);
+    if (!part) throw createDamagedFileError(workbook);
+    const { rows, trailingXml } = splitWorksheet(part);
+    const mergedRanges = listMergedRanges(trailingXml);
+    cellCount += countUsedRangeCells(readRowBatches(rows, batchBytes));
+    for (const { rowIndex, lastRowIndex } of mergedRanges)
+      cellCount += lastRowIndex > rowIndex ? lastRowIndex - rowIndex : 0;
+    assertWithinLimit('workbookCells', cellCount, { file: workbook.name });
+    return { name, tabNumber, mergedRanges, batches: buildBatches(path, rows) };
+  });
 }

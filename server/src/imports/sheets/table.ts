@@ -53,15 +53,12 @@ export function visitTableRows<Field extends string>(
   const usedIndexes = [...table.columnIndexes.values()];
   const lowercaseHeaders = headers.map((header) => header.toLowerCase());
 
+  const isRepeatedHeader = (cells: string[]): boolean =>
+    usedIndexes.every((index) => cleanCellText(cells[index] ?? '').toLowerCase() === lowercaseHeaders[index]);
+
   sheet.visitRows((cells, rowNumber) => {
     const firstValue = cells.find((cell) => VALUE_PATTERN.test(cell));
-    if (rowNumber <= headerRowNumber || firstValue === undefined) return;
-    if (
-      usedIndexes.every(
-        (index) => cleanCellText(cells[index] ?? '').toLowerCase() === lowercaseHeaders[index],
-      )
-    )
-      return;
+    if (rowNumber <= headerRowNumber || firstValue === undefined || isRepeatedHeader(cells)) return;
 
     if (FOOTER_PATTERN.test(firstValue)) {
       problems.addWarning(

@@ -4,8 +4,6 @@ import { type ProblemLocation, type ProblemLog, quoteValue } from '../problemLog
 import { cleanCellText } from '../values/cleanText';
 import type { Table } from './table';
 
-export const MAX_LABEL_LENGTH = 60;
-export const MAX_NAME_LENGTH = 120;
 const MAX_CELL_LENGTH = 255;
 
 const SPREADSHEET_ERROR_PATTERN = /^#(#{2,}|N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/;

@@ -71,11 +71,11 @@ export function listSharedStrings(sharedStringsXml: string): string[] {
     .map((xml) => xml.replace(/<\/(?:\w+:)?(si|sst)>.*/s, ''));
 }
 
-/** Returns the worksheets in tab order. */
-export function listWorksheets(
+/** Returns the visible worksheets in tab order. */
+export function listVisibleWorksheets(
   workbookXml: string,
   relationshipsXml: string,
-): { path: string; name: string; tabNumber: number; isHidden: boolean }[] {
+): { path: string; name: string; tabNumber: number }[] {
   const relationshipTags = listTags(relationshipsXml, 'Relationship').filter((tag) =>
     getAttribute(tag, 'Type')?.endsWith('/worksheet'),
   );
@@ -85,15 +85,7 @@ export function listWorksheets(
   return listTags(workbookXml, 'sheet').flatMap((tag, index) => {
     const path = targetsById.get(getAttribute(tag, 'id'))?.replace(/^(\/xl\/)?/, 'xl/');
     const name = getAttribute(tag, 'name')?.replaceAll('&amp;', '&') ?? '';
-    return path
-      ? [
-          {
-            path,
-            name,
-            tabNumber: index + 1,
-            isHidden: (getAttribute(tag, 'state') ?? 'visible') !== 'visible',
-          },
-        ]
-      : [];
+    const isHidden = (getAttribute(tag, 'state') ?? 'visible') !== 'visible';
+    return path && !isHidden ? [{ path, name, tabNumber: index + 1 }] : [];
   });
 }

@@ -35,3 +35,11 @@ export function truncateText(text: string, maxLength: number): string {
 export function removeLeadingZeros(text: string): string {
   return text.replace(/^0+(?=\d)/, '');
 }
+
+/** Returns the trimmed items of `text` that are not empty. */
+export function splitList(text: string, separator: string | RegExp): string[] {
+  return text
+    .split(separator)
+    .map((item) => item.trim())
+    .filter((item) => item !== '');
+}

@@ -77,6 +77,18 @@ export function createLabelMatcher(kind: LabelKind, labels: readonly string[]): 
       .find((matches) => matches?.length === 1)?.[0];
 }
 
+/** Returns a function that finds the one bell schedule whose name `text` spells. */
+export function createBellScheduleMatcher<Schedule extends { name: string }>(
+  bellSchedules: readonly Schedule[],
+): (text: string) => Schedule | undefined {
+  const names = bellSchedules.map(({ name }) => name);
+  const matchName = createLabelMatcher('bellSchedule', names);
+  return (text) => {
+    const matchedName = matchName(text);
+    return bellSchedules.find(({ name }) => name === matchedName);
+  };
+}
+
 /** Returns a function that gives each label the spelling of its match in `knownLabels`, else its first spelling. */
 export function createLabelNormalizer(
   kind: LabelKind,

@@ -11,7 +11,11 @@ import { bellSchedules, calendarDays, schools } from '../../db/schema/schools';
 import { readBells } from '../../imports/bells/readBells';
 import { hasSameMembers } from '../../imports/collections';
 import type { ImportContext } from '../../imports/importContext';
-import { createLabelMatcher, createLabelNormalizer } from '../../imports/values/labels';
+import {
+  createBellScheduleMatcher,
+  createLabelMatcher,
+  createLabelNormalizer,
+} from '../../imports/values/labels';
 import { buildTextKey } from '../../imports/values/matchKeys';
 import { combinePlans, type ImportPlan, summarizeChanges, type WriteStep } from './importPlan';
 import { listBellLabels, loadSchoolSetup } from './schoolSetup';
@@ -101,10 +105,7 @@ async function planDayLinks(
   { db, schoolId }: SchoolContext,
   newSchedules: readonly BellSchedule[],
 ): Promise<ImportPlan> {
-  const matchName = createLabelMatcher(
-    'bellSchedule',
-    newSchedules.map(({ name }) => name),
-  );
+  const matchSchedule = createBellScheduleMatcher(newSchedules);
   const days = await db
     .select()
     .from(calendarDays)
@@ -112,8 +113,7 @@ async function planDayLinks(
     .orderBy(calendarDays.date);
 
   const links = days.flatMap(({ date, dayType, noSchool }) => {
-    const scheduleName = dayType && !noSchool ? matchName(dayType) : undefined;
-    const schedule = newSchedules.find(({ name }) => name === scheduleName);
+    const schedule = dayType && !noSchool ? matchSchedule(dayType) : undefined;
     return schedule ? [{ date, schedule }] : [];
   });
   const rows = links.map(({ date, schedule }) => ({ schoolId, date, bellScheduleId: schedule.id }));

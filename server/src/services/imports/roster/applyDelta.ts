@@ -1,7 +1,7 @@
 import { listDistinct } from '../../../imports/collections';
 import type { RosterDelta } from '../../../imports/roster/importedRoster';
 import type { StoredCourse } from './courseRecords';
-import type { CourseRevision } from './planCourses';
+import { buildUnlistedRevision, type CourseRevision } from './planCourses';
 import type { PersonRow } from './planPeople';
 
 /** Returns a revision of every course, with the stored teachers and students that `delta` does not delete. */
@@ -12,12 +12,7 @@ export function applyDelta(
   storedPeople: readonly PersonRow[],
 ): CourseRevision[] {
   const externalIdsById = new Map(storedPeople.map(({ id, externalId }) => [id, externalId]));
-  const unlistedRevisions = unlistedCourses.map((stored): CourseRevision => ({
-    stored,
-    course: { ...stored, enrollmentsByStudentId: new Map() },
-  }));
-
-  return [...listedRevisions, ...unlistedRevisions].map(({ course, stored }) => {
+  return [...listedRevisions, ...unlistedCourses.map(buildUnlistedRevision)].map(({ course, stored }) => {
     if (!stored) return { course, stored };
     const isKept = (personId: string): boolean =>
       !delta.isEnrollmentDeleted(course.externalId, externalIdsById.get(personId) ?? null);

@@ -1,3 +1,4 @@
+import type { EnrollmentDates } from '@bellpack/domain/api/enrollments';
 import type { CourseMeeting } from '@bellpack/domain/models/course';
 import type { MeetingSlot } from '@bellpack/domain/schedule/courseProblems';
 import { eq } from 'drizzle-orm';
@@ -13,12 +14,7 @@ import {
 } from '../../../db/schema/courses';
 import { importedCourses } from '../../../db/schema/imports';
 import { listDistinct } from '../../../imports/collections';
-import type {
-  EnrollmentDates,
-  ImportedCourse,
-  ImportedPerson,
-  ImportedTerm,
-} from '../../../imports/roster/importedRoster';
+import type { ImportedCourse, ImportedPerson, ImportedTerm } from '../../../imports/roster/importedRoster';
 import { buildTextKey } from '../../../imports/values/matchKeys';
 
 /** A course of the file, with the ids of its terms and people. */

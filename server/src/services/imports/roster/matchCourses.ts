@@ -7,10 +7,6 @@ import type { TermScope } from './termScope';
 
 type CoursePredicate = (listed: ListedCourse, stored: StoredCourse) => boolean;
 
-function getSectionKey({ title, section }: ListedCourse): string {
-  return buildSectionKey(title, section);
-}
-
 function countSharedStudents(listed: ListedCourse, stored: StoredCourse): number {
   let count = 0;
   for (const studentId of listed.enrollmentsByStudentId.keys()) {
@@ -48,11 +44,11 @@ export function matchCourses(
   const matcher = new RecordMatcher(listedCourses, storedCourses);
   matcher.matchByKey(({ externalId }) => externalId);
 
-  const storedBySection = groupByKey(matcher.unmatchedExisting, getSectionKey);
+  const storedBySection = groupByKey(matcher.unmatchedExisting, buildSectionKey);
   const candidatesByCourse = new Map<ListedCourse, StoredCourse[]>();
   const listCandidates = (listed: ListedCourse): StoredCourse[] =>
     getOrInsert(candidatesByCourse, listed, () =>
-      (storedBySection.get(getSectionKey(listed)) ?? []).filter((stored) => hasSameTerms(listed, stored)),
+      (storedBySection.get(buildSectionKey(listed)) ?? []).filter((stored) => hasSameTerms(listed, stored)),
     );
 
   for (const isMatch of TIE_BREAKERS) matcher.matchCandidates(listCandidates, isMatch);

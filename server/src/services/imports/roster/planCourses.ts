@@ -14,6 +14,11 @@ export interface CourseRevision {
   stored: StoredCourse | undefined;
 }
 
+/** Returns the revision of a course that the file omits: the stored fields and no listed enrollments. */
+export function buildUnlistedRevision(stored: StoredCourse): CourseRevision {
+  return { stored, course: { ...stored, enrollmentsByStudentId: new Map() } };
+}
+
 function buildCourseRow({
   id,
   externalId,

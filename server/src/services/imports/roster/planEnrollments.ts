@@ -2,7 +2,7 @@ import { enrollments } from '../../../db/schema/courses';
 import { type ImportPlan, summarizeChanges } from '../importPlan';
 import { planDeletes, planInserts, planUpdates } from '../writeSteps';
 import type { StoredCourse } from './courseRecords';
-import type { CourseRevision } from './planCourses';
+import { buildUnlistedRevision, type CourseRevision } from './planCourses';
 
 type EnrollmentRow = typeof enrollments.$inferSelect;
 type EnrollmentKey = Pick<EnrollmentRow, 'courseId' | 'rosterEntryId'>;
@@ -17,13 +17,7 @@ export function planEnrollments(
   studentNamesById: ReadonlyMap<string, string>,
   hasDates: boolean,
 ): ImportPlan {
-  const allRevisions = [
-    ...revisions,
-    ...unlistedCourses.map((stored): CourseRevision => ({
-      stored,
-      course: { ...stored, enrollmentsByStudentId: new Map() },
-    })),
-  ];
+  const allRevisions = [...revisions, ...unlistedCourses.map(buildUnlistedRevision)];
   const created: EnrollmentRow[] = [];
   const updated: EnrollmentRow[] = [];
   const removed: EnrollmentKey[] = [];

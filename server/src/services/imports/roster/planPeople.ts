@@ -133,13 +133,15 @@ export async function planPeople(
   const unlistedRows = [...matcher.unmatchedExisting];
   reportTakenNumbers(rowsByPerson, unlistedRows, problems);
   const externalIds = new Set(people.map(({ externalId }) => externalId));
-  const displacedRows = unlistedRows.filter(
-    ({ externalId }) => externalId !== null && externalIds.has(externalId),
-  );
+  const reassignedIdResets = unlistedRows
+    .filter(({ externalId }) => externalId !== null && externalIds.has(externalId))
+    .map(({ id }) => ({ id, externalId: null }));
+  const uniqueValueResets = updated.map(({ id }) => ({ id, externalId: null, studentNumber: null }));
   const missingRows = unlistedRows.filter(
     ({ active, externalId }) => active && (!delta || delta.isPersonDeleted(externalId)),
   );
   const removed = role === 'student' && options.shouldDeactivateMissing ? missingRows : [];
+  const removedIds = removed.map(({ id }) => id);
   return {
     rowsByPerson,
     namesById: new Map(
@@ -150,25 +152,13 @@ export async function planPeople(
     changes: summarizeChanges(`${role}s`, { created, updated, removed }, summarizePerson),
     steps: [
       // Unique values are cleared first, because one may move from one entry to another.
-      ...planUpdates(
-        rosterEntries,
-        ['id'],
-        displacedRows.map(({ id }) => ({ id, externalId: null })),
-      ),
-      ...planUpdates(
-        rosterEntries,
-        ['id'],
-        updated.map(({ id }) => ({ id, externalId: null, studentNumber: null })),
-      ),
+      ...planUpdates(rosterEntries, ['id'], reassignedIdResets),
+      ...planUpdates(rosterEntries, ['id'], uniqueValueResets),
       ...planUpdates(rosterEntries, ['id'], updated),
       ...planInserts(rosterEntries, created, { schoolId, role }),
       {
         rowCount: removed.length,
-        writeRows: (transaction) =>
-          deactivateRosterEntries(
-            transaction,
-            removed.map(({ id }) => id),
-          ),
+        writeRows: (transaction) => deactivateRosterEntries(transaction, removedIds),
       },
     ],
   };
