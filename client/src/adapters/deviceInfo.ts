@@ -1,9 +1,10 @@
+import type { DevicePlatform } from '@bellpack/domain/models/device';
 import Constants from 'expo-constants';
 import * as Device from 'expo-device';
 import { Platform } from 'react-native';
 
 export interface DeviceInfo {
-  platform: 'ios' | 'android';
+  platform: DevicePlatform;
   appVersion: string;
   deviceModel: string;
 }

@@ -11,7 +11,7 @@ interface ImageOptions {
   keepsTransparency?: boolean;
 }
 
-export interface PickedImage {
+interface PickedImage {
   /** JPEG or PNG, whatever the original's format. The server cannot decode HEIC. */
   bytes: Uint8Array;
 }

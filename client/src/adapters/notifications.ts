@@ -1,4 +1,5 @@
 import { type NotificationData, notificationDataSchema } from '@bellpack/domain/links/notificationData';
+import type { DevicePlatform } from '@bellpack/domain/models/device';
 import { type NotificationKind, notificationKindSchema } from '@bellpack/domain/models/user';
 import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
@@ -27,7 +28,7 @@ export interface LocalNotification extends PendingNotification {
 
 export interface DevicePushToken {
   token: string;
-  platform: 'ios' | 'android';
+  platform: DevicePlatform;
 }
 
 /** Each `add…Listener` method returns the function that removes the listener. */

@@ -5,7 +5,7 @@ import { createDateFormatters, type DateFormatters } from './dateFormatters';
 import { createSchoolFormatters, type SchoolFormatters } from './schoolFormatters';
 import { createTimeFormatters, type TimeFormatters } from './timeFormatters';
 
-export interface FormatSettings {
+interface FormatSettings {
   language: Language;
   uses24HourClock: boolean;
   /** The timezone in which instants are shown. */

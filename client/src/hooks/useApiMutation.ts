@@ -3,8 +3,8 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 
 import { useServices } from '../providers/ServicesProvider';
 import { useSessionData } from '../providers/SessionDataProvider';
-import { addSchoolId, type ScopedRequest } from '../services/api/scopedRequest';
 import type { CallOptions } from '../services/api/apiClient';
+import { addSchoolId, type ScopedRequest } from '../services/api/scopedRequest';
 
 interface ApiMutationOptions extends Pick<CallOptions, 'onUploadProgress'> {
   /** Set to false for a call that changes nothing on screen, such as a preview or a download. */

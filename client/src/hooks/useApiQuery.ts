@@ -25,7 +25,7 @@ export function useApiQuery<E extends Endpoint>(
     queryFn: completeRequest
       ? ({ signal }) => api.callEndpoint(endpoint, completeRequest, { signal })
       : skipToken,
-    // A form takes its initial values and version from the first result, so that must not be an old one.
+    // A form takes its initial values and version from the first result, so that result must not be stale.
     gcTime: 0,
     ...options,
   });

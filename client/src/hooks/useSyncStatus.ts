@@ -5,7 +5,7 @@ import type { AppState } from '../services/store/appStore';
 import { selectActiveSchoolId, selectCachedSchool, selectUnsentMutations } from '../services/store/selectors';
 import { useAppStore } from './useAppStore';
 
-export interface SyncStatus {
+interface SyncStatus {
   isSyncing: boolean;
   /** True if the device has no connection, or the latest sync did not reach the API. */
   isOffline: boolean;

@@ -1,6 +1,6 @@
 import { useActiveSchool } from './useActiveSchool';
 
-/** Of those published before the member joined, only the cached page counts, not the school's whole history. */
+/** An announcement published before the member joined is included only if it is in `schoolData.announcements`. */
 export function useUnreadAnnouncementIds(): string[] {
   const { schoolData, personalData } = useActiveSchool();
   const readIds = new Set(personalData.readAnnouncementIds);

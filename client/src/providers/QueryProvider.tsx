@@ -9,6 +9,7 @@ import {
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { ApiError } from '../services/api/errors';
+import { hasSessionChanged } from '../services/store/transitions';
 import type { SyncService } from '../services/sync/syncService';
 import { useServices } from './ServicesProvider';
 
@@ -18,7 +19,7 @@ function createQueryClient(sync: SyncService): QueryClient {
     if (error instanceof ApiError && error.code === 'forbidden') void sync.runSync();
   }
 
-  // With `networkMode: 'always'`, an offline request fails and says so instead of pausing.
+  // With `networkMode: 'always'`, an offline request rejects instead of pausing.
   return new QueryClient({
     queryCache: new QueryCache({ onError: handleError }),
     mutationCache: new MutationCache({ onError: handleError }),
@@ -38,7 +39,7 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
       store.subscribe((state, previousState) => {
         focusManager.setFocused(state.isForeground);
         onlineManager.setOnline(state.isConnected);
-        if (state.sessionToken !== previousState.sessionToken) queryClient.getQueryCache().clear();
+        if (hasSessionChanged(state, previousState)) queryClient.getQueryCache().clear();
       }),
     [store, queryClient],
   );

@@ -4,8 +4,10 @@ import { createProfilePrefills, type ProfilePrefills } from './profilePrefills';
 import { createPushRegistration, type PushRegistration } from './push/pushRegistration';
 import { createReminderServices, type ReminderServices } from './reminders/createReminderServices';
 
-export type Services = DataServices &
-  ReminderServices & { pushRegistration: PushRegistration } & { profilePrefills: ProfilePrefills };
+export interface Services extends DataServices, ReminderServices {
+  profilePrefills: ProfilePrefills;
+  pushRegistration: PushRegistration;
+}
 
 /** The entry point calls this once at module scope, so the UI and headless background tasks share one instance. */
 export function createServices(adapters: Adapters): Services {

@@ -1,6 +1,7 @@
 import type { JoinLinkParams } from '@bellpack/domain/links/joinLink';
 
 import type { AppStore } from './store/appStore';
+import { hasSessionChanged } from './store/transitions';
 
 /** The values of a join link that Profile Setup fills in, by schoolId. */
 export type ProfilePrefills = Map<string, Partial<JoinLinkParams>>;
@@ -12,7 +13,7 @@ export type ProfilePrefills = Map<string, Partial<JoinLinkParams>>;
 export function createProfilePrefills(store: AppStore): ProfilePrefills {
   const prefills: ProfilePrefills = new Map();
   store.subscribe((state, previousState) => {
-    if (state.sessionToken !== previousState.sessionToken) prefills.clear();
+    if (hasSessionChanged(state, previousState)) prefills.clear();
   });
   return prefills;
 }

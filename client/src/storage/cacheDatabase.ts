@@ -35,6 +35,7 @@ const schoolRowSchema = z.object({
   /** When the server last confirmed both documents. */
   updatedAt: z.coerce.date(),
 });
+export type CachedImage = z.infer<typeof imageRowSchema>;
 export type CachedSchool = z.infer<typeof schoolRowSchema>;
 
 export interface CacheContents {
@@ -42,7 +43,6 @@ export interface CacheContents {
   cachedSchools: CachedSchool[];
   cachedImages: CachedImage[];
 }
-export type CachedImage = z.infer<typeof imageRowSchema>;
 
 export interface CacheDatabase {
   readContents(): Promise<CacheContents>;

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import type { KeyValueStore } from '../adapters/keyValueStore';
-import { createJsonTextSchema } from './jsonText';
-import { catchStorageFailure } from './storageError';
+import { readJsonItem, writeJsonItem } from './jsonItem';
 
 const PROMPT_HISTORY_KEY = 'bellpack.notificationPrompts';
 
@@ -18,13 +17,9 @@ export type PromptHistory = z.infer<typeof promptHistorySchema>;
 export const EMPTY_PROMPT_HISTORY: PromptHistory = { hasRequestedPermission: false, dismissedPrompts: [] };
 
 export async function readPromptHistory(keyValueStore: KeyValueStore): Promise<PromptHistory> {
-  const text = await catchStorageFailure(keyValueStore.getItem(PROMPT_HISTORY_KEY));
-  return createJsonTextSchema(promptHistorySchema).catch(EMPTY_PROMPT_HISTORY).parse(text);
+  return (await readJsonItem(keyValueStore, PROMPT_HISTORY_KEY, promptHistorySchema)) ?? EMPTY_PROMPT_HISTORY;
 }
 
-export async function writePromptHistory(
-  keyValueStore: KeyValueStore,
-  history: PromptHistory,
-): Promise<void> {
-  await catchStorageFailure(keyValueStore.setItem(PROMPT_HISTORY_KEY, JSON.stringify(history)));
+export function writePromptHistory(keyValueStore: KeyValueStore, history: PromptHistory): Promise<void> {
+  return writeJsonItem(keyValueStore, PROMPT_HISTORY_KEY, history);
 }

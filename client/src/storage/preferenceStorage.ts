@@ -2,8 +2,7 @@ import { languagePreferenceSchema, themeSchema } from '@bellpack/domain/models/u
 import { z } from 'zod';
 
 import type { KeyValueStore } from '../adapters/keyValueStore';
-import { createJsonTextSchema } from './jsonText';
-import { catchStorageFailure } from './storageError';
+import { readJsonItem, writeJsonItem } from './jsonItem';
 
 const PREFERENCES_KEY = 'bellpack.preferences';
 
@@ -17,13 +16,9 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 export const DEFAULT_PREFERENCES: Preferences = { theme: 'system', language: 'system', activeSchoolId: null };
 
 export async function readPreferences(keyValueStore: KeyValueStore): Promise<Preferences> {
-  const text = await catchStorageFailure(keyValueStore.getItem(PREFERENCES_KEY));
-  return createJsonTextSchema(preferencesSchema).catch(DEFAULT_PREFERENCES).parse(text);
+  return (await readJsonItem(keyValueStore, PREFERENCES_KEY, preferencesSchema)) ?? DEFAULT_PREFERENCES;
 }
 
-export async function writePreferences(
-  keyValueStore: KeyValueStore,
-  preferences: Preferences,
-): Promise<void> {
-  await catchStorageFailure(keyValueStore.setItem(PREFERENCES_KEY, JSON.stringify(preferences)));
+export function writePreferences(keyValueStore: KeyValueStore, preferences: Preferences): Promise<void> {
+  return writeJsonItem(keyValueStore, PREFERENCES_KEY, preferences);
 }

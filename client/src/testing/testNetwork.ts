@@ -20,9 +20,9 @@ const httpAgent = new Agent({ keepAlive: false });
  * - `captivePortal`: requests get status 200 with HTML.
  * - `droppingResponses`: the server processes each write, but its response is lost.
  */
-export type NetworkMode = 'online' | 'unreachable' | 'hanging' | 'captivePortal' | 'droppingResponses';
+type NetworkMode = 'online' | 'unreachable' | 'hanging' | 'captivePortal' | 'droppingResponses';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   path: string;
   config: InternalAxiosRequestConfig;
@@ -35,7 +35,7 @@ type RequestInterceptor = (
   sendRequest: () => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse>;
 
-export interface TestNetwork {
+interface TestNetwork {
   mode: NetworkMode;
   /** Runs around each request, to delay it or to replace its response. */
   interceptor: RequestInterceptor | null;

@@ -2,7 +2,7 @@ import type { AppStateAdapter, AppStatus } from '@bellpack/client/src/adapters/a
 
 import { createListenerSet } from './listenerSet';
 
-export interface FakeAppState extends AppStateAdapter {
+interface FakeAppState extends AppStateAdapter {
   setStatus(status: AppStatus): void;
 }
 

@@ -1,6 +1,6 @@
 import type { BackgroundTasksAdapter } from '@bellpack/client/src/adapters/backgroundTasks';
 
-export interface FakeBackgroundTasks extends BackgroundTasksAdapter {
+interface FakeBackgroundTasks extends BackgroundTasksAdapter {
   /** Runs the task as the OS does. Rejects unless the app has defined and registered it. */
   runTask(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import type { BrightnessAdapter } from '@bellpack/client/src/adapters/brightness';
 
-export interface FakeBrightness extends BrightnessAdapter {
+interface FakeBrightness extends BrightnessAdapter {
   isRaised: boolean;
 }
 

@@ -2,7 +2,7 @@ import type { ConnectivityAdapter } from '@bellpack/client/src/adapters/connecti
 
 import { createListenerSet } from './listenerSet';
 
-export interface FakeConnectivity extends ConnectivityAdapter {
+interface FakeConnectivity extends ConnectivityAdapter {
   setConnected(isConnected: boolean): void;
 }
 

@@ -1,7 +1,7 @@
 import type { AddEventResult, DeviceCalendarAdapter } from '@bellpack/client/src/adapters/deviceCalendar';
 import type { SchoolEvent } from '@bellpack/domain/models/event';
 
-export interface FakeDeviceCalendar extends DeviceCalendarAdapter {
+interface FakeDeviceCalendar extends DeviceCalendarAdapter {
   /** The outcome of the system's event form. */
   formResult: AddEventResult;
   savedEvents: SchoolEvent[];

@@ -1,10 +1,10 @@
 import type { ConfirmationRequest, DialogsAdapter } from '@bellpack/client/src/adapters/dialogs';
 
-export interface OpenDialog extends ConfirmationRequest {
+interface OpenDialog extends ConfirmationRequest {
   pressButton(label: string): void;
 }
 
-export interface FakeDialogs extends DialogsAdapter {
+interface FakeDialogs extends DialogsAdapter {
   openDialog: OpenDialog | null;
 }
 

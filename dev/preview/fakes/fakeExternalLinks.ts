@@ -1,6 +1,6 @@
 import type { ExternalLinksAdapter } from '@bellpack/client/src/adapters/externalLinks';
 
-export interface FakeExternalLinks extends ExternalLinksAdapter {
+interface FakeExternalLinks extends ExternalLinksAdapter {
   /** The app's settings page is recorded as `app-settings:`. */
   openedUrls: string[];
 }

@@ -1,6 +1,6 @@
 import type { ImagePickerAdapter } from '@bellpack/client/src/adapters/imagePicker';
 
-export interface FakeImagePicker extends ImagePickerAdapter {
+interface FakeImagePicker extends ImagePickerAdapter {
   /** The image that the user picks. Null cancels. */
   selectedBytes: Uint8Array | null;
 }

@@ -2,7 +2,7 @@ import type { IncomingLinksAdapter } from '@bellpack/client/src/adapters/incomin
 
 import { createListenerSet } from './listenerSet';
 
-export interface FakeIncomingLinks extends IncomingLinksAdapter {
+interface FakeIncomingLinks extends IncomingLinksAdapter {
   /** The link that the next launch starts with. */
   initialUrl: string | null;
   /** Delivers a link to the running app. */

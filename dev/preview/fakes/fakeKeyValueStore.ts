@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '@bellpack/client/src/adapters/keyValueStore';
 
-export interface FakeKeyValueStore extends KeyValueStore {
+interface FakeKeyValueStore extends KeyValueStore {
   values: Map<string, string>;
 }
 

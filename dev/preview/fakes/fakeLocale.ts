@@ -1,6 +1,6 @@
 import type { LocaleAdapter, LocaleSettings } from '@bellpack/client/src/adapters/locale';
 
-export interface FakeLocale extends LocaleAdapter {
+interface FakeLocale extends LocaleAdapter {
   updateSettings(patch: Partial<LocaleSettings>): void;
 }
 

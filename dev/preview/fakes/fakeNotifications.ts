@@ -11,7 +11,7 @@ import type { Clock } from '@bellpack/domain/time/clock';
 import { createListenerSet } from './listenerSet';
 
 /** The OS's side of the fake. Tests read and assign these fields. */
-export interface FakeNotificationsState {
+interface FakeNotificationsState {
   permission: NotificationPermission;
   /** The permission after the user answers the system prompt. */
   promptResult: NotificationPermission;
@@ -23,7 +23,7 @@ export interface FakeNotificationsState {
   pushToken: DevicePushToken | null;
 }
 
-export interface FakeNotifications extends NotificationsAdapter {
+interface FakeNotifications extends NotificationsAdapter {
   state: FakeNotificationsState;
   /** Returns the notifications whose `fireAt` is after the clock's time, nearest first. */
   getPendingNotifications(): LocalNotification[];

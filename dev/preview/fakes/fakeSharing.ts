@@ -1,6 +1,6 @@
 import type { SharedFile, SharingAdapter } from '@bellpack/client/src/adapters/sharing';
 
-export interface FakeSharing extends SharingAdapter {
+interface FakeSharing extends SharingAdapter {
   sharedTexts: string[];
   sharedFiles: SharedFile[];
 }

@@ -9,7 +9,7 @@ export interface FileStore {
 }
 
 /** Real SQLite, compiled to WebAssembly. */
-export interface FakeSqlite extends SqliteAdapter {
+interface FakeSqlite extends SqliteAdapter {
   /** A connection reads its file when it opens and replaces it after each write. */
   files: FileStore;
   isDiskFull: boolean;

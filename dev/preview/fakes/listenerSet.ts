@@ -1,4 +1,4 @@
-export interface ListenerSet<Value> {
+interface ListenerSet<Value> {
   /** Returns the function that unsubscribes `listener`. */
   subscribe(listener: (value: Value) => void): () => void;
   notifyListeners(value: Value): void;

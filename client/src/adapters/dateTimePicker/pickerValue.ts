@@ -1,4 +1,4 @@
-export type PickerMode = 'date' | 'time';
+type PickerMode = 'date' | 'time';
 
 /** The picker is presented while the component is mounted. */
 export interface DateTimePickerProps {

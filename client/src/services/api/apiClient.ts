@@ -42,7 +42,7 @@ export interface ApiClient {
   ): Promise<TaggedDocument<EndpointResponse<E>>>;
 }
 
-export interface TaggedDocument<Data> {
+interface TaggedDocument<Data> {
   data: Data;
   etag: string | null;
 }

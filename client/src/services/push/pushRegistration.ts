@@ -5,9 +5,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { DevicePushToken } from '../../adapters/notifications';
 import { catchStorageFailure } from '../../storage/storageError';
 import { ApiError, NetworkError } from '../api/errors';
+import { waitUntilUnlocked } from '../concurrency';
 import type { DataServices } from '../createDataServices';
 import type { NotificationPermissionService } from '../reminders/notificationPermissionService';
 import type { AppState } from '../store/appStore';
+import { hasSessionChanged, hasSyncEnded } from '../store/transitions';
 
 // Stored, because the OS can end the app's process when the user revokes the permission.
 const IS_REGISTERED_KEY = 'bellpack.isPushRegistered';
@@ -79,10 +81,10 @@ export function createPushRegistration(
   }
 
   function handleStateChange(state: AppState, previousState: AppState): void {
-    const hasSessionChanged = state.sessionToken !== previousState.sessionToken;
     const hasLanguageChanged = state.preferences.language !== previousState.preferences.language;
-    const hasSyncEnded = !state.isSyncing && previousState.isSyncing;
-    if (hasSessionChanged || hasLanguageChanged || hasSyncEnded) scheduleReconciliation();
+    if (hasLanguageChanged || hasSessionChanged(state, previousState) || hasSyncEnded(state, previousState)) {
+      scheduleReconciliation();
+    }
   }
 
   const unsubscribeFunctions = [
@@ -94,9 +96,7 @@ export function createPushRegistration(
   ];
 
   return {
-    async waitUntilIdle() {
-      while (mutex.isLocked()) await mutex.waitForUnlock();
-    },
+    waitUntilIdle: () => waitUntilUnlocked(mutex),
     dispose() {
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       abortController.abort();

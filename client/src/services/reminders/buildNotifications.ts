@@ -12,7 +12,7 @@ import { getTranslator } from '../../locales/i18n';
 const TEST_REMINDER_SUBJECT = 'test';
 const REFILL_NOTICE_SUBJECT = 'refill_notice';
 
-export interface NotificationTextSettings {
+interface NotificationTextSettings {
   language: Language;
   uses24HourClock: boolean;
   hasSeveralSchools: boolean;

@@ -1,5 +1,6 @@
 import type { DataServices } from '../createDataServices';
 import type { AppState } from '../store/appStore';
+import { hasEnteredForeground, hasSyncEnded } from '../store/transitions';
 import {
   createNotificationPermissionService,
   type NotificationPermissionService,
@@ -14,9 +15,7 @@ export interface ReminderServices {
 
 function isRefillNeeded(state: AppState, previousState: AppState): boolean {
   const hasDataChanged = state.schools !== previousState.schools || state.account !== previousState.account;
-  const hasEnteredForeground = state.isForeground && !previousState.isForeground;
-  const hasSyncEnded = !state.isSyncing && previousState.isSyncing;
-  return hasDataChanged || hasEnteredForeground || hasSyncEnded;
+  return hasDataChanged || hasEnteredForeground(state, previousState) || hasSyncEnded(state, previousState);
 }
 
 /** Keeps the pending reminders current: on launch, foreground, edit, sync, push and in background tasks. */
@@ -34,16 +33,17 @@ export function createReminderServices(dataServices: DataServices): ReminderServ
   }
 
   function handleStateChange(state: AppState, previousState: AppState): void {
-    const hasUserLeft = previousState.account && previousState.account.user.id !== state.account?.user.id;
-    if (hasUserLeft) void notifications.dismissDeliveredNotifications();
+    const hasUserChanged = previousState.account && previousState.account.user.id !== state.account?.user.id;
+    if (hasUserChanged) void notifications.dismissDeliveredNotifications();
     if (isRefillNeeded(state, previousState)) void reminders.refillReminders();
   }
 
   const unsubscribeFunctions = [
     store.subscribe(handleStateChange),
     notificationPermission.store.subscribe(({ permission }, previousState) => {
-      if (previousState.permission && permission !== previousState.permission)
+      if (previousState.permission && permission !== previousState.permission) {
         void reminders.refillReminders();
+      }
     }),
     notifications.addPushListener(() => void sync.runSync()),
   ];

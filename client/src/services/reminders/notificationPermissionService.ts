@@ -11,7 +11,7 @@ import {
   writePromptHistory,
 } from '../../storage/notificationPromptStorage';
 
-export interface NotificationPermissionState {
+interface NotificationPermissionState {
   /** Null until the first read. */
   permission: NotificationPermission | null;
   promptHistory: PromptHistory;

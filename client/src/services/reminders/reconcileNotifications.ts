@@ -6,6 +6,7 @@ import type {
   NotificationsAdapter,
   PendingNotification,
 } from '../../adapters/notifications';
+import { throwFirstRejection } from '../concurrency';
 
 /** Android delivers an inexact alarm up to an hour late. */
 const MAX_DELIVERY_DELAY_MILLISECONDS = 60 * MILLISECONDS_PER_MINUTE;
@@ -47,6 +48,5 @@ export async function reconcileNotifications(
       )
       .map((expected) => notifications.scheduleNotification(expected)),
   );
-  const failure = [...cancelResults, ...scheduleResults].find((result) => result.status === 'rejected');
-  if (failure) throw failure.reason;
+  throwFirstRejection([...cancelResults, ...scheduleResults]);
 }

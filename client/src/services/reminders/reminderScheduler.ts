@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getTranslator } from '../../locales/i18n';
+import { waitUntilUnlocked } from '../concurrency';
 import type { DataServices } from '../createDataServices';
 import { buildPlanNotifications, buildTestNotification } from './buildNotifications';
 import type { NotificationPermissionService } from './notificationPermissionService';
@@ -14,7 +15,7 @@ export const TEST_REMINDER_DELAY_SECONDS = 5;
 
 const EMPTY_PLAN: ReminderPlan = { reminders: [], refillNoticeAt: null };
 
-export interface ReminderState {
+interface ReminderState {
   /** The plan of the latest successful refill. */
   plan: ReminderPlan;
   hasRefillFailed: boolean;
@@ -114,8 +115,6 @@ export function createReminderScheduler(
       testFireAt = new Date(clock.getNow().getTime() + TEST_REMINDER_DELAY_SECONDS * 1000);
       return refillReminders();
     },
-    async waitUntilIdle() {
-      while (mutex.isLocked()) await mutex.waitForUnlock();
-    },
+    waitUntilIdle: () => waitUntilUnlocked(mutex),
   };
 }

@@ -8,7 +8,7 @@ import { createTokenRevoker } from './tokenRevoker';
 
 export const SESSION_TOKEN_KEY = 'bellpack.sessionToken';
 
-export interface Session {
+interface Session {
   token: string;
   account: Account;
 }

@@ -3,20 +3,17 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import type { KeyValueStore } from '../../adapters/keyValueStore';
-import { createJsonTextSchema } from '../../storage/jsonText';
-import { catchStorageFailure } from '../../storage/storageError';
+import { readJsonItem, writeJsonItem } from '../../storage/jsonItem';
 import type { ApiClient } from '../api/apiClient';
 import { ApiError } from '../api/errors';
 
 const PENDING_TOKENS_KEY = 'bellpack.tokensToRevoke';
 
-const pendingTokensSchema = createJsonTextSchema(z.array(z.string())).catch([]);
-
 /**
  * Ends sessions on the server. A session receives pushes until then, so the token of an offline sign-out
  * is stored until a later attempt succeeds. Neither call rejects.
  */
-export interface TokenRevoker {
+interface TokenRevoker {
   /** Resolves once `token` is stored, without waiting for the network. */
   scheduleRevocation(token: string): Promise<void>;
   revokePendingTokens(): Promise<void>;
@@ -26,13 +23,12 @@ export function createTokenRevoker(secureStore: KeyValueStore, api: ApiClient): 
   const mutex = new Mutex();
 
   async function readPendingTokens(): Promise<string[]> {
-    return pendingTokensSchema.parse(await catchStorageFailure(secureStore.getItem(PENDING_TOKENS_KEY)));
+    return (await readJsonItem(secureStore, PENDING_TOKENS_KEY, z.array(z.string()))) ?? [];
   }
 
-  function updatePendingTokens(update: (tokens: string[]) => string[]): Promise<void> {
+  function updatePendingTokens(updateTokens: (tokens: string[]) => string[]): Promise<void> {
     return mutex.runExclusive(async () => {
-      const tokens = update(await readPendingTokens());
-      await catchStorageFailure(secureStore.setItem(PENDING_TOKENS_KEY, JSON.stringify(tokens)));
+      await writeJsonItem(secureStore, PENDING_TOKENS_KEY, updateTokens(await readPendingTokens()));
     });
   }
 

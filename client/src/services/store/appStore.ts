@@ -8,7 +8,7 @@ import type { QueuedMutation } from '../../storage/queueDatabase';
 import { applyQueuedMutations } from './applyQueuedMutations';
 
 /** `expired` keeps the user's cache and queue for their next sign-in. `signedOut` has neither. */
-export type SessionStatus = 'signedOut' | 'expired' | 'active';
+type SessionStatus = 'signedOut' | 'expired' | 'active';
 
 interface SourceState extends CacheContents {
   /** False until the device's storage has been read. The other fields are not meaningful before then. */
@@ -59,9 +59,9 @@ export function createAppStore(): AppStore {
 
   function updateState(patch: Partial<SourceState>): void {
     setState((state) => {
-      const hasDataChange =
+      const hasDataChanged =
         'cachedAccount' in patch || 'cachedSchools' in patch || 'queuedMutations' in patch;
-      if (!hasDataChange) return patch;
+      if (!hasDataChanged) return patch;
       const { account, schools } = applyQueuedMutations({ ...state, ...patch });
       return {
         ...patch,

@@ -28,8 +28,8 @@ export function createMutationQueue(
   store: AppStore,
   ids: IdsAdapter,
 ): MutationQueue {
-  function updateQueue(update: (queuedMutations: QueuedMutation[]) => QueuedMutation[]): void {
-    store.updateState({ queuedMutations: update(store.getState().queuedMutations) });
+  function updateQueue(updateMutations: (queuedMutations: QueuedMutation[]) => QueuedMutation[]): void {
+    store.updateState({ queuedMutations: updateMutations(store.getState().queuedMutations) });
   }
 
   // If the delete fails, the next launch resends the mutation and the server ignores the duplicate.

@@ -2,6 +2,7 @@ import { syncEndpoints } from '@bellpack/domain/api/sync';
 
 import { downloadImage } from '../api/downloadImage';
 import { ApiError } from '../api/errors';
+import { throwFirstRejection } from '../concurrency';
 import { selectCachedSchool } from '../store/selectors';
 import { flushQueue } from './flushQueue';
 import type { SyncContext } from './syncContext';
@@ -33,7 +34,7 @@ async function syncImage({ api, cache }: SyncContext, url: string, signal: Abort
   try {
     await cache.saveImage({ url, dataUri: await downloadImage(api, url, signal) });
   } catch (error) {
-    // The image was replaced after its document was downloaded. The next sync brings the new URL.
+    // The image was replaced after its document was downloaded. The next sync downloads the new URL.
     const isReplaced = error instanceof ApiError && error.code === 'not_found';
     if (!isReplaced) throw error;
   }
@@ -56,8 +57,5 @@ export async function syncDocuments(context: SyncContext, signal: AbortSignal): 
   const imageResults = await Promise.allSettled(
     cache.listMissingImageUrls().map((url) => syncImage(context, url, signal)),
   );
-  const failure = [...flushResults, ...schoolResults, ...imageResults].find(
-    (result) => result.status === 'rejected',
-  );
-  if (failure) throw failure.reason;
+  throwFirstRejection([...flushResults, ...schoolResults, ...imageResults]);
 }

@@ -2,6 +2,8 @@ import type { AccountMutation } from '@bellpack/domain/mutations/accountMutation
 import type { SchoolMutation } from '@bellpack/domain/mutations/schoolMutations';
 import { Mutex } from 'async-mutex';
 
+import { waitUntilUnlocked } from '../concurrency';
+import { hasEnteredForeground } from '../store/transitions';
 import { flushQueue } from './flushQueue';
 import { createRetryTimer } from './retryTimer';
 import type { SyncContext } from './syncContext';
@@ -86,9 +88,8 @@ export function createSyncService(context: SyncContext): SyncService {
   }
 
   store.subscribe((state, previousState) => {
-    const hasEnteredForeground = state.isForeground && !previousState.isForeground;
     const hasReconnected = state.isConnected && !previousState.isConnected;
-    if (hasEnteredForeground || hasReconnected) void runSync();
+    if (hasEnteredForeground(state, previousState) || hasReconnected) void runSync();
     if (!state.isForeground) retryTimer.cancelRetry();
   });
 
@@ -98,9 +99,7 @@ export function createSyncService(context: SyncContext): SyncService {
     enqueueAccountMutation: (mutation) => enqueueMutation(null, mutation),
     dismissRefusal: queue.removeMutation,
     interruptSync,
-    async waitUntilIdle() {
-      while (mutex.isLocked()) await mutex.waitForUnlock();
-    },
+    waitUntilIdle: () => waitUntilUnlocked(mutex),
     dispose() {
       isDisposed = true;
       return interruptSync(async () => retryTimer.cancelRetry());
