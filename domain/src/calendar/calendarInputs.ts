@@ -44,7 +44,7 @@ export const dayEditSchema = editedRangeSchema.safeExtend({
 export type DayEdit = z.infer<typeof dayEditSchema>;
 
 const patternStepSchema = z.object({
-  /** Null keeps each date's day type, so that a weekly late start can be laid over a rotation. */
+  /** Null keeps each date's day type, so that a weekly late start can be combined with a rotation. */
   dayType: labelSchema.nullable(),
   /** Null selects the default bell schedule. */
   bellScheduleId: idSchema.nullable(),

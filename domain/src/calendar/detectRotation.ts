@@ -20,20 +20,20 @@ export function filterRotationDays(openDays: readonly CalendarDay[], rotation: R
   return openDays.filter(({ dayType }) => dayType !== null && rotation.includes(dayType));
 }
 
-function findUsualSuccessor(openDays: readonly CalendarDay[], dayType: string): string | undefined {
+function findMostFrequentSuccessor(openDays: readonly CalendarDay[], dayType: string): string | undefined {
   const successors = openDays.flatMap((day, index) =>
     day.dayType !== null && openDays[index - 1]?.dayType === dayType ? [day.dayType] : [],
   );
   return findMostFrequent(successors)?.value;
 }
 
-/** Follows each day type's usual successor. Returns null unless that leads back to `firstDayType`. */
+/** Follows each day type's most frequent successor. Returns null unless the sequence returns to `firstDayType`. */
 function findCycle(openDays: readonly CalendarDay[], firstDayType: string): Rotation | null {
   const cycle: string[] = [];
   let dayType: string | undefined = firstDayType;
   while (dayType !== undefined && !cycle.includes(dayType)) {
     cycle.push(dayType);
-    dayType = findUsualSuccessor(openDays, dayType);
+    dayType = findMostFrequentSuccessor(openDays, dayType);
   }
   return dayType === firstDayType && cycle.length >= MIN_ROTATION_LENGTH ? cycle : null;
 }

@@ -3,7 +3,7 @@ export interface Frequency<Value> {
   count: number;
 }
 
-/** Returns null if `values` is empty. A tie goes to the value that occurs first. */
+/** Returns null if `values` is empty. Of equally frequent values, returns the first. */
 export function findMostFrequent<Value>(values: readonly Value[]): Frequency<Value> | null {
   const countsByValue = new Map<Value, number>();
   for (const value of values) countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1);

@@ -24,7 +24,7 @@ export function listOpenDays(source: SchoolCalendarSource, range: DateRange): Ca
  * Returns the bell schedule that belongs to `dayType`: the one on more than half of its `openDays`, and on
  * at least two. Returns null if that is the default schedule or there is none. Other bells are special.
  */
-export function findUsualBellScheduleId(
+export function findMajorityBellScheduleId(
   openDays: readonly CalendarDay[],
   dayType: string | null,
 ): string | null {

@@ -13,7 +13,7 @@ export function hasPeriodName(periods: readonly Period[], field: NameField, name
 }
 
 /**
- * Returns the edits that can be read as a rename: the old name is gone from `editedPeriods`, and the new one is
+ * Returns the edits that can be read as a rename: the old name is absent from `editedPeriods`, and the new one is
  * in none of `schoolPeriods`. Swapping two labels, or taking another period's label, only changes the schedule.
  */
 export function detectPeriodRenames(

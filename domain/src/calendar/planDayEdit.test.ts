@@ -24,7 +24,7 @@ describe('a range', () => {
     expect(listDayTypes(days)).toEqual(['A', 'B']);
   });
 
-  it('closes its weekdays as admin days and leaves its weekend alone', () => {
+  it('closes its weekdays as admin days and skips its weekend', () => {
     const days = planDayEdit(source, { ...FRIDAY_TO_TUESDAY, noSchool: true, note: 'Break' });
 
     expect(days).toEqual(

@@ -9,7 +9,7 @@ function listEditedDays(source: SchoolCalendarSource, edit: DayEdit): CalendarDa
   if (edit.startsOn === edit.endsOn) return [calendarDays[0] ?? buildDefaultDay(edit.startsOn)];
   if (!edit.noSchool) return listOpenDays(source, edit);
 
-  // A noSchool day suppresses every reminder, so a break leaves its ordinary weekends alone.
+  // A noSchool day suppresses every reminder, so a weekend without a calendar day is not written.
   return listDatesInRange(edit).flatMap((date) => {
     const calendarDay = calendarDays.find((day) => day.date === date);
     if (calendarDay) return [calendarDay];

@@ -2,9 +2,9 @@ import type { CalendarDay } from '../models/calendar';
 import type { SchoolCalendarSource } from '../schedule/resolveSchoolDay';
 import { getWeekday } from '../time/calendarDate';
 import type { Fill, PatternStep } from './calendarInputs';
-import { findUsualBellScheduleId, listOpenDays } from './openDays';
+import { findMajorityBellScheduleId, listOpenDays } from './openDays';
 
-function isSkipped({ dayType }: CalendarDay, fill: Fill, defaultDayType: string): boolean {
+function shouldSkipDay({ dayType }: CalendarDay, fill: Fill, defaultDayType: string): boolean {
   const patternDayTypes = fill.steps.flatMap((step) => step.dayType ?? []);
   if (fill.replacesOtherDayTypes || patternDayTypes.length === 0) return false;
   return dayType !== null && dayType !== defaultDayType && !patternDayTypes.includes(dayType);
@@ -14,7 +14,7 @@ function isSkipped({ dayType }: CalendarDay, fill: Fill, defaultDayType: string)
 function hasSpecialBells(day: CalendarDay, openDays: CalendarDay[], fill: Fill): boolean {
   if (day.bellScheduleId === null) return false;
   const isInPattern = fill.steps.some((step) => step.bellScheduleId === day.bellScheduleId);
-  return !isInPattern || day.bellScheduleId !== findUsualBellScheduleId(openDays, day.dayType);
+  return !isInPattern || day.bellScheduleId !== findMajorityBellScheduleId(openDays, day.dayType);
 }
 
 /** Returns undefined for a weekend in a weekly pattern. */
@@ -27,12 +27,12 @@ function selectStep(fill: Fill, day: CalendarDay, dayIndex: number): PatternStep
 export function planFill(source: SchoolCalendarSource, fill: Fill): CalendarDay[] {
   const openDays = listOpenDays(source, fill);
   return openDays
-    .filter((day) => !isSkipped(day, fill, source.school.defaultDayType))
+    .filter((day) => !shouldSkipDay(day, fill, source.school.defaultDayType))
     .flatMap((day, dayIndex) => {
       const step = selectStep(fill, day, dayIndex);
       if (!step) return [];
-      const keepsBells = !fill.replacesSpecialBells && hasSpecialBells(day, openDays, fill);
-      const bellScheduleId = keepsBells ? day.bellScheduleId : step.bellScheduleId;
+      const shouldKeepBells = !fill.replacesSpecialBells && hasSpecialBells(day, openDays, fill);
+      const bellScheduleId = shouldKeepBells ? day.bellScheduleId : step.bellScheduleId;
       return [{ ...day, dayType: step.dayType ?? day.dayType, bellScheduleId }];
     });
 }

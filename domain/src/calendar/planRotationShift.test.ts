@@ -41,7 +41,7 @@ it('moves each day of a six-day cycle to the next school day', () => {
   expect(listDayTypes(days.slice(0, 7))).toEqual(['2', '3', '4', '5', '6', '1', '2']);
 });
 
-it('carries the missed day type over two closures in a row', () => {
+it('moves the missed day type across two consecutive closures', () => {
   const source = fillSemester(SIX_DAY_CYCLE);
   const sourceAfterTuesday = replaceDays(source, [
     buildClosedDay(TUESDAY),

@@ -3,22 +3,22 @@ import type { SchoolCalendarSource } from '../schedule/resolveSchoolDay';
 import { addCalendarDays, type CalendarDate, countDaysBetween, type DateRange } from '../time/calendarDate';
 import { MAX_EDITED_DAY_COUNT } from './calendarInputs';
 import { advanceDayType, detectRotation, filterRotationDays, type Rotation } from './detectRotation';
-import { findUsualBellScheduleId, listOpenDays } from './openDays';
+import { findMajorityBellScheduleId, listOpenDays } from './openDays';
 
 const PAST_DAY_COUNT = 90;
 // A longer gap between two school days separates two school years.
 const MAX_BREAK_DAY_COUNT = 35;
 
 /** True if `day` begins another school year, or a term whose rotation does not continue from `previousDay`. */
-function isRestart(
+function isRotationRestart(
   previousDay: CalendarDay,
   day: CalendarDay,
   rotation: Rotation,
   terms: DateRange[],
 ): boolean {
   if (countDaysBetween(previousDay.date, day.date) > MAX_BREAK_DAY_COUNT) return true;
-  const beginsTerm = terms.some(({ startsOn }) => previousDay.date < startsOn && startsOn <= day.date);
-  return beginsTerm && day.dayType !== advanceDayType(rotation, previousDay.dayType, 1);
+  const isTermStart = terms.some(({ startsOn }) => previousDay.date < startsOn && startsOn <= day.date);
+  return isTermStart && day.dayType !== advanceDayType(rotation, previousDay.dayType, 1);
 }
 
 /**
@@ -36,18 +36,18 @@ export function planRotationShift(source: SchoolCalendarSource, closedDate: Cale
   const rotation = detectRotation(openDays, closedDay.dayType);
   if (!rotation) return [];
 
-  const usualBellScheduleIds = new Map<string | null, string | null>(
-    rotation.map((dayType) => [dayType, findUsualBellScheduleId(openDays, dayType)]),
+  const bellScheduleIdsByDayType = new Map<string | null, string | null>(
+    rotation.map((dayType) => [dayType, findMajorityBellScheduleId(openDays, dayType)]),
   );
   const laterDays = filterRotationDays(openDays, rotation).filter((day) => day.date > closedDate);
   const restartIndex = laterDays.findIndex((day, index) =>
-    isRestart(laterDays[index - 1] ?? closedDay, day, rotation, source.terms),
+    isRotationRestart(laterDays[index - 1] ?? closedDay, day, rotation, source.terms),
   );
   const shiftedDays = restartIndex === -1 ? laterDays : laterDays.slice(0, restartIndex);
   return shiftedDays.map((day) => {
     const dayType = advanceDayType(rotation, day.dayType, -1);
-    const hasSpecialBells = day.bellScheduleId !== usualBellScheduleIds.get(day.dayType);
+    const hasSpecialBells = day.bellScheduleId !== bellScheduleIdsByDayType.get(day.dayType);
     if (hasSpecialBells) return { ...day, dayType };
-    return { ...day, dayType, bellScheduleId: usualBellScheduleIds.get(dayType) ?? null };
+    return { ...day, dayType, bellScheduleId: bellScheduleIdsByDayType.get(dayType) ?? null };
   });
 }

@@ -14,7 +14,7 @@ import {
 } from './calendarInputs';
 import { detectRotation } from './detectRotation';
 import { findMostFrequent } from './findMostFrequent';
-import { findUsualBellScheduleId, listOpenDays } from './openDays';
+import { findMajorityBellScheduleId, listOpenDays } from './openDays';
 
 const DAY_COUNT_WITHOUT_TERMS = 180;
 
@@ -32,8 +32,8 @@ function suggestRange(terms: DateRange[], today: CalendarDate): DateRange {
 
 /** Returns the rotation on `openDays`, starting with the day type that `dayTypes` lists first. */
 function suggestRotation(dayTypes: string[], openDays: CalendarDay[]): readonly string[] {
-  const usualDayType = findMostFrequent(openDays.flatMap(({ dayType }) => dayType ?? []))?.value;
-  const rotation = usualDayType && detectRotation(openDays, usualDayType);
+  const mostFrequentDayType = findMostFrequent(openDays.flatMap(({ dayType }) => dayType ?? []))?.value;
+  const rotation = mostFrequentDayType && detectRotation(openDays, mostFrequentDayType);
   if (!rotation) return dayTypes.length === MIN_ROTATION_LENGTH ? dayTypes : ['', ''];
 
   const firstDayType = dayTypes.find((dayType) => rotation.includes(dayType));
@@ -54,7 +54,7 @@ export function suggestFill(calendar: AdminCalendar, kind: Fill['kind'], today: 
     kind,
     steps: dayTypes.map((dayType) => ({
       dayType,
-      bellScheduleId: findUsualBellScheduleId(openDays, dayType),
+      bellScheduleId: findMajorityBellScheduleId(openDays, dayType),
     })),
     firstStepIndex: Math.max(0, dayTypes.indexOf(openDays[0]?.dayType ?? '')),
     replacesSpecialBells: false,

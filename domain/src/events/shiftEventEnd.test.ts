@@ -12,7 +12,7 @@ describe('shiftEventEnd', () => {
     });
   });
 
-  it('carries the end past midnight', () => {
+  it('moves the end past midnight', () => {
     expect(shiftEventEnd(TIMING, { date: '2027-01-12', time: '23:00' })).toEqual({
       date: '2027-01-13',
       time: '00:30',

@@ -14,7 +14,7 @@ export function hasEventEnded(event: SchoolEvent, now: Date, timezone: string): 
   return event.allDay ? event.endsOn < getLocalDate(now, timezone) : new Date(event.endsAt) <= now;
 }
 
-/** An event with more than MAX_LISTED_DATE_COUNT remaining dates gets only the first, so it cannot fill the list. */
+/** An event with more than MAX_LISTED_DATE_COUNT remaining dates is listed only on the first. */
 function listUpcomingDates(event: SchoolEvent, today: CalendarDate, timezone: string): CalendarDate[] {
   const { startsOn, endsOn } = getEventDateRange(event, timezone);
   const firstDate = startsOn > today ? startsOn : today;

@@ -38,15 +38,20 @@ describe('a class with a saved period', () => {
   const blocks = [buildPeriod('Block B', '10:30', '12:00')];
   const blockMeeting = buildCourseMeeting({ periodLabel: 'Block B' });
 
-  it("takes the school's period after its own is removed", () => {
+  describe('after its period is removed', () => {
     const school = buildCustomizedSchool(
       blockMeeting,
       { timing },
       { bellSchedules: [{ ...regular, periods: blocks }] },
     );
 
-    expect(describeClasses(school, MONDAY)).toEqual(['Biology 10:30-12:00']);
-    expect(resolveSnapshotDay(school, MONDAY).freePeriods).toEqual([]);
+    it("takes the school's period", () => {
+      expect(describeClasses(school, MONDAY)).toEqual(['Biology 10:30-12:00']);
+    });
+
+    it("leaves no free period in the school's period", () => {
+      expect(resolveSnapshotDay(school, MONDAY).freePeriods).toEqual([]);
+    });
   });
 
   it("takes the school's period on a later bell schedule that lacks its own", () => {

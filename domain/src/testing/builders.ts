@@ -1,4 +1,4 @@
-// Builders of valid domain records for tests. Each takes the fields that a test cares about.
+// Builders of valid domain records for tests. Each takes the fields that a test overrides.
 import type { Announcement } from '../models/announcement';
 import type { BellSchedule, Period } from '../models/bellSchedule';
 import type { CalendarDay } from '../models/calendar';

@@ -7,6 +7,6 @@ export function getSpecialBellSchedule(
   { bellSchedule, dayType }: SchoolDay,
   school: Pick<School, 'defaultBellScheduleId'>,
 ): BellSchedule | null {
-  const isOrdinary = bellSchedule?.id === school.defaultBellScheduleId || bellSchedule?.name === dayType;
-  return isOrdinary ? null : bellSchedule;
+  const isImplied = bellSchedule?.id === school.defaultBellScheduleId || bellSchedule?.name === dayType;
+  return isImplied ? null : bellSchedule;
 }

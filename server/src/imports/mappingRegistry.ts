@@ -27,7 +27,7 @@ export function buildMappingOptions(targets: readonly string[]): MappingOption[]
   return targets.map((target) => ({ target, label: target }));
 }
 
-/** Holds the mappings that the admin selected, and collects the prompts that the files give rise to. */
+/** Holds the mappings that the admin selected, and collects the prompts that the readers add. */
 export class MappingRegistry {
   private readonly targetsByKey: Map<string, string>;
   private readonly promptsByKey = new Map<string, MappingPrompt>();

@@ -41,7 +41,7 @@ it('reads 7:10 as PM directly after an evening period', async () => {
   expect((await readTimes('6:00 PM,7:00 PM', '7:10,8:00')).times?.[1]).toBe('19:10-20:00');
 });
 
-it('reports 1:30 as ambiguous if no other period settles it', async () => {
+it('reports 1:30 as ambiguous if no other period determines AM or PM', async () => {
   expect((await readTimes('1:30,2:20')).errors).toMatchObject([
     { row: 2, column: 'Start', message: expect.stringContaining('AM or PM') },
   ]);

@@ -5,7 +5,7 @@ const CLOSURE_PATTERN =
 /** A reason such as "seniors only" means that school is open for others. */
 const PARTIAL_CLOSURE_PATTERN =
   /\b(only|except|half|[ap]m|after|grades?|p?k|kindergarten|seniors|freshmen|elementary|solo|excepto|grados?)\b/i;
-const CLOSURE_HINT_PATTERN =
+const CLOSURE_KEYWORD_PATTERN =
   /no[ -]school|no class|no students|non-student|closed|holiday|break|vacation|recess|in-?service|work ?day|snow day|day off|weekend|sin clase|vacaciones|feriado/i;
 
 /** Parses a Day type of "No school", or "No school - Labor Day". Returns null for any other day type. */
@@ -15,7 +15,7 @@ export function parseClosure(text: string): { reason: string | undefined } | nul
   return match && !PARTIAL_CLOSURE_PATTERN.test(reason ?? '') ? { reason } : null;
 }
 
-/** True for a day type such as "Winter break", which never closes school but deserves a warning. */
-export function suggestsClosure(text: string): boolean {
-  return CLOSURE_HINT_PATTERN.test(text);
+/** True for a day type such as "Winter break", which never closes school but causes a warning. */
+export function hasClosureKeyword(text: string): boolean {
+  return CLOSURE_KEYWORD_PATTERN.test(text);
 }

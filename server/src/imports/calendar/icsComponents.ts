@@ -41,7 +41,7 @@ export function unescapeText(value: string): string {
   );
 }
 
-/** Writers fold lines by byte count, at times inside a character. Such a fold is moved behind the character. */
+/** RFC 5545 folds lines by byte count, so a fold can split a UTF-8 sequence. Moves it after the sequence. */
 function repairSplitCharacters({ name, bytes }: ImportFile): ImportFile {
   const byteText = Buffer.from(bytes).toString('latin1');
   return { name, bytes: Buffer.from(byteText.replace(/(\r?\n[ \t])([\x80-\xbf]+)/g, '$2$1'), 'latin1') };

@@ -53,7 +53,7 @@ function findProperty(entry: IcsEntry, name: string): IcsProperty | undefined {
   return entry.properties.find((property) => property.name === name && property.value !== '');
 }
 
-function getValue(entry: IcsEntry, name: string): string {
+function getPropertyValue(entry: IcsEntry, name: string): string {
   return findProperty(entry, name)?.value ?? '';
 }
 
@@ -66,18 +66,18 @@ function readDurationMinutes(entry: IcsEntry, start: IcsDateTime, resolveTimezon
   return (getInstant(end).getTime() - getInstant(start).getTime()) / MILLISECONDS_PER_MINUTE;
 }
 
-function readText(entry: IcsEntry): EventText {
+function readEventText(entry: IcsEntry): EventText {
   return {
-    title: readSingleLineText(getValue(entry, 'SUMMARY'), MAX_EVENT_TITLE_LENGTH),
+    title: readSingleLineText(getPropertyValue(entry, 'SUMMARY'), MAX_EVENT_TITLE_LENGTH),
     description: readMultilineText(
-      getValue(entry, 'DESCRIPTION') || getValue(entry, 'X-ALT-DESC'),
+      getPropertyValue(entry, 'DESCRIPTION') || getPropertyValue(entry, 'X-ALT-DESC'),
       MAX_EVENT_DESCRIPTION_LENGTH,
     ),
-    location: readSingleLineText(getValue(entry, 'LOCATION'), MAX_LOCATION_LENGTH),
+    location: readSingleLineText(getPropertyValue(entry, 'LOCATION'), MAX_LOCATION_LENGTH),
   };
 }
 
-/** Outlook writes an all-day event as midnight to midnight with a flag, at times in UTC. */
+/** Outlook writes an all-day event as midnight to midnight with a flag, sometimes in UTC. */
 export function convertToAllDay(start: IcsDateTime, schoolTimezone: string): IcsDateTime {
   const isMidnight = start.time === null || start.time === '00:00';
   const date = isMidnight ? start.date : getLocalDate(getInstant(start), schoolTimezone);
@@ -85,7 +85,7 @@ export function convertToAllDay(start: IcsDateTime, schoolTimezone: string): Ics
 }
 
 /** True from one midnight at the school to a later one, which is how some feeds write all-day events. */
-function spansWholeDays(start: IcsDateTime, durationMinutes: number, schoolTimezone: string): boolean {
+function isMidnightToMidnight(start: IcsDateTime, durationMinutes: number, schoolTimezone: string): boolean {
   const bounds = getEventBounds(start, durationMinutes);
   if (bounds.allDay || durationMinutes <= 0) return false;
   return [bounds.startsAt, bounds.endsAt].every(
@@ -115,7 +115,7 @@ export function readIcsEvent(
       .filter((property) => property.name === name)
       .flatMap((property) => parseDateTimeList(property, resolveSeriesTimezone));
 
-  const text = readText(entry);
+  const text = readEventText(entry);
   const title = quoteValue(text.title);
   const durationMinutes = readDurationMinutes(entry, start, resolveSeriesTimezone);
   if (durationMinutes < 0) {
@@ -124,7 +124,7 @@ export function readIcsEvent(
       es: `${title} termina antes de empezar, así que solo se importa su inicio.`,
     });
   }
-  const isPrivate = /^(PRIVATE|CONFIDENTIAL)$/i.test(getValue(entry, 'CLASS'));
+  const isPrivate = /^(PRIVATE|CONFIDENTIAL)$/i.test(getPropertyValue(entry, 'CLASS'));
   if (isPrivate) {
     problems.addWarning(entry.location, {
       en: `${title} is marked private, so it is skipped.`,
@@ -133,14 +133,14 @@ export function readIcsEvent(
   }
 
   const isAllDay =
-    /^TRUE$/i.test(getValue(entry, 'X-MICROSOFT-CDO-ALLDAYEVENT')) ||
-    spansWholeDays(start, durationMinutes, schoolTimezone);
+    /^TRUE$/i.test(getPropertyValue(entry, 'X-MICROSOFT-CDO-ALLDAYEVENT')) ||
+    isMidnightToMidnight(start, durationMinutes, schoolTimezone);
   return {
-    uid: getValue(entry, 'UID').replace(/\s/g, '') || `${text.title} ${start.date} ${start.time}`,
-    sequence: Number(getValue(entry, 'SEQUENCE')) || 0,
+    uid: getPropertyValue(entry, 'UID').replace(/\s/g, '') || `${text.title} ${start.date} ${start.time}`,
+    sequence: Number(getPropertyValue(entry, 'SEQUENCE')) || 0,
     text,
     isPrivate,
-    isCancelled: /^CANCELL?ED$/i.test(getValue(entry, 'STATUS')),
+    isCancelled: /^CANCELL?ED$/i.test(getPropertyValue(entry, 'STATUS')),
     start: isAllDay ? convertToAllDay(start, schoolTimezone) : start,
     durationMinutes: Math.max(0, durationMinutes),
     recurrenceId: recurrenceProperty && parseDateTime(recurrenceProperty, resolveSeriesTimezone),

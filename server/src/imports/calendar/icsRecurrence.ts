@@ -30,8 +30,8 @@ function getLastStart(
   start: IcsDateTime,
   lastDate: CalendarDate,
 ): LocalDateTime {
-  const horizon = { date: lastDate, time: '23:59' };
-  if (!untilProperty || untilProperty.value.slice(0, 4) > lastDate.slice(0, 4)) return horizon;
+  const windowEnd = { date: lastDate, time: '23:59' };
+  if (!untilProperty || untilProperty.value.slice(0, 4) > lastDate.slice(0, 4)) return windowEnd;
   const until = parseDateTime(untilProperty, () => start.timezone);
   const localUntil =
     until.time === null
@@ -40,7 +40,7 @@ function getLastStart(
   // For an all-day series, writers mean the date itself by a UTC midnight.
   const lastStart =
     start.time === null && until.time === '00:00' ? { date: until.date, time: '23:59' } : localUntil;
-  return lastStart.date > lastDate ? horizon : lastStart;
+  return lastStart.date > lastDate ? windowEnd : lastStart;
 }
 
 /** Returns undefined if node-ical rejects `ruleParts`. */

@@ -85,8 +85,8 @@ export function expandSeries(events: readonly IcsEvent[], lastDate: CalendarDate
   const occurrences = new Map<string, Occurrence>();
   for (const event of currentEvents) {
     for (const [key, occurrence] of expandEvent(event, lastDate)) {
-      const isKeyTaken = (occurrences.get(key)?.event ?? event).text.title !== event.text.title;
-      occurrences.set(isKeyTaken ? `${key} ${event.text.title}` : key, occurrence);
+      const hasKeyCollision = (occurrences.get(key)?.event ?? event).text.title !== event.text.title;
+      occurrences.set(hasKeyCollision ? `${key} ${event.text.title}` : key, occurrence);
     }
     assertWithinLimit('events', occurrences.size, event.sourceLocation);
   }

@@ -19,7 +19,7 @@ export interface ImportedDay
 export interface ImportedDayRange extends DateRange {
   day: ImportedDay;
   location: ProblemLocation;
-  /** Where ranges overlap, the lowest value wins. */
+  /** Where ranges overlap, the one with the lowest value applies. */
   precedence: number;
 }
 
@@ -65,13 +65,13 @@ export function expandDayRanges(
     dayCount += dates.length;
     assertWithinLimit('calendarDays', dayCount, range.location);
     for (const date of dates) {
-      const winningRange = rangesByDate.get(date) ?? range;
-      rangesByDate.set(date, winningRange);
-      if (winningRange.precedence !== range.precedence || !areContradictory(winningRange.day, range.day))
+      const effectiveRange = rangesByDate.get(date) ?? range;
+      rangesByDate.set(date, effectiveRange);
+      if (effectiveRange.precedence !== range.precedence || !areContradictory(effectiveRange.day, range.day))
         continue;
       problems.addError(range.location, {
-        en: `${date} is also in row ${winningRange.location.row}, as a different kind of day. Keep one of them.`,
-        es: `${date} también está en la fila ${winningRange.location.row} como otro tipo de día. Deja solo una.`,
+        en: `${date} is also in row ${effectiveRange.location.row}, as a different kind of day. Keep one of them.`,
+        es: `${date} también está en la fila ${effectiveRange.location.row} como otro tipo de día. Deja solo una.`,
       });
     }
   }

@@ -21,11 +21,11 @@ describe('date order', () => {
   it.each([
     ['1/13/2027', '2027-03-04'],
     ['13/1/2027', '2027-04-03'],
-  ])('is settled by %s', async (otherDate, expectedDate) => {
+  ])('is inferred from %s', async (otherDate, expectedDate) => {
     expect((await readRows(['3/4/2027,A', `${otherDate},B`])).days).toHaveProperty(expectedDate);
   });
 
-  it('is asked for if no date settles it', async () => {
+  it('has a prompt if no date determines it', async () => {
     expect(await readRows(['3/4/2027,A'])).toMatchObject({
       errors: [{ row: 2, column: 'Date', message: expect.stringContaining('day first or month first') }],
       prompts: expect.arrayContaining([expect.objectContaining({ kind: 'dateOrder', target: null })]),

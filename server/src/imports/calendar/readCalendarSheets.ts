@@ -13,7 +13,7 @@ import type { TableRow } from '../sheets/tableRow';
 import { readDateRangeCells, resolveDateOrder } from '../values/dateCells';
 import { createBellScheduleMatcher, createLabelNormalizer } from '../values/labels';
 import { type CalendarField, calendarSheetFormat } from './calendarSheetFormat';
-import { NO_SCHOOL_OPTION, parseClosure, suggestsClosure } from './closureText';
+import { hasClosureKeyword, NO_SCHOOL_OPTION, parseClosure } from './closureText';
 import { buildClosedDay, getRangePrecedence, type ImportedDay, type ImportedDayRange } from './importedDay';
 
 const DEFAULT_SCHEDULE_OPTION = {
@@ -28,7 +28,7 @@ export interface CalendarLabels {
   bellSchedules: { id: string; name: string }[];
 }
 
-/** Reads the Day type, Bell schedule and Note cells. Each doubtful label is reported once. */
+/** Reads the Day type, Bell schedule and Note cells. Each unmatched or ambiguous label is reported once. */
 function createDayReader(
   { dayTypes, bellSchedules }: CalendarLabels,
   { mappings }: ImportContext,
@@ -60,7 +60,7 @@ function createDayReader(
   function resolveDayType(text: string, row: CalendarRow): string {
     if (parseClosure(text)) return text;
     const dayType = normalizeDayType(row.getText('dayType', MAX_LABEL_LENGTH));
-    if (!suggestsClosure(text)) return dayType;
+    if (!hasClosureKeyword(text)) return dayType;
     const target = mappings.getTarget('day', text) ?? null;
     const openOption = { target: dayType, label: { en: 'A school day', es: 'Día de clases' } };
     mappings.addPrompt({ kind: 'day', source: text, target, options: [NO_SCHOOL_OPTION, openOption] });

@@ -148,7 +148,7 @@ describe('recurrence', () => {
     ).toHaveLength(3);
   });
 
-  it('stops an endless series two years ahead', async () => {
+  it('stops an unbounded series two years ahead', async () => {
     expect((await readEntries([...ENTRY, 'DTSTART:20260601', 'RRULE:FREQ=YEARLY'])).starts).toEqual([
       '2026-06-01',
       '2027-06-01',

@@ -90,8 +90,8 @@ export function splitDays(text: string, isKnownDay: LabelPredicate): string[] {
     splitList(text, LIST_SEPARATOR_PATTERN)
       .flatMap((item) => splitList(item, '/'))
       .flatMap((item) => splitDayItem(item, isKnownDay));
-  const coversSchoolWeek = [1, 2, 3, 4, 5].every((weekday) =>
+  const isMondayToFriday = [1, 2, 3, 4, 5].every((weekday) =>
     days.some((day) => findWeekday(day) === weekday),
   );
-  return coversSchoolWeek ? [] : days;
+  return isMondayToFriday ? [] : days;
 }

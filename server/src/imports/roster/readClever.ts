@@ -5,8 +5,15 @@ import type { ImportContext } from '../importContext';
 import { assertWithinLimit } from '../limits';
 import type { TableRow } from '../sheets/tableRow';
 import {
+  enrollmentsFile,
+  schoolsFile,
+  sectionsFile,
+  studentsFile,
+  TEACHER_FIELDS,
+  teachersFile,
+} from './cleverFiles';
+import {
   assignStudentNumbers,
-  defineExportFile,
   type ExportFileSet,
   type ExportRow,
   reportUnknownReference,
@@ -21,42 +28,6 @@ import type { MeetingReader } from './meetingReader';
 import { readEmail, readGrade, readIdentifier, readRequiredIdentifier, readSplitName } from './personCells';
 import { selectSourceSchool } from './sourceSchool';
 import { TermReader } from './termReader';
-
-const TEACHER_FIELDS = [
-  'Teacher_id' as const,
-  ...([2, 3, 4, 5, 6, 7, 8, 9, 10] as const).map((number) => `Teacher_${number}_id` as const),
-];
-
-const schoolsFile = defineExportFile('schools', ['School_id'], ['School_name']);
-const studentsFile = defineExportFile(
-  'students',
-  ['School_id', 'Student_id', 'First_name', 'Last_name'],
-  ['Student_number', 'State_id', 'Username', 'Grade', 'Student_email'],
-);
-const teachersFile = defineExportFile(
-  'teachers',
-  ['School_id', 'Teacher_id', 'First_name', 'Last_name'],
-  ['Teacher_email'],
-);
-const sectionsFile = defineExportFile(
-  'sections',
-  ['School_id', 'Section_id'],
-  [
-    ...TEACHER_FIELDS,
-    'Name',
-    'Course_name',
-    'Subject',
-    'Section_number',
-    'Room',
-    'Period',
-    'Term_name',
-    'Term_start',
-    'Term_end',
-  ],
-);
-const enrollmentsFile = defineExportFile('enrollments', ['Section_id', 'Student_id'], ['School_id']);
-
-export const CLEVER_FILES = [schoolsFile, studentsFile, teachersFile, sectionsFile, enrollmentsFile];
 
 function isAtSchool<Field extends string>(
   row: TableRow<Field | 'School_id'>,
@@ -115,6 +86,32 @@ function readTeacher(row: ExportRow<typeof teachersFile>): ImportedPerson {
   };
 }
 
+interface CleverTeachers {
+  teachersById: ReadonlyMap<string, ImportedPerson>;
+  /** Also adds a teacher who is listed under another school to `teachersById`. */
+  readSectionTeachers(row: ExportRow<typeof sectionsFile>): ImportedPerson[];
+}
+
+function readTeachers(files: ExportFileSet, schoolId: string | null): CleverTeachers {
+  const teacherRowsById = new Map<string, ExportRow<typeof teachersFile>>();
+  const teachersById = new Map<string, ImportedPerson>();
+  files.visitRows(teachersFile, (row) => {
+    const id = readRequiredIdentifier(row, 'Teacher_id');
+    teacherRowsById.set(id, row);
+    if (isAtSchool(row, schoolId)) getOrInsert(teachersById, id, () => readTeacher(row));
+  });
+  return {
+    teachersById,
+    readSectionTeachers: (row) =>
+      TEACHER_FIELDS.flatMap((field) => {
+        const id = readIdentifier(row, field);
+        const teacherRow = teacherRowsById.get(id);
+        if (id !== '' && !teacherRow) reportUnknownReference(row, field, teachersFile);
+        return teacherRow ? [getOrInsert(teachersById, id, () => readTeacher(teacherRow))] : [];
+      }),
+  };
+}
+
 function enrollStudents(
   files: ExportFileSet,
   schoolId: string | null,
@@ -146,23 +143,7 @@ export function readClever(
   const schoolId = selectSourceSchool(listSchoolNames(files), context);
   const studentsById = readStudents(files, schoolId, context);
 
-  const teacherRowsById = new Map<string, ExportRow<typeof teachersFile>>();
-  const teachersById = new Map<string, ImportedPerson>();
-  files.visitRows(teachersFile, (row) => {
-    const id = readRequiredIdentifier(row, 'Teacher_id');
-    teacherRowsById.set(id, row);
-    if (isAtSchool(row, schoolId)) getOrInsert(teachersById, id, () => readTeacher(row));
-  });
-
-  /** A section's teacher may be listed under another school. */
-  function readSectionTeachers(row: ExportRow<typeof sectionsFile>): ImportedPerson[] {
-    return TEACHER_FIELDS.flatMap((field) => {
-      const id = readIdentifier(row, field);
-      const teacherRow = teacherRowsById.get(id);
-      if (id !== '' && !teacherRow) reportUnknownReference(row, field, teachersFile);
-      return teacherRow ? [getOrInsert(teachersById, id, () => readTeacher(teacherRow))] : [];
-    });
-  }
+  const { teachersById, readSectionTeachers } = readTeachers(files, schoolId);
 
   const termReader = new TermReader({ name: 'Term_name', start: 'Term_start', end: 'Term_end' }, context);
   const coursesById = new Map<string, ImportedCourse>();

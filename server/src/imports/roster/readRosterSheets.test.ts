@@ -28,13 +28,13 @@ describe('students', () => {
     expect(result.students).toMatchObject([{ studentNumber: '007', name: 'Ana Ruiz' }]);
   });
 
-  it('does not take a parent’s e-mail column for the student’s', async () => {
+  it('ignores a parent’s e-mail column', async () => {
     const { result } = await readLines(['Student number,Name,Email (parent)', '1,Ana,parent@example.org']);
 
     expect(result.students[0]?.email).toBeNull();
   });
 
-  it('keeps numbers that differ in leading zeros apart', async () => {
+  it('distinguishes numbers that differ in leading zeros', async () => {
     const { result } = await readLines(['Student number,Name', '0012345,Ana', '12345,Ben']);
 
     expect(result.students).toHaveLength(2);
@@ -52,7 +52,7 @@ describe('students', () => {
     ]);
   });
 
-  it('imports a student without an unreadable grade, with a warning', async () => {
+  it('omits an invalid grade, with a warning', async () => {
     expect(await readLines(['Student number,Name,Grade', '1,Ana,A-'])).toMatchObject({
       result: { students: [{ grade: null }] },
       warnings: [{ column: 'Grade' }],

@@ -53,7 +53,7 @@ function mergeDetails<Details extends CourseDetails>(first: Details, second: Cou
 }
 
 /** Merges each item into the first earlier one that `canMerge` accepts. */
-function mergeWhere<Item>(
+function mergeMatchingItems<Item>(
   items: readonly Item[],
   canMerge: (first: Item, second: Item) => boolean,
   mergeItems: (first: Item, second: Item) => Item,
@@ -105,7 +105,7 @@ export function buildSheetCourses(
 
   for (const [student, studentDetails] of detailsByStudent) {
     for (const courseRows of groupByKey(studentDetails, getCourseKey).values()) {
-      for (const details of mergeWhere(courseRows, canShareRoom, mergeDetails)) {
+      for (const details of mergeMatchingItems(courseRows, canShareRoom, mergeDetails)) {
         const course = getOrInsert(coursesByDetails, details, () => getCourse(details));
         course.enrollments.set(student, UNBOUNDED_ENROLLMENT);
       }
@@ -114,6 +114,6 @@ export function buildSheetCourses(
 
   // Within a numbered section, a row with empty cells belongs with the rows that fill them in.
   return [...groupByKey(coursesBySignature.values(), getCourseKey).values()].flatMap((courses) =>
-    courses[0]?.section ? mergeWhere(courses, areCompatible, mergeCourses) : courses,
+    courses[0]?.section ? mergeMatchingItems(courses, areCompatible, mergeCourses) : courses,
   );
 }

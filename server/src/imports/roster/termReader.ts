@@ -15,7 +15,7 @@ interface TermCells {
   endCell: Cell;
 }
 
-/** Collects the distinct terms of a file. Their dates are read last, because any of them may settle the date order. */
+/** Collects the distinct terms of a file. Their dates are read last, because any of them may determine the date order. */
 export class TermReader<Field extends string> {
   private readonly termsByText = new Map<string, ImportedTerm>();
   private readonly termCellsByKey = new Map<string, TermCells>();

@@ -16,7 +16,7 @@ const OTHER_TABLE_PATTERN =
 export interface ColumnDefinition<Field extends string> {
   field: Field;
   title: LocalizedText;
-  /** The keys of the accepted headers. If a sheet has several of them, the earliest wins. */
+  /** The keys of the accepted headers. If a sheet has several of them, the one listed first is used. */
   headerKeys: string[];
 }
 

@@ -1,4 +1,4 @@
-// Reads the few facts about a workbook that read-excel-file does not report.
+// Reads the workbook metadata that read-excel-file does not report.
 
 const ATTRIBUTE_PATTERN = /\s(?:\w+:)?(\w+)=("[^"]*"|'[^']*')/g;
 

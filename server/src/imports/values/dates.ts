@@ -10,7 +10,7 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 const SPREADSHEET_EPOCH = '1899-12-30';
 const SERIAL_NUMBER_PATTERN = /^[3-6]\d{4}$/;
 const TIME_SUFFIX_PATTERN = /[T ]\d{1,2}:\d{2}(:\d{2}(\.\d+)?)? ?([ap]m|Z|[+-]\d{2}(:?\d{2})?)?$/i;
-const FILLER_WORD_PATTERN = /^(st|nd|rd|th|of|del?)$/;
+const IGNORED_WORD_PATTERN = /^(st|nd|rd|th|of|del?)$/;
 const MONTH_PATTERNS = [
   /^(jan(uary)?|ene(ro)?)$/,
   /^feb(ruary|rero)?$/,
@@ -43,7 +43,7 @@ export function parseDate(text: string, order: DateOrder): CalendarDate | undefi
   if (/^\d{8}$/.test(dateText))
     return buildDate(dateText.slice(0, 4), dateText.slice(4, 6), dateText.slice(6));
 
-  const words = splitWords(dateText).filter((word) => !FILLER_WORD_PATTERN.test(word) && !findWeekday(word));
+  const words = splitWords(dateText).filter((word) => !IGNORED_WORD_PATTERN.test(word) && !findWeekday(word));
   if (words.length !== 3) return undefined;
   const [first = '', second = '', third = ''] = words;
   const firstAsMonth = findMonthNumber(first);

@@ -7,7 +7,7 @@ it.each([
   ['day', 'Day B', 'B'],
   ['period', '2nd Period', 'Per. 2'],
   ['group', 'Lunch A', 'A lunch'],
-] as const)('gives the %s %j of one file to its later spelling %j', (kind, firstText, secondText) => {
+] as const)('returns the first spelling of the %s %j for %j', (kind, firstText, secondText) => {
   expect([firstText, secondText].map(createLabelNormalizer(kind, []))).toEqual([firstText, firstText]);
 });
 
@@ -15,7 +15,7 @@ it.each([
   ['day', 'A', 'A*'],
   ['period', 'Period 1', 'Block 1'],
   ['group', 'Lunch 6', 'Grade 6'],
-] as const)('keeps the %s %j apart from %j', (kind, firstText, secondText) => {
+] as const)('distinguishes the %s %j from %j', (kind, firstText, secondText) => {
   expect([firstText, secondText].map(createLabelNormalizer(kind, []))).toEqual([firstText, secondText]);
 });
 

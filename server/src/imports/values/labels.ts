@@ -29,8 +29,8 @@ const OPTIONAL_WORD_PATTERNS = {
 };
 export type LabelKind = keyof typeof OPTIONAL_WORD_PATTERNS;
 
-/** The usual word of a kind that has several: "Per. 1" is "Period 1", while "Block 1" may be another period. */
-const USUAL_WORD_PATTERNS: Partial<Record<LabelKind, RegExp>> = {
+/** The default word of a kind that has several: "Per. 1" is "Period 1", while "Block 1" may be another period. */
+const DEFAULT_WORD_PATTERNS: Partial<Record<LabelKind, RegExp>> = {
   period: /^(periods?|periodos?|per|pd|p)$/,
   group: /^(lunch|almuerzo)$/,
 };
@@ -64,7 +64,7 @@ export function createLabelMatcher(kind: LabelKind, labels: readonly string[]): 
     (label: string) => label,
     buildTextKey,
     (label: string) => splitLabelWords(label).join(' ') || label,
-    (label: string) => buildLabelKey(kind, label, USUAL_WORD_PATTERNS[kind]),
+    (label: string) => buildLabelKey(kind, label, DEFAULT_WORD_PATTERNS[kind]),
     (label: string) => buildLabelKey(kind, label),
   ];
   const indexes = keyBuilders.map((buildKey) => ({
@@ -97,8 +97,8 @@ export function createLabelNormalizer(
   const matchLabel = createLabelMatcher(kind, knownLabels);
   const labelsByKey = new Map<string, string>();
   return (text) => {
-    // A mark sets "A*" apart from "A".
-    const key = buildLabelKey(kind, text, USUAL_WORD_PATTERNS[kind]) + text.replace(/[^*+]/g, '');
+    // `*` and `+` are significant: "A*" is not "A".
+    const key = buildLabelKey(kind, text, DEFAULT_WORD_PATTERNS[kind]) + text.replace(/[^*+]/g, '');
     return matchLabel(text) ?? getOrInsert(labelsByKey, key, () => text);
   };
 }

@@ -2,7 +2,7 @@ import { splitList } from './cleanText';
 
 const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|ph\.?d|ed\.?d)\.?$/i;
 
-/** Turns "Last, First" into "First Last". Other names, "Sam Lee, Jr." included, stay as written. */
+/** Converts "Last, First" to "First Last". Other names, "Sam Lee, Jr." included, stay as written. */
 export function formatPersonName(text: string): string {
   if (!text.includes(',')) return text;
   const parts = splitList(text, ',');

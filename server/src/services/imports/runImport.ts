@@ -62,7 +62,7 @@ async function writePlan(
   await recordAuditLog(transaction, importMessages.imported(kind, countChanges(changes)));
 }
 
-/** Unlike `runAdminTransaction`, this leaves the revision alone if nothing changes. */
+/** Unlike `runAdminTransaction`, this increments the revision only if the plan has changes. */
 function applyImport(
   context: SchoolContext,
   planImport: ImportPlanner,

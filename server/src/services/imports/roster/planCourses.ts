@@ -30,7 +30,7 @@ function buildCourseRow({
   return { id, externalId, title, section, room, periodGroup };
 }
 
-function isUpdated({ course, stored }: CourseRevision): boolean {
+function isCourseUpdated({ course, stored }: CourseRevision): boolean {
   if (!stored) return false;
   return (
     hasChangedFields(buildCourseRow(stored), buildCourseRow(course)) ||
@@ -82,12 +82,12 @@ export function planCourses(
   removed: readonly StoredCourse[],
   teacherNamesById: ReadonlyMap<string, string>,
 ): ImportPlan {
-  const changedRevisions = revisions.filter((revision) => !revision.stored || isUpdated(revision));
+  const changedRevisions = revisions.filter((revision) => !revision.stored || isCourseUpdated(revision));
   const created = changedRevisions.filter(({ stored }) => !stored).map(({ course }) => course);
   const updated = changedRevisions.filter(({ stored }) => stored).map(({ course }) => course);
 
   const updatedKeys = updated.map(({ id }) => ({ courseId: id }));
-  const originRows = created.map(({ id, undatedTermName }) => ({ courseId: id, undatedTermName }));
+  const importedCourseRows = created.map(({ id, undatedTermName }) => ({ courseId: id, undatedTermName }));
   const termRows = changedRevisions.flatMap(({ course }) =>
     course.termIds.map((termId) => ({ courseId: course.id, termId })),
   );
@@ -105,7 +105,7 @@ export function planCourses(
       ),
       ...planUpdates(courses, ['id'], updated.map(buildCourseRow)),
       ...planInserts(courses, created.map(buildCourseRow), { schoolId }),
-      ...planInserts(importedCourses, originRows),
+      ...planInserts(importedCourses, importedCourseRows),
       ...planDeletes(courseTerms, updatedKeys),
       ...planInserts(courseTerms, termRows),
       ...planDeletes(courseTeachers, updatedKeys),

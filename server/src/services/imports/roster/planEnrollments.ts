@@ -30,9 +30,9 @@ export function planEnrollments(
       else if (hasDates && (existing.startsOn !== startsOn || existing.endsOn !== endsOn)) updated.push(row);
     }
     for (const rosterEntryId of stored?.enrollmentsByStudentId.keys() ?? []) {
-      const isDropped =
+      const isRemoved =
         studentNamesById.has(rosterEntryId) && !course.enrollmentsByStudentId.has(rosterEntryId);
-      if (isDropped) removed.push({ courseId: course.id, rosterEntryId });
+      if (isRemoved) removed.push({ courseId: course.id, rosterEntryId });
     }
   }
 

@@ -15,7 +15,7 @@ import { deactivateRosterEntries } from '../../roster/deactivateRosterEntries';
 import { type ImportPlan, summarizeChanges, summarizePerson } from '../importPlan';
 import { RecordMatcher } from '../recordMatcher';
 import { hasChangedFields, planInserts, planUpdates } from '../writeSteps';
-import { reportTakenNumbers } from './reportTakenNumbers';
+import { reportDuplicateNumbers } from './reportDuplicateNumbers';
 
 export type PersonRow = Omit<typeof rosterEntries.$inferSelect, 'schoolId' | 'role' | 'version'>;
 
@@ -34,7 +34,7 @@ function hasSameName(person: ImportedPerson, row: PersonRow): boolean {
   return buildCompactKey(person.name) === buildCompactKey(row.name);
 }
 
-function sharesNameWord(person: ImportedPerson, row: PersonRow): boolean {
+function hasSharedNameWord(person: ImportedPerson, row: PersonRow): boolean {
   return (
     person.name === row.name || splitWords(person.name).some((word) => splitWords(row.name).includes(word))
   );
@@ -59,8 +59,8 @@ const MATCH_PASSES: Record<RosterRole, (matcher: PersonMatcher) => void> = {
     );
   },
   teacher(matcher) {
-    matcher.matchByKey(({ externalId }) => externalId, sharesNameWord);
-    matcher.matchByKey(({ email }) => email, sharesNameWord);
+    matcher.matchByKey(({ externalId }) => externalId, hasSharedNameWord);
+    matcher.matchByKey(({ email }) => email, hasSharedNameWord);
     matcher.matchByKey(({ name }) => buildCompactKey(name));
   },
 };
@@ -87,7 +87,7 @@ function selectStudentNumber(
 
 /** A field that the file leaves empty keeps its value. */
 function buildUpdatedRow(person: ImportedPerson, existing: PersonRow, problems: ProblemLog): PersonRow {
-  if (!sharesNameWord(person, existing) && !hasSameName(person, existing)) {
+  if (!hasSharedNameWord(person, existing) && !hasSameName(person, existing)) {
     problems.addWarning(person.location, importMessages.replacedName(existing.name, person.name));
   }
   return {
@@ -131,7 +131,7 @@ export async function planPeople(
   }
 
   const unlistedRows = [...matcher.unmatchedExisting];
-  reportTakenNumbers(rowsByPerson, unlistedRows, problems);
+  reportDuplicateNumbers(rowsByPerson, unlistedRows, problems);
   const externalIds = new Set(people.map(({ externalId }) => externalId));
   const reassignedIdResets = unlistedRows
     .filter(({ externalId }) => externalId !== null && externalIds.has(externalId))

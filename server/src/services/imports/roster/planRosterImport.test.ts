@@ -78,7 +78,7 @@ describe('enrollments', () => {
   });
 });
 
-describe('what students and parents have', () => {
+describe('student and parent data', () => {
   it('keeps a meeting’s id when its course moves to another period', async () => {
     const school = await createImportSchool(server);
     const student = server.createClient(school.student);

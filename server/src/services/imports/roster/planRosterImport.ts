@@ -21,7 +21,7 @@ import { planPeople } from './planPeople';
 import { planTerms } from './planTerms';
 import { createTermScope } from './termScope';
 
-function warnOfUncertainTimes(
+function reportUnconfirmedTimes(
   courses: readonly StoredCourse[],
   bellSchedules: readonly BellSchedule[],
   problems: ProblemLog,
@@ -41,7 +41,7 @@ function warnOfUncertainTimes(
 }
 
 /** True for an unlisted course that an import created and whose last students this import removes. */
-function isAbandoned(course: StoredCourse, studentNamesById: ReadonlyMap<string, string>): boolean {
+function isEmptiedByImport(course: StoredCourse, studentNamesById: ReadonlyMap<string, string>): boolean {
   const studentIds = [...course.enrollmentsByStudentId.keys()];
   return (
     course.isCreatedByImport && studentIds.length > 0 && studentIds.every((id) => studentNamesById.has(id))
@@ -88,8 +88,8 @@ export async function planRosterImport(
     ? applyDelta(roster.delta, listedRevisions, otherCourses, storedPeople)
     : listedRevisions;
   const unlistedCourses = roster.delta ? [] : otherCourses.filter(termScope.isInListedTerms);
-  const abandonedCourses = unlistedCourses.filter((course) => isAbandoned(course, studentPlan.namesById));
-  warnOfUncertainTimes(courses, setup.bellSchedules, importContext.problems);
+  const emptiedCourses = unlistedCourses.filter((course) => isEmptiedByImport(course, studentPlan.namesById));
+  reportUnconfirmedTimes(courses, setup.bellSchedules, importContext.problems);
 
   const plan = combinePlans(
     studentPlan,
@@ -99,7 +99,7 @@ export async function planRosterImport(
       setup.school,
       courses.flatMap(({ meetings }) => meetings.map(({ dayType }) => dayType)),
     ),
-    planCourses(context.schoolId, revisions, abandonedCourses, teacherPlan.namesById),
+    planCourses(context.schoolId, revisions, emptiedCourses, teacherPlan.namesById),
     planEnrollments(revisions, unlistedCourses, studentPlan.namesById, roster.hasEnrollmentDates),
   );
   return { ...plan, missingStudents: summarizeRecords(studentPlan.missingRows, summarizePerson) };
