@@ -10,7 +10,7 @@ import { commonMessages } from './messages/common';
 import { allRoutes } from './routes/allRoutes';
 import { registerHealthRoutes } from './routes/health';
 
-export interface ServerOptions {
+interface ServerOptions {
   /** The addresses or CIDR ranges whose X-Forwarded-For header names the client. */
   trustedProxies?: string[];
 }

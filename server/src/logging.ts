@@ -11,7 +11,7 @@ interface RedactedError {
 }
 
 /** Describes `error` without its message, which can hold query parameters, addresses or codes. */
-export function redactError(error: unknown): RedactedError {
+function redactError(error: unknown): RedactedError {
   if (!(error instanceof Error)) return { type: typeof error };
   return {
     type: error.constructor.name,

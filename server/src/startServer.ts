@@ -11,7 +11,7 @@ import { createSmtpMailer } from './mail/mailer';
 import { createPushGateway } from './push/createPushGateway';
 import type { PushConfig } from './push/pushConfig';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   stop(): Promise<void>;
 }

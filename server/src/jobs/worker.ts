@@ -8,7 +8,7 @@ import { CRONTAB, generalJobHandlers, type JobHandlers, pushJobHandlers } from '
 const JOB_CONCURRENCY = 4;
 const RESTART_DELAY_MILLISECONDS = 2000;
 
-export interface Worker {
+interface Worker {
   /** Resolves when the running jobs have finished. */
   stop(): Promise<void>;
 }

@@ -5,7 +5,7 @@ export interface AuthToken {
   refreshAt: Date;
 }
 
-export interface AuthTokenCache {
+interface AuthTokenCache {
   getToken(): Promise<string>;
   /** Discards the cached token if it equals `value`, so that a late refusal keeps a newer token. */
   invalidateToken(value: string): void;

@@ -10,7 +10,7 @@ import type { PushResponse } from './responses';
 // NAT gateways drop an idle connection without notice, some after 4 minutes.
 const IDLE_TIMEOUT_MILLISECONDS = 3 * 60_000;
 
-export interface Http2Connection {
+interface Http2Connection {
   /** Rejects on a timeout or a connection error. */
   sendRequest(headers: OutgoingHttpHeaders, body: string): Promise<PushResponse>;
   close(): void;

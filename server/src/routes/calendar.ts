@@ -10,7 +10,8 @@ import {
 import { closeOrDelaySchool } from '../services/calendar/closeOrDelaySchool';
 import { createDayType, deleteDayType, updateDayType } from '../services/calendar/dayTypes';
 import { listFeedHolidays } from '../services/calendar/listFeedHolidays';
-import { createTerm, deleteTerm, listTerms, updateTerm } from '../services/calendar/terms';
+import { listTerms } from '../services/calendar/loadSchoolCalendar';
+import { createTerm, deleteTerm, updateTerm } from '../services/calendar/terms';
 
 export const calendarRoutes = [
   defineRoute('admin', calendarEndpoints.getAdminCalendar, getAdminCalendar),

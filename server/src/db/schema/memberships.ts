@@ -100,6 +100,8 @@ export const joinCodes = pgTable(
   ],
 );
 
+export type JoinCodeRow = typeof joinCodes.$inferSelect;
+
 export const claimCodes = pgTable(
   'claim_codes',
   {

@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@bellpack/domain/api/paging';
 import { and, count, desc, eq, inArray } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../context';
-import { buildSearchCondition, fetchPage, requireRow } from '../../db/queries';
+import { buildSearchCondition, fetchPage } from '../../db/queries';
 import { users } from '../../db/schema/accounts';
 import {
   announcementReads,
@@ -12,22 +12,11 @@ import {
   pushDeliveries,
 } from '../../db/schema/announcements';
 import { memberships } from '../../db/schema/memberships';
+import { getSchoolRow } from '../schools/schoolRows';
 import { buildAudienceCondition } from './audience';
 
 function convertRowToAnnouncement(row: AnnouncementRow): AdminAnnouncement {
   return { ...row, sendAt: row.sendAt?.toISOString() ?? null };
-}
-
-export async function getAnnouncementRow(
-  { db, schoolId }: SchoolContext,
-  announcementId: string,
-): Promise<AnnouncementRow> {
-  return requireRow(
-    await db
-      .select()
-      .from(announcements)
-      .where(and(eq(announcements.id, announcementId), eq(announcements.schoolId, schoolId))),
-  );
 }
 
 export async function listAnnouncements(
@@ -84,7 +73,7 @@ export async function getAnnouncementReport(
   announcementId: string,
 ): Promise<AnnouncementReport> {
   const { db } = context;
-  const announcement = await getAnnouncementRow(context, announcementId);
+  const announcement = await getSchoolRow(context, announcements, announcementId);
   const audienceCondition = buildAudienceCondition(announcement);
   const readerIds = db
     .select({ userId: announcementReads.userId })

@@ -15,7 +15,7 @@ export const DELIVERY_BATCH_SIZE = 300;
 // Longer than a batch in which every request times out: 10 s to authenticate, then 3 × 100 requests of 10 s.
 export const LEASE_SECONDS = 55;
 
-export interface LeasedDelivery {
+interface LeasedDelivery {
   id: number;
   deviceId: string;
   /** Includes the attempt that the lease is for. */

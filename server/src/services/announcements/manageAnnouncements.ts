@@ -10,7 +10,7 @@ import { ApiError } from '../../http/apiError';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { announcementMessages } from '../../messages/announcements';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
-import { getAnnouncementRow } from './announcementQueries';
+import { getSchoolRow } from '../schools/schoolRows';
 import { insertDraft } from './insertDraft';
 import { publishStoredAnnouncement } from './publishAnnouncement';
 
@@ -93,7 +93,7 @@ export function updateAnnouncement(
   input: AnnouncementInput & { version: number },
 ): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
-    const announcement = await getAnnouncementRow(transaction, announcementId);
+    const announcement = await getSchoolRow(transaction, announcements, announcementId);
     if (announcement.publishedAt) throw new ApiError('invalid_state', announcementMessages.alreadyPublished);
     assertVersion(announcement, input.version);
 
@@ -112,7 +112,7 @@ export function updateAnnouncement(
 export function retryAnnouncement(context: MemberContext, announcementId: string): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
-    const announcement = await getAnnouncementRow(transaction, announcementId);
+    const announcement = await getSchoolRow(transaction, announcements, announcementId);
     if (announcement.state !== 'failed')
       throw new ApiError('invalid_state', announcementMessages.nothingToRetry);
 
@@ -128,7 +128,7 @@ export function retryAnnouncement(context: MemberContext, announcementId: string
 
 export function deleteAnnouncement(context: MemberContext, announcementId: string): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
-    const announcement = await getAnnouncementRow(transaction, announcementId);
+    const announcement = await getSchoolRow(transaction, announcements, announcementId);
     await transaction.db.delete(announcements).where(eq(announcements.id, announcementId));
     await recordAuditLog(transaction, announcementMessages.deleted(announcement.title));
   });

@@ -1,3 +1,4 @@
+import type { AdminTerm } from '@bellpack/domain/api/calendar';
 import type { CalendarDay } from '@bellpack/domain/models/calendar';
 import type { School } from '@bellpack/domain/models/school';
 import type { SchoolData } from '@bellpack/domain/models/syncData';
@@ -7,9 +8,8 @@ import { and, between, eq } from 'drizzle-orm';
 import type { SchoolContext } from '../../context';
 import { requireRow } from '../../db/queries';
 import { images } from '../../db/schema/images';
-import { bellSchedules, calendarDays, schools } from '../../db/schema/schools';
+import { bellSchedules, calendarDays, schools, terms } from '../../db/schema/schools';
 import { buildImageUrl } from '../images/getImage';
-import { listTerms } from './terms';
 
 export type SchoolCalendar = Pick<SchoolData, 'school' | 'terms' | 'bellSchedules' | 'calendarDays'>;
 
@@ -22,6 +22,10 @@ export async function getSchool({ db, schoolId }: SchoolContext): Promise<School
       .where(eq(schools.id, schoolId)),
   );
   return { ...school, logoUrl: buildImageUrl(schoolId, logoId) };
+}
+
+export function listTerms({ db, schoolId }: SchoolContext): Promise<AdminTerm[]> {
+  return db.select().from(terms).where(eq(terms.schoolId, schoolId)).orderBy(terms.startsOn, terms.name);
 }
 
 export function listCalendarDays({ db, schoolId }: SchoolContext, range: DateRange): Promise<CalendarDay[]> {

@@ -1,6 +1,5 @@
-import type { AdminTerm } from '@bellpack/domain/api/calendar';
 import type { TermInput } from '@bellpack/domain/calendar/calendarInputs';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../context';
 import { assertVersion, requireRow } from '../../db/queries';
@@ -9,21 +8,9 @@ import { terms } from '../../db/schema/schools';
 import { termMessages } from '../../messages/calendar';
 import { linkUndatedCourses } from '../imports/roster/linkUndatedCourses';
 import { runAdminTransaction } from '../schools/adminTransaction';
+import { getSchoolRow } from '../schools/schoolRows';
 import { assertUnused } from './assertUnused';
 import { recordScheduleChange } from './recordScheduleChange';
-
-export function listTerms({ db, schoolId }: SchoolContext): Promise<AdminTerm[]> {
-  return db.select().from(terms).where(eq(terms.schoolId, schoolId)).orderBy(terms.startsOn, terms.name);
-}
-
-async function getTerm({ db, schoolId }: SchoolContext, termId: string): Promise<AdminTerm> {
-  return requireRow(
-    await db
-      .select()
-      .from(terms)
-      .where(and(eq(terms.schoolId, schoolId), eq(terms.id, termId))),
-  );
-}
 
 export function createTerm(context: SchoolContext, input: TermInput): Promise<{ id: string }> {
   return runAdminTransaction(context, async (transaction) => {
@@ -46,7 +33,7 @@ export function updateTerm(
   input: TermInput & { version: number },
 ): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
-    assertVersion(await getTerm(transaction, termId), input.version);
+    assertVersion(await getSchoolRow(transaction, terms, termId), input.version);
     await transaction.db
       .update(terms)
       .set({ ...input, version: input.version + 1 })
@@ -58,7 +45,7 @@ export function updateTerm(
 export function deleteTerm(context: SchoolContext, termId: string): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
     const { db } = transaction;
-    const { name } = await getTerm(transaction, termId);
+    const { name } = await getSchoolRow(transaction, terms, termId);
     await assertUnused(transaction, name, {
       courseIdQuery: db
         .select({ id: courseTerms.courseId })

@@ -1,5 +1,5 @@
 import { isClubStaff } from '@bellpack/domain/clubs/clubAccess';
-import { and, arrayContains, eq, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 
 import type { MemberContext } from '../../context';
 import { requireRow } from '../../db/queries';
@@ -7,6 +7,7 @@ import { clubMessages, clubs, clubThreads } from '../../db/schema/clubs';
 import { memberships } from '../../db/schema/memberships';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { incrementMembershipRevisions } from '../schools/revisions';
+import { buildStaffMembershipCondition } from './clubAdvisors';
 
 /** Identifies a thread, which need not exist yet. */
 export interface ThreadKey {
@@ -20,9 +21,7 @@ async function lockParticipants(
   threadMembershipId: string,
   advisorMembershipId: string | null,
 ): Promise<string[]> {
-  const isStaff = advisorMembershipId
-    ? eq(memberships.id, advisorMembershipId)
-    : arrayContains(memberships.roles, ['admin']);
+  const isStaff = buildStaffMembershipCondition(advisorMembershipId);
   const rows = await db
     .select({ id: memberships.id })
     .from(memberships)

@@ -1,12 +1,19 @@
 import { ADVISOR_ROLES } from '@bellpack/domain/clubs/clubAccess';
 import { hasAnyRole } from '@bellpack/domain/models/membership';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { SchoolContext, ServiceContext } from '../../context';
 import { clubs } from '../../db/schema/clubs';
 import { memberships } from '../../db/schema/memberships';
 import { ApiError } from '../../http/apiError';
 import { clubTexts } from '../../messages/clubs';
+
+/** Matches the memberships that receive a club's messages. The caller also filters by school. */
+export function buildStaffMembershipCondition(advisorMembershipId: string | null): SQL {
+  return advisorMembershipId
+    ? eq(memberships.id, advisorMembershipId)
+    : arrayContains(memberships.roles, ['admin']);
+}
 
 /** Throws unless `membershipId` is an active teacher or admin of the school. */
 export async function assertEligibleAdvisor(

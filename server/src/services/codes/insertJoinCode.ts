@@ -1,10 +1,8 @@
 import { JOIN_CODE_LENGTH } from '@bellpack/domain/models/codes';
 
 import type { SchoolContext } from '../../context';
-import { joinCodes } from '../../db/schema/memberships';
+import { type JoinCodeRow, joinCodes } from '../../db/schema/memberships';
 import { generateCode } from './secrets';
-
-type JoinCodeRow = typeof joinCodes.$inferSelect;
 
 /** Inserts a join code, generating another while the generated one is taken. */
 export async function insertJoinCode(

@@ -13,7 +13,7 @@ const CODE_KINDS = {
   parentLink: { table: parentLinkCodes, length: PARENT_LINK_CODE_LENGTH },
 };
 
-export interface IssuedCode {
+interface IssuedCode {
   rosterEntryId: string;
   /** Available only here: the database stores its hash. */
   code: string;

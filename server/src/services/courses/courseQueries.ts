@@ -58,18 +58,6 @@ export async function getCourse(context: SchoolContext, courseId: string): Promi
   return requireRow(await loadCourses(context, [courseId]));
 }
 
-export async function getCourseRow(
-  { db, schoolId }: SchoolContext,
-  courseId: string,
-): Promise<typeof courses.$inferSelect> {
-  return requireRow(
-    await db
-      .select()
-      .from(courses)
-      .where(and(eq(courses.schoolId, schoolId), eq(courses.id, courseId))),
-  );
-}
-
 export async function listCourses(
   context: SchoolContext,
   { search, offset, problemKind, problemLabel, excludedStudentId }: CourseQuery,

@@ -3,13 +3,14 @@ import type { CourseMeeting } from '@bellpack/domain/models/course';
 import { eq } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../context';
-import { assertAllFound } from '../../db/assertAllFound';
 import { assertVersion, requireRow } from '../../db/queries';
 import { courses, courseTeachers, courseTerms } from '../../db/schema/courses';
+import { rosterEntries } from '../../db/schema/roster';
+import { terms } from '../../db/schema/schools';
 import { courseMessages } from '../../messages/courses';
-import { assertRosterEntriesExist } from '../roster/rosterEntryRows';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
-import { getCourse, getCourseRow } from './courseQueries';
+import { assertSchoolRowsExist, getSchoolRow } from '../schools/schoolRows';
+import { getCourse } from './courseQueries';
 import { getCourseOptions } from './getCourseOptions';
 import { assertMeetingsAreValid, saveMeetings } from './saveMeetings';
 
@@ -18,10 +19,9 @@ async function assertInputIsValid(
   input: CourseInput,
   storedMeetings: CourseMeeting[],
 ): Promise<void> {
-  const options = await getCourseOptions(context);
-  assertAllFound(options.terms, input.termIds);
-  await assertRosterEntriesExist(context, 'teacher', input.teacherIds);
-  assertMeetingsAreValid(options, input, storedMeetings);
+  await assertSchoolRowsExist(context, terms, input.termIds);
+  await assertSchoolRowsExist(context, rosterEntries, input.teacherIds, eq(rosterEntries.role, 'teacher'));
+  assertMeetingsAreValid(await getCourseOptions(context), input, storedMeetings);
 }
 
 async function saveRelations(
@@ -78,7 +78,7 @@ export function updateCourse(
 
 export function deleteCourse(context: SchoolContext, courseId: string): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
-    const { title } = await getCourseRow(transaction, courseId);
+    const { title } = await getSchoolRow(transaction, courses, courseId);
     await transaction.db.delete(courses).where(eq(courses.id, courseId));
     await recordAuditLog(transaction, courseMessages.deleted(title));
   });

@@ -14,9 +14,9 @@ import { rosterEntries } from '../../db/schema/roster';
 import { ApiError } from '../../http/apiError';
 import { commonMessages } from '../../messages/common';
 import { courseMessages } from '../../messages/courses';
-import { assertRosterEntriesExist, ROSTER_ORDER } from '../roster/rosterEntryRows';
+import { ROSTER_ORDER } from '../roster/rosterQueries';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
-import { getCourseRow } from './courseQueries';
+import { assertSchoolRowsExist, getSchoolRow } from '../schools/schoolRows';
 
 interface EnrollmentKey {
   courseId: string;
@@ -51,7 +51,7 @@ export async function listEnrollments(
   courseId: string,
   { search, offset }: PageQuery,
 ): Promise<Page<Enrollment>> {
-  const course = await getCourseRow(context, courseId);
+  const course = await getSchoolRow(context, courses, courseId);
   const query = context.db
     .select({
       rosterEntryId: rosterEntries.id,
@@ -80,8 +80,13 @@ export function addEnrollments(
   { rosterEntryIds, startsOn, endsOn }: EnrollmentInput,
 ): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
-    const { title } = await getCourseRow(transaction, courseId);
-    await assertRosterEntriesExist(transaction, 'student', rosterEntryIds);
+    const { title } = await getSchoolRow(transaction, courses, courseId);
+    await assertSchoolRowsExist(
+      transaction,
+      rosterEntries,
+      rosterEntryIds,
+      eq(rosterEntries.role, 'student'),
+    );
     const { rowCount } = await transaction.db.execute(sql`
       insert into enrollments (course_id, roster_entry_id, starts_on, ends_on)
       select ${courseId}, unnest(${sql.param(rosterEntryIds)}::uuid[]), ${startsOn}, ${endsOn}

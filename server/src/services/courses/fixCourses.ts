@@ -9,13 +9,13 @@ import {
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../context';
-import { assertAllFound } from '../../db/assertAllFound';
 import { isAnyOf } from '../../db/queries';
 import { courseMeetings, courses } from '../../db/schema/courses';
 import { ApiError } from '../../http/apiError';
 import { commonMessages } from '../../messages/common';
 import { courseMessages } from '../../messages/courses';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
+import { assertSchoolRowsExist } from '../schools/schoolRows';
 import { getCourseOptions } from './getCourseOptions';
 import { listProblemCourseIds } from './listProblemGroups';
 
@@ -37,11 +37,7 @@ async function assertCoursesHaveProblem(
   courseIds: string[],
   fix: CourseFix,
 ): Promise<void> {
-  const schoolCourses = await context.db
-    .select({ id: courses.id })
-    .from(courses)
-    .where(and(eq(courses.schoolId, context.schoolId), isAnyOf(courses.id, courseIds)));
-  assertAllFound(schoolCourses, courseIds);
+  await assertSchoolRowsExist(context, courses, courseIds);
 
   const problemCourseIds = new Set(await listProblemCourseIds(context, fix));
   if (!courseIds.every((courseId) => problemCourseIds.has(courseId))) {

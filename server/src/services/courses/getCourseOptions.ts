@@ -1,24 +1,13 @@
 import type { CourseOptions } from '@bellpack/domain/api/courses';
-import { eq, sql } from 'drizzle-orm';
 
 import type { SchoolContext } from '../../context';
-import { bellSchedules, terms } from '../../db/schema/schools';
-import { getSchool } from '../calendar/loadSchoolCalendar';
+import { listBellSchedules } from '../bellSchedules/bellSchedules';
+import { getSchool, listTerms } from '../calendar/loadSchoolCalendar';
 
 export async function getCourseOptions(context: SchoolContext): Promise<CourseOptions> {
-  const { db, schoolId } = context;
-  const { dayTypes, defaultBellScheduleId } = await getSchool(context);
   return {
-    dayTypes,
-    terms: await db
-      .select()
-      .from(terms)
-      .where(eq(terms.schoolId, schoolId))
-      .orderBy(terms.startsOn, terms.name),
-    bellSchedules: await db
-      .select()
-      .from(bellSchedules)
-      .where(eq(bellSchedules.schoolId, schoolId))
-      .orderBy(sql`${bellSchedules.id} is distinct from ${defaultBellScheduleId}`, bellSchedules.name),
+    dayTypes: (await getSchool(context)).dayTypes,
+    terms: await listTerms(context),
+    bellSchedules: await listBellSchedules(context),
   };
 }

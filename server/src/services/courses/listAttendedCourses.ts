@@ -3,6 +3,7 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { ServiceContext } from '../../context';
 import { requireRow } from '../../db/queries';
+import { meetingsSubquery } from './courseQueries';
 
 /** Selects the courses that an active roster entry is enrolled in or teaches, sorted by title. */
 export function buildAttendedCoursesSubquery(rosterEntryId: string | SQLWrapper): SQL<Course[]> {
@@ -24,10 +25,7 @@ export function buildAttendedCoursesSubquery(rosterEntryId: string | SQLWrapper)
         select name from course_teachers join roster_entries on roster_entries.id = roster_entry_id
         where course_id = courses.id and active order by name
       ) as "teacherNames",
-      array(
-        select json_build_object('id', id, 'dayType', day_type, 'periodLabel', period_label)
-        from course_meetings where course_id = courses.id order by day_type, period_label
-      ) as meetings
+      ${meetingsSubquery} as meetings
     from attendance join courses on courses.id = attendance.course_id
     where (select active from roster_entries where id = ${rosterEntryId})
     order by courses.title, courses.id`;

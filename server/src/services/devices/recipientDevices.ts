@@ -13,7 +13,7 @@ export interface RecipientDevice extends PushDevice {
   language: Language;
 }
 
-export interface RecipientFilter {
+interface RecipientFilter {
   /** A condition on `memberships`. */
   membershipCondition: SQL | undefined;
   /** Excludes the users who switched this kind off. */

@@ -12,7 +12,7 @@ import { buildSearchCondition, fetchPage, type PageableQuery, requireRow } from 
 import { images } from '../../db/schema/images';
 import { idCards, rosterEntries } from '../../db/schema/roster';
 import { buildImageUrl } from '../images/getImage';
-import { ROSTER_ORDER } from '../roster/rosterEntryRows';
+import { ROSTER_ORDER } from '../roster/rosterQueries';
 import { getSchoolDate } from '../schools/schoolDate';
 
 type CardholderRow = Omit<Cardholder, 'photoUrl'> & { photoId: string | null };

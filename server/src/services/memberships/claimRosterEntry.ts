@@ -21,7 +21,7 @@ export function listClaimCounters(context: MemberContext, studentNumber: string 
   ];
 }
 
-/** Returns the id of the roster entry that the code unlocks, and locks that entry's row. */
+/** Returns the id of the roster entry that `claimCode` was issued for, and locks that entry's row. */
 async function matchClaimCode(
   context: MemberContext,
   { studentNumber, claimCode }: ClaimInput,

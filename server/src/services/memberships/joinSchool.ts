@@ -3,13 +3,11 @@ import { eq, sql } from 'drizzle-orm';
 
 import { runInTransaction, type ServiceContext, type UserContext } from '../../context';
 import { isConstraintViolation } from '../../db/postgresErrors';
-import { joinCodes } from '../../db/schema/memberships';
+import { type JoinCodeRow, joinCodes } from '../../db/schema/memberships';
 import { ApiError } from '../../http/apiError';
 import { membershipMessages } from '../../messages/memberships';
 import { limitFailures, limitRequests } from '../rateLimits/rateLimits';
 import { grantRole } from './grantRole';
-
-type JoinCodeRow = typeof joinCodes.$inferSelect;
 
 async function matchJoinCode({ db, clock }: ServiceContext, { code, role }: JoinInput): Promise<JoinCodeRow> {
   const [joinCode] = await db.select().from(joinCodes).where(eq(joinCodes.code, code));

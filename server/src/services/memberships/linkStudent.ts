@@ -8,6 +8,7 @@ import { membershipMessages } from '../../messages/memberships';
 import { hashSecret } from '../codes/secrets';
 import { limitFailures } from '../rateLimits/rateLimits';
 import { incrementMembershipRevisions } from '../schools/revisions';
+import { listMembershipIds } from './listMembershipIds';
 import { lockOwnMembership } from './lockOwnMembership';
 
 interface LinkResult {
@@ -16,11 +17,8 @@ interface LinkResult {
 
 /** Invalidates the personal data of the parent and, if they have an account, of the student. */
 async function invalidateLinkViews(context: MemberContext, rosterEntryId: string): Promise<void> {
-  const students = await context.db
-    .select({ id: memberships.id })
-    .from(memberships)
-    .where(eq(memberships.rosterEntryId, rosterEntryId));
-  await incrementMembershipRevisions(context, [context.membershipId, ...students.map(({ id }) => id)]);
+  const studentIds = await listMembershipIds(context, eq(memberships.rosterEntryId, rosterEntryId));
+  await incrementMembershipRevisions(context, [context.membershipId, ...studentIds]);
 }
 
 /** Links the parent to the code's student and deletes the code. A refusal names `field`. Call it in a transaction. */

@@ -1,12 +1,12 @@
-import { and, arrayContains, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { MemberContext } from '../../context';
 import { clubMembers, clubs, clubThreads } from '../../db/schema/clubs';
-import { memberships } from '../../db/schema/memberships';
 import { ApiError } from '../../http/apiError';
 import { mutationMessages } from '../../messages/mutations';
 import { buildClubStaffCondition } from '../clubs/unreadClubThreads';
+import { listAdminMembershipIds } from '../memberships/listMembershipIds';
 import { incrementMembershipRevisions } from '../schools/revisions';
 
 function buildClubMemberCondition(membershipId: string, clubId: string): SQL | undefined {
@@ -38,18 +38,6 @@ export async function setClubReminder(
   await db.update(clubMembers).set({ remind }).where(buildClubMemberCondition(membershipId, clubId));
 }
 
-/** The admins share one read count for a club without an advisor. */
-async function incrementAdminRevisions(context: MemberContext): Promise<void> {
-  const admins = await context.db
-    .select({ id: memberships.id })
-    .from(memberships)
-    .where(and(eq(memberships.schoolId, context.schoolId), arrayContains(memberships.roles, ['admin'])));
-  await incrementMembershipRevisions(
-    context,
-    admins.map(({ id }) => id),
-  );
-}
-
 export async function markClubThreadRead(
   context: MemberContext,
   threadId: string,
@@ -68,5 +56,8 @@ export async function markClubThreadRead(
     .update(clubThreads)
     .set({ staffReadCount: buildReadCount(clubThreads.staffReadCount) })
     .where(and(eq(clubThreads.id, threadId), inArray(clubThreads.clubId, staffedClubIds)));
-  if (rowCount === 1 && roles.includes('admin')) await incrementAdminRevisions(context);
+  // The admins share one read count for a club without an advisor.
+  if (rowCount === 1 && roles.includes('admin')) {
+    await incrementMembershipRevisions(context, await listAdminMembershipIds(context, context.schoolId));
+  }
 }

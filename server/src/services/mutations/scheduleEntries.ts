@@ -14,7 +14,7 @@ import { convertEntryToRow, convertRowToEntry } from './scheduleEntryRows';
 
 const MAX_PERSONAL_ENTRY_COUNT = 200;
 
-export async function listScheduleEntries({ db, membershipId }: MemberContext): Promise<ScheduleEntry[]> {
+async function listScheduleEntries({ db, membershipId }: MemberContext): Promise<ScheduleEntry[]> {
   const rows = await db
     .select()
     .from(scheduleEntries)

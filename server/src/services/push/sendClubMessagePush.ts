@@ -1,5 +1,5 @@
 import { type Language, languageSchema } from '@bellpack/domain/localization/localizedText';
-import { and, arrayContains, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 
 import type { AppContext } from '../../context';
 import { clubMessages, clubs, clubThreads } from '../../db/schema/clubs';
@@ -8,6 +8,7 @@ import { enqueueJob } from '../../jobs/enqueueJob';
 import type { JobPayloads } from '../../jobs/jobPayloads';
 import { pushMessages } from '../../messages/push';
 import type { PushMessage, PushOutcome } from '../../push/pushGateway';
+import { buildStaffMembershipCondition } from '../clubs/clubAdvisors';
 import { listRecipientDevices } from '../devices/recipientDevices';
 import { getRetryDelaySeconds } from './retryPolicy';
 import { sendToDevices } from './sendToDevices';
@@ -42,8 +43,7 @@ async function findClubMessage({ db }: AppContext, messageId: string): Promise<C
 function buildAddresseeCondition(message: ClubMessageRow): SQL {
   const { authorMembershipId, threadMembershipId, advisorMembershipId } = message;
   if (authorMembershipId !== threadMembershipId) return eq(memberships.id, threadMembershipId);
-  if (advisorMembershipId) return eq(memberships.id, advisorMembershipId);
-  return arrayContains(memberships.roles, ['admin']);
+  return buildStaffMembershipCondition(advisorMembershipId);
 }
 
 /** The alert names only the club, because it shows on the lock screen and passes through Apple or Google. */

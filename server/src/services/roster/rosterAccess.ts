@@ -7,13 +7,14 @@ import { and, eq } from 'drizzle-orm';
 import type { SchoolContext } from '../../context';
 import { requireRow } from '../../db/queries';
 import { memberships, parentLinks } from '../../db/schema/memberships';
+import { rosterEntries } from '../../db/schema/roster';
 import { ApiError } from '../../http/apiError';
 import { rosterMessages } from '../../messages/roster';
 import { issueRosterCodes } from '../codes/issueRosterCodes';
 import { findActiveJoinCode } from '../joinCodes/joinCodeQueries';
 import { getMember } from '../members/memberQueries';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
-import { getRosterEntryRow } from './rosterEntryRows';
+import { getSchoolRow } from '../schools/schoolRows';
 import { getRosterEntry } from './rosterQueries';
 
 interface MemberLink {
@@ -73,7 +74,7 @@ export async function releaseClaim(
 
 export function resetClaim(context: SchoolContext, link: MemberLink): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
-    const { name } = await getRosterEntryRow(transaction, link.rosterEntryId);
+    const { name } = await getSchoolRow(transaction, rosterEntries, link.rosterEntryId);
     await releaseClaim(transaction, link);
     await recordAuditLog(transaction, rosterMessages.claimReset(name));
   });
@@ -84,7 +85,7 @@ export function unlinkParent(
   { rosterEntryId, membershipId }: MemberLink,
 ): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
-    const student = await getRosterEntryRow(transaction, rosterEntryId);
+    const student = await getSchoolRow(transaction, rosterEntries, rosterEntryId);
     const parent = await getMember(transaction, membershipId);
     requireRow(
       await transaction.db

@@ -17,7 +17,9 @@ import { memberships, parentLinks } from '../../db/schema/memberships';
 import { rosterEntries } from '../../db/schema/roster';
 import { buildNotEnrolledCondition, COURSE_ORDER, meetingsSubquery } from '../courses/courseQueries';
 import { memberName } from '../members/memberQueries';
-import { getRosterEntryRow, ROSTER_ORDER, type RosterEntryRow } from './rosterEntryRows';
+import { getSchoolRow } from '../schools/schoolRows';
+
+export const ROSTER_ORDER = [sql`lower(${rosterEntries.name})`, rosterEntries.id];
 
 const FILTER_CONDITIONS: Record<RosterFilter, SQL | undefined> = {
   active: eq(rosterEntries.active, true),
@@ -55,7 +57,10 @@ export function listRosterEntries(
 }
 
 /** Unlike `listAttendedCourses`, also returns the courses of an inactive entry. */
-function listEntryCourses({ db }: SchoolContext, entry: RosterEntryRow): Promise<RosterCourse[]> {
+function listEntryCourses(
+  { db }: SchoolContext,
+  entry: typeof rosterEntries.$inferSelect,
+): Promise<RosterCourse[]> {
   const courseFields = {
     id: courses.id,
     title: courses.title,
@@ -91,7 +96,7 @@ export async function getRosterEntry(
   context: SchoolContext,
   rosterEntryId: string,
 ): Promise<RosterEntryDetail> {
-  const entry = await getRosterEntryRow(context, rosterEntryId);
+  const entry = await getSchoolRow(context, rosterEntries, rosterEntryId);
   const [claimedBy = null] = await listMemberReferences(context, eq(memberships.rosterEntryId, entry.id));
   const parentIds = context.db
     .select({ id: parentLinks.parentMembershipId })

@@ -9,9 +9,9 @@ import { ApiError } from '../../http/apiError';
 import { rosterMessages } from '../../messages/roster';
 import { assertNumberKeepsBarcodeUnique } from '../idCards/barcodeConflicts';
 import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction';
+import { getSchoolRow } from '../schools/schoolRows';
 import { deactivateRosterEntries } from './deactivateRosterEntries';
 import { releaseClaim } from './rosterAccess';
-import { getRosterEntryRow } from './rosterEntryRows';
 import { getRosterEntry } from './rosterQueries';
 
 async function assertNumberIsUnused(
@@ -60,7 +60,7 @@ export function updateRosterEntry(
   { version, ...input }: RosterEntryInput & { version: number },
 ): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
-    const entry = await getRosterEntryRow(transaction, rosterEntryId);
+    const entry = await getSchoolRow(transaction, rosterEntries, rosterEntryId);
     assertVersion(entry, version);
     if (input.studentNumber !== entry.studentNumber) {
       await assertNumberIsUnused(transaction, entry.role, input.studentNumber);
@@ -76,7 +76,7 @@ export function updateRosterEntry(
 
 export function deactivateRosterEntry(context: SchoolContext, rosterEntryId: string): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
-    const { name, active } = await getRosterEntryRow(transaction, rosterEntryId);
+    const { name, active } = await getSchoolRow(transaction, rosterEntries, rosterEntryId);
     if (!active) return;
     await deactivateRosterEntries(transaction, [rosterEntryId]);
     await recordAuditLog(transaction, rosterMessages.deactivated(name));
@@ -85,7 +85,7 @@ export function deactivateRosterEntry(context: SchoolContext, rosterEntryId: str
 
 export function reactivateRosterEntry(context: SchoolContext, rosterEntryId: string): Promise<void> {
   return runAdminTransaction(context, async (transaction) => {
-    const { name, active, version } = await getRosterEntryRow(transaction, rosterEntryId);
+    const { name, active, version } = await getSchoolRow(transaction, rosterEntries, rosterEntryId);
     if (active) return;
     await transaction.db
       .update(rosterEntries)

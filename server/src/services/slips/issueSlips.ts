@@ -16,7 +16,7 @@ import { recordAuditLog, runAdminTransaction } from '../schools/adminTransaction
 
 const PARENT_CODES_PER_SLIP = 2;
 
-// A new join code outlasts and outnumbers this batch, so that a reprint can carry the same code.
+// A new join code has a later expiresAt and a higher maxUses than this batch needs, so a reprint reuses it.
 const JOIN_CODE_EXTRA_DAYS = 90;
 const JOIN_CODE_USE_MULTIPLIER = 2;
 
@@ -69,7 +69,7 @@ function listStudents(
 }
 
 /** Returns a join code that is valid until `expiresAt` and has `useCount` uses left, creating one if necessary. */
-async function provideJoinCode(
+async function findOrCreateJoinCode(
   context: SchoolContext,
   role: JoinRole,
   useCount: number,
@@ -121,8 +121,8 @@ export function issueSlips(context: SchoolContext, options: SlipOptions): Promis
     );
     return {
       schoolName: (await getSchool(transaction)).name,
-      studentJoinCode: await provideJoinCode(transaction, 'student', rosterSize, expiresAt),
-      parentJoinCode: await provideJoinCode(
+      studentJoinCode: await findOrCreateJoinCode(transaction, 'student', rosterSize, expiresAt),
+      parentJoinCode: await findOrCreateJoinCode(
         transaction,
         'parent',
         rosterSize * PARENT_CODES_PER_SLIP,
