@@ -11,7 +11,7 @@ import { wallClockTimeSchema } from '../time/wallClockTime';
 import { createdSchema, type EndpointGroup, schoolParamsSchema, successSchema } from './endpoint';
 import { createPageSchema, pageQuerySchema } from './paging';
 
-export const announcementContentSchema = z.object({
+const announcementContentSchema = z.object({
   title: nameSchema,
   body: announcementBodySchema,
   audienceRoles: audienceRolesSchema,

@@ -55,7 +55,7 @@ export const courseInputSchema = z.object({
 });
 export type CourseInput = z.infer<typeof courseInputSchema>;
 
-export const adminCourseSchema = z.object({
+const adminCourseSchema = z.object({
   id: idSchema,
   version: versionSchema,
   title: z.string(),

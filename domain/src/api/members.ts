@@ -23,7 +23,7 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-export const memberQuerySchema = pageQuerySchema.extend({
+const memberQuerySchema = pageQuerySchema.extend({
   /** `staff` selects teachers and admins. */
   role: z.enum([...roleSchema.options, 'staff']).optional(),
   status: z.enum(['active', 'removed']).default('active'),

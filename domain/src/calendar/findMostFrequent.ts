@@ -1,4 +1,4 @@
-export interface Frequency<Value> {
+interface Frequency<Value> {
   value: Value;
   count: number;
 }

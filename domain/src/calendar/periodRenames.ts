@@ -4,7 +4,7 @@ import type { Period } from '../models/bellSchedule';
 type NameField = PeriodRename['field'];
 
 /** A period in the editor. `savedPeriod` is null if it was added since the last save. */
-export interface EditedPeriod extends Period {
+interface EditedPeriod extends Period {
   savedPeriod: Period | null;
 }
 

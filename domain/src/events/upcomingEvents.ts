@@ -5,7 +5,7 @@ import { getLocalDate } from '../time/timezone';
 
 const MAX_LISTED_DATE_COUNT = 7;
 
-export interface EventDay {
+interface EventDay {
   date: CalendarDate;
   events: SchoolEvent[];
 }

@@ -6,8 +6,7 @@ import { createTextSchema } from '../models/primitives';
 export const importKindSchema = z.enum(['roster', 'bells', 'calendar', 'photos']);
 export type ImportKind = z.infer<typeof importKindSchema>;
 
-export const sheetKindSchema = importKindSchema.exclude(['photos']);
-export type SheetKind = z.infer<typeof sheetKindSchema>;
+export type SheetKind = Exclude<ImportKind, 'photos'>;
 
 export const mappingKindSchema = z.enum([
   'sourceSchool',

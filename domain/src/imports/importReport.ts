@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { periodSchema } from '../models/bellSchedule';
 import { mappingKindSchema } from './importOptions';
 
-export const importEntitySchema = z.enum([
+const importEntitySchema = z.enum([
   'students',
   'teachers',
   'courses',

@@ -1,6 +1,6 @@
 import type { JoinRole } from '../models/membership';
 
-export const APP_SCHEME = 'bellpack';
+const APP_SCHEME = 'bellpack';
 
 /** The values that a QR code fills in on Join School and Profile Setup. */
 export interface JoinLinkParams {

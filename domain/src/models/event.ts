@@ -21,14 +21,14 @@ const eventBaseSchema = z.object({
   audienceRoles: z.array(roleSchema),
 });
 
-export const timedEventSchema = eventBaseSchema.extend({
+const timedEventSchema = eventBaseSchema.extend({
   allDay: z.literal(false),
   startsAt: instantSchema,
   endsAt: instantSchema,
 });
 
 /** `startsOn` and `endsOn` are inclusive. */
-export const allDayEventSchema = eventBaseSchema.extend({
+const allDayEventSchema = eventBaseSchema.extend({
   allDay: z.literal(true),
   startsOn: calendarDateSchema,
   endsOn: calendarDateSchema,

@@ -11,7 +11,7 @@ export const idSchema = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]
 /** The optimistic-locking counter of a record that several people can edit. */
 export const versionSchema = z.int32().min(1);
 
-export function isStorableText(text: string): boolean {
+function isStorableText(text: string): boolean {
   return !UNSTORABLE_CHARACTER_PATTERN.test(text);
 }
 

@@ -13,7 +13,7 @@ export const entryColorSchema = z.enum(['purple', 'blue', 'green', 'orange', 'te
 export type EntryColor = z.infer<typeof entryColorSchema>;
 
 /** A period's times in one bell schedule: two if the label occurs twice, none if the schedule lacks it. */
-export const savedPeriodTimesSchema = z.object({
+const savedPeriodTimesSchema = z.object({
   bellScheduleId: idSchema,
   timeRanges: z.array(timeRangeSchema.refine(isEndAfterStart)).max(MAX_PERIOD_COUNT),
 });
@@ -33,10 +33,10 @@ export const customTimingSchema = timeRangeSchema
   .refine(isEndAfterStart, buildRefinementOptions('endAfterStart', 'end'));
 
 /** One value, so that concurrent edits cannot combine one phone's start with another phone's end. */
-export const entryTimingSchema = z.discriminatedUnion('kind', [periodTimingSchema, customTimingSchema]);
+const entryTimingSchema = z.discriminatedUnion('kind', [periodTimingSchema, customTimingSchema]);
 export type EntryTiming = z.infer<typeof entryTimingSchema>;
 
-export const entryDaysSchema = z.discriminatedUnion('kind', [
+const entryDaysSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('everySchoolDay') }),
   z.object({ kind: z.literal('dayTypes'), dayTypes: z.array(labelSchema).min(1).max(100) }),
   z.object({ kind: z.literal('weekdays'), weekdays: z.array(weekdaySchema).min(1).max(7) }),

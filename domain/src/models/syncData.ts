@@ -37,7 +37,7 @@ export const schoolDataSchema = z.object({
 });
 export type SchoolData = z.infer<typeof schoolDataSchema>;
 
-export const linkedStudentSchema = z.object({
+const linkedStudentSchema = z.object({
   rosterEntryId: idSchema,
   name: z.string(),
   grade: gradeSchema.nullable(),

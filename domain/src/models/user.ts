@@ -7,7 +7,6 @@ export const themeSchema = z.enum(['system', 'light', 'dark']);
 export type Theme = z.infer<typeof themeSchema>;
 
 export const languagePreferenceSchema = z.enum(['system', ...languageSchema.options]);
-export type LanguagePreference = z.infer<typeof languagePreferenceSchema>;
 
 export const reminderKindSchema = z.enum(['class_start', 'class_end', 'club', 'event']);
 export type ReminderKind = z.infer<typeof reminderKindSchema>;

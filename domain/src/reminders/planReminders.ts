@@ -7,11 +7,11 @@ import { getLocalDate, MILLISECONDS_PER_MINUTE } from '../time/timezone';
 import { listSchoolReminders, type Reminder } from './schoolReminders';
 
 export const REMINDER_WINDOW_DAYS = 14;
-export const MAX_PENDING_NOTIFICATION_COUNT = 60;
+const MAX_PENDING_NOTIFICATION_COUNT = 60;
 
 const REMINDER_WINDOW_MILLISECONDS = REMINDER_WINDOW_DAYS * millisecondsInDay;
 
-export interface ReminderPlanOptions {
+interface ReminderPlanOptions {
   disabledKinds?: readonly NotificationKind[];
   /** The number of pending notifications outside the plan. They count toward the limit. */
   reservedSlotCount?: number;

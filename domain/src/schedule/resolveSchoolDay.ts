@@ -16,7 +16,7 @@ export interface SchoolCalendarSource {
  * - `outOfTerm`: the school has terms and none contains the date.
  * - `weekend`: a Saturday or Sunday that is neither of these.
  */
-export type SchoolDayStatus = 'open' | 'closed' | 'outOfTerm' | 'weekend';
+type SchoolDayStatus = 'open' | 'closed' | 'outOfTerm' | 'weekend';
 
 export interface SchoolDay {
   date: CalendarDate;

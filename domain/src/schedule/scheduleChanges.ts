@@ -1,7 +1,7 @@
 import type { PersonalData } from '../models/syncData';
 
 /** What "Reset to generated" undoes. Overrides of courses that the member has left are not counted. */
-export interface ScheduleChangeCounts {
+interface ScheduleChangeCounts {
   editedCourseCount: number;
   /** Courses with at least one deleted meeting. */
   hiddenCourseCount: number;

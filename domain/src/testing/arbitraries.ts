@@ -85,7 +85,7 @@ const courseMeetingArbitrary = fc
   .record({ dayType: fc.option(dayTypeArbitrary, { freq: 2 }), periodLabel: periodLabelArbitrary })
   .map(buildCourseMeeting);
 
-export const courseArbitrary = fc
+const courseArbitrary = fc
   .record({
     periodGroup: periodGroupArbitrary,
     enrollmentEndsOn: fc.option(calendarDateArbitrary, { freq: 2 }),
@@ -118,7 +118,7 @@ const entryFieldArbitraries = {
   leadMinutes: fc.nat(MAX_LEAD_MINUTES),
 };
 
-export const entryFieldsArbitrary: fc.Arbitrary<EntryFields> = fc.record(entryFieldArbitraries);
+const entryFieldsArbitrary: fc.Arbitrary<EntryFields> = fc.record(entryFieldArbitraries);
 
 export const entryPatchArbitrary: fc.Arbitrary<Partial<EntryFields>> = fc.record(entryFieldArbitraries, {
   requiredKeys: [],
@@ -128,11 +128,11 @@ const clubMeetingArbitrary = fc
   .tuple(weekdayArbitrary, timeRangeArbitrary)
   .map(([weekday, timeRange]) => buildClubMeeting({ weekday, ...timeRange }));
 
-export const clubArbitrary = fc
+const clubArbitrary = fc
   .record({ meetings: fc.array(clubMeetingArbitrary, { maxLength: 3 }) })
   .map(buildClub);
 
-export const eventArbitrary = fc.oneof(
+const eventArbitrary = fc.oneof(
   dateRangeArbitrary.map(buildAllDayEvent),
   fc.tuple(instantArbitrary, fc.nat(3000)).map(([start, durationMinutes]) =>
     buildTimedEvent({

@@ -1,5 +1,4 @@
 // Builders of valid domain records for tests. Each takes the fields that a test overrides.
-import type { Announcement } from '../models/announcement';
 import type { BellSchedule, Period } from '../models/bellSchedule';
 import type { CalendarDay } from '../models/calendar';
 import type { Club, ClubMeeting } from '../models/club';
@@ -163,16 +162,6 @@ export function buildAllDayEvent(overrides: Partial<AllDayEvent> = {}): AllDayEv
   };
 }
 
-export function buildAnnouncement(overrides: Partial<Announcement> = {}): Announcement {
-  return {
-    id: createTestId(),
-    title: 'Picture day',
-    body: 'Picture day is on Friday.',
-    sendAt: '2027-01-11T13:00:00.000Z',
-    ...overrides,
-  };
-}
-
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
     id: createTestId(),
@@ -186,7 +175,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
   };
 }
 
-export function buildSchool(overrides: Partial<School> = {}): School {
+function buildSchool(overrides: Partial<School> = {}): School {
   return {
     id: createTestId(),
     name: 'Riverside High',

@@ -10,7 +10,7 @@ export interface ClassItem extends ClassOccurrence {
 }
 
 /** A `freePeriod` lies between two classes, as lunch does. A `bell` is a period of a user without courses. */
-export interface PeriodItem extends Period {
+interface PeriodItem extends Period {
   kind: 'freePeriod' | 'bell';
 }
 

@@ -5,8 +5,7 @@ import { convertToInstant, getLocalDate } from '../time/timezone';
 import { type AgendaItem, type DayAgenda, resolveDayAgenda } from './dayAgenda';
 
 /** `inPeriod` is lunch, a free period or a bell period. `noClasses` is a day without any agenda item. */
-export type DayPhase =
-  'beforeSchool' | 'inClass' | 'inPeriod' | 'betweenClasses' | 'afterSchool' | 'noClasses';
+type DayPhase = 'beforeSchool' | 'inClass' | 'inPeriod' | 'betweenClasses' | 'afterSchool' | 'noClasses';
 
 export interface Countdown {
   item: AgendaItem;

@@ -1,6 +1,6 @@
 import { millisecondsInSecond, secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants';
 
-export interface RemainingTime {
+interface RemainingTime {
   days: number;
   hours: number;
   minutes: number;

@@ -17,7 +17,7 @@ import {
 import { compareTimeRanges } from '../time/wallClockTime';
 import type { ClassItem } from '../today/dayAgenda';
 
-export interface ClubItem extends ClubOccurrence {
+interface ClubItem extends ClubOccurrence {
   kind: 'club';
 }
 

@@ -11,7 +11,7 @@ export interface MappingOption {
 }
 
 /** A picker in the preview. */
-export interface MappingPrompt {
+interface MappingPrompt {
   kind: MappingKind;
   source: string;
   /** The target in effect, or null if the source is unmatched. */

@@ -17,7 +17,7 @@ import { parseTime, type TimeReading } from '../values/times';
 import { type BellField, bellSheetFormat } from './bellSheetFormat';
 import { type PeriodReading, resolvePeriodTimes } from './resolvePeriodTimes';
 
-export interface ImportedBellSchedule {
+interface ImportedBellSchedule {
   name: string;
   /** In file order. */
   periods: Period[];

@@ -19,7 +19,7 @@ interface MinuteRange {
   end: number;
 }
 
-export type PeriodTimeResult = TimeRange | 'ambiguous' | 'endNotAfterStart';
+type PeriodTimeResult = TimeRange | 'ambiguous' | 'endNotAfterStart';
 
 /** Returns the possible ranges, earliest first. */
 function listCandidates(reading: PeriodReading): MinuteRange[] {

@@ -25,7 +25,7 @@ export interface IcsEntry {
   location: ProblemLocation;
 }
 
-export interface IcsComponents {
+interface IcsComponents {
   entries: IcsEntry[];
   /** The content lines of each VTIMEZONE, by TZID. */
   timezoneLinesById: Map<string, string[]>;

@@ -6,7 +6,7 @@ import { convertToAllDay, type IcsEvent } from './icsEvent';
 import { expandRecurrenceRule } from './icsRecurrence';
 import { getInstant, type IcsDateTime } from './icsValues';
 
-export interface Occurrence {
+interface Occurrence {
   event: IcsEvent;
   start: IcsDateTime;
 }

@@ -18,7 +18,7 @@ const ICS_TIMEOUT_MILLISECONDS = 30_000;
 
 const CALENDAR_PATH_PATTERN = /\.(ics|ical|csv|tsv|xlsx)$/i;
 
-export interface CalendarSchool extends CalendarLabels {
+interface CalendarSchool extends CalendarLabels {
   timezone: string;
   today: CalendarDate;
 }

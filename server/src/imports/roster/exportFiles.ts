@@ -92,7 +92,7 @@ export function reportUnknownReference<Field extends string>(
   });
 }
 
-export interface StudentNumberFields<Field extends string> {
+interface StudentNumberFields<Field extends string> {
   preferred: Field;
   /** The file's own id, which every row has. */
   fallback: Field;

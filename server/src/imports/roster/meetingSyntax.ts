@@ -14,7 +14,7 @@ const MAX_RANGE_LENGTH = 12;
 
 type LabelPredicate = (text: string) => boolean;
 
-export interface PeriodExpression {
+interface PeriodExpression {
   periodsText: string;
   daysText: string;
 }

@@ -13,7 +13,7 @@ import { type OneRosterPeople, readRosterRole } from './oneRosterPeople';
 import { readIdentifier } from './personCells';
 
 /** The student enrollments that share one pair of date texts. */
-export interface EnrollmentBatch {
+interface EnrollmentBatch {
   startCell: Cell;
   endCell: Cell;
   members: { course: ImportedCourse; student: ImportedPerson }[];

@@ -2,7 +2,7 @@
 
 const ATTRIBUTE_PATTERN = /\s(?:\w+:)?(\w+)=("[^"]*"|'[^']*')/g;
 
-export interface CellAddress {
+interface CellAddress {
   rowIndex: number;
   columnIndex: number;
 }
@@ -12,7 +12,7 @@ export interface MergedRange extends CellAddress {
   lastRowIndex: number;
 }
 
-export function listTags(xml: string, name: string): string[] {
+function listTags(xml: string, name: string): string[] {
   return xml.match(new RegExp(`<(?:\\w+:)?${name}\\b[^<>]*>`, 'g')) ?? [];
 }
 

@@ -27,7 +27,7 @@ const OPTIONAL_WORD_PATTERNS = {
   bellSchedule: /^(bells?|schedule|horario|day|dia)$/,
   grade: /^(grade|grado|gr|g|year|yr)$/,
 };
-export type LabelKind = keyof typeof OPTIONAL_WORD_PATTERNS;
+type LabelKind = keyof typeof OPTIONAL_WORD_PATTERNS;
 
 /** The default word of a kind that has several: "Per. 1" is "Period 1", while "Block 1" may be another period. */
 const DEFAULT_WORD_PATTERNS: Partial<Record<LabelKind, RegExp>> = {

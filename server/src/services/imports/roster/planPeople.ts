@@ -21,7 +21,7 @@ export type PersonRow = Omit<typeof rosterEntries.$inferSelect, 'schoolId' | 'ro
 
 type PersonMatcher = RecordMatcher<ImportedPerson, PersonRow>;
 
-export interface PeoplePlan extends ImportPlan {
+interface PeoplePlan extends ImportPlan {
   rowsByPerson: Map<ImportedPerson, PersonRow>;
   /** The entries whose enrollments the import decides: those listed, or all for a delta. */
   namesById: Map<string, string>;

@@ -22,7 +22,7 @@ const YEAR_PATTERN = /\b\d{4}([-–/]\d{2,4})?\b/g;
 
 type SchoolTerms = Pick<SchoolSetup, 'terms' | 'today'>;
 
-export interface TermPlan extends ImportPlan {
+interface TermPlan extends ImportPlan {
   /** Empty for a term that has no dates in the file or the school. */
   termIdsByTerm: Map<ImportedTerm, string[]>;
 }
