@@ -13,7 +13,7 @@ import { createSession } from './sessions';
 export async function requestPasswordReset(context: RequestContext, email: string): Promise<void> {
   await limitRequests(context, [
     { rule: 'resetMailByTarget', key: email },
-    { rule: 'resetMailByAddress', key: context.ipAddress },
+    { rule: 'resetMailByIpAddress', key: context.ipAddress },
   ]);
   await enqueueEmailCode(context, email, 'password_reset');
 }
@@ -34,7 +34,7 @@ export async function resetPassword(
 ): Promise<NewSession> {
   const emailCode = await limitFailures(
     context,
-    [{ rule: 'resetFailuresByAddress', key: context.ipAddress }],
+    [{ rule: 'resetFailuresByIpAddress', key: context.ipAddress }],
     () => matchEmailCode(context, { email, purpose: 'password_reset', code }),
   );
   const { userId } = emailCode;

@@ -22,8 +22,8 @@ export async function signIn(context: RequestContext, credentials: Credentials):
   const user = await limitFailures(
     context,
     [
-      { rule: 'signInFailuresByAccountAndAddress', key: `${credentials.email} ${context.ipAddress}` },
-      { rule: 'signInFailuresByAddress', key: context.ipAddress },
+      { rule: 'signInFailuresByAccountAndIpAddress', key: `${credentials.email} ${context.ipAddress}` },
+      { rule: 'signInFailuresByIpAddress', key: context.ipAddress },
     ],
     () => authenticateUser(context, credentials),
   );

@@ -10,7 +10,7 @@ import { hashPassword } from './passwords';
 import { generateSession } from './sessions';
 
 export async function signUp(context: RequestContext, { email, password }: Credentials): Promise<NewSession> {
-  await limitRequests(context, [{ rule: 'signUpsByAddress', key: context.ipAddress }]);
+  await limitRequests(context, [{ rule: 'signUpsByIpAddress', key: context.ipAddress }]);
   const passwordHash = await hashPassword(password);
   const { token, tokenHash, expiresAt } = generateSession(context.clock.getNow());
 

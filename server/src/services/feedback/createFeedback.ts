@@ -14,7 +14,7 @@ export async function createFeedback(
 ): Promise<{ id: string }> {
   await limitRequests(context, [
     { rule: 'feedbackByAccount', key: context.userId },
-    { rule: 'feedbackByAddress', key: context.ipAddress },
+    { rule: 'feedbackByIpAddress', key: context.ipAddress },
   ]);
   const screenshot = screenshotBase64
     ? await encodeImage(Buffer.from(screenshotBase64, 'base64'), 'screenshot')

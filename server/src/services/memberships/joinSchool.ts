@@ -60,7 +60,7 @@ async function redeemJoinCode(context: UserContext, joinCode: JoinCodeRow): Prom
 
 export function joinSchool(context: UserContext, input: JoinInput): Promise<{ schoolId: string }> {
   return limitFailures(context, [{ rule: 'codeFailuresByAccount', key: context.userId }], async () => {
-    await limitRequests(context, [{ rule: 'joinsByAddress', key: context.ipAddress }]);
+    await limitRequests(context, [{ rule: 'joinsByIpAddress', key: context.ipAddress }]);
     const joinCode = await matchJoinCode(context, input);
     await redeemJoinCode(context, joinCode);
     return { schoolId: joinCode.schoolId };
