@@ -2,8 +2,9 @@ import { idCardEndpoints } from '@bellpack/domain/api/idCards';
 import { screen } from '@testing-library/react-native';
 
 import { decodeRenderedBarcode } from '../testing/decodeBarcode';
-import { getStudentParams, launchIdCardTab, ONE_PIXEL_PNG } from '../testing/idCardFixtures';
+import { getStudentParams, launchIdCardTab } from '../testing/idCardFixtures';
 import { launchApp, launchAppAs, quitApp, restartApp } from '../testing/launchApp';
+import { ONE_PIXEL_PNG } from '../testing/sampleImage';
 import { answerConfirmation, pressControl } from '../testing/screenActions';
 import { createClient, createSchool } from '../testing/testServer';
 

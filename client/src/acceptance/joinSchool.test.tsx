@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { submitJoinCode, submitProfile, submitSignUp, waitForRoute } from '../testing/identityActions';
+import { submitJoinCode, submitProfile, submitSignUp } from '../testing/identityActions';
 import { launchApp, launchAppAs } from '../testing/launchApp';
+import { waitForRoute } from '../testing/navigationActions';
 import { fillField, pickOption } from '../testing/screenActions';
 import { createTestPhone } from '../testing/testPhone';
 import { createClient, createSchool, createUser } from '../testing/testServer';

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchAppAs } from '../testing/launchApp';
-import { findButton } from '../testing/scheduleScreens';
 import { pressControl } from '../testing/screenActions';
+import { findButton } from '../testing/screenQueries';
 import { addMembership, createSchool } from '../testing/testServer';
 
-async function switchFromRiversideToLakeview() {
+it('acceptance 11: after switching schools, Today, Clubs and Calendar show the second school', async () => {
   const { student } = await createSchool('riverside');
   const { schoolId, unclaimedStudent } = await createSchool('lakeview');
   await addMembership(student, {
@@ -18,31 +18,17 @@ async function switchFromRiversideToLakeview() {
 
   await pressControl('Riverside High, switch school');
   await pressControl(/^Lakeview Middle/, 'radio');
-  await findButton('Lakeview Middle, switch school');
-}
 
-it('acceptance 11: after switching schools, Today shows the second school', async () => {
-  await switchFromRiversideToLakeview();
-
+  expect(await findButton('Lakeview Middle, switch school')).toBeOnTheScreen();
   expect(await findButton(/^Design Lab, Now · Period 7/)).toBeOnTheScreen();
   expect(screen.queryByText('World History')).toBeNull();
-});
 
-it('acceptance 11: after switching schools, the calendar shows the second school', async () => {
-  await switchFromRiversideToLakeview();
+  await pressControl(/^Clubs/);
+  expect(await screen.findByText('Comics Workshop')).toBeOnTheScreen();
+  expect(screen.queryByText('Robotics Club')).toBeNull();
 
   await pressControl(/^More/);
   await pressControl('Calendar');
-
   expect(await findButton('Friday, Jan 15, Regular day, Early release')).toBeOnTheScreen();
   expect(screen.queryByText('Band concert')).toBeNull();
-});
-
-it('acceptance 11: after switching schools, Clubs shows the second school', async () => {
-  await switchFromRiversideToLakeview();
-
-  await pressControl(/^Clubs/);
-
-  expect(await screen.findByText('Comics Workshop')).toBeOnTheScreen();
-  expect(screen.queryByText('Robotics Club')).toBeNull();
 });

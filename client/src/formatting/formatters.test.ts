@@ -73,7 +73,7 @@ describe('instants', () => {
   });
 });
 
-describe('school terms', () => {
+describe('school labels', () => {
   it('names the grades below first grade', () => {
     expect([-1, 0, 10].map(english.formatGrade)).toEqual(['Pre-K', 'Kindergarten', 'Grade 10']);
   });

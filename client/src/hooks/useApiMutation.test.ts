@@ -25,7 +25,7 @@ async function renderMutation() {
   return { phone, result, createEntry: () => result.current.mutation.mutateAsync({ body }) };
 }
 
-it('resolves after a sync has brought the write', async () => {
+it('resolves after a sync has downloaded the write', async () => {
   const { phone, createEntry } = await renderMutation();
 
   await createEntry();

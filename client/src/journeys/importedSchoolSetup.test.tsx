@@ -7,8 +7,8 @@ import { submitJoinCode, submitProfile, submitSignUp } from '../testing/identity
 import { importRows, LARGE_REQUEST_WAIT_OPTIONS } from '../testing/importActions';
 import { launchApp, quitApp } from '../testing/launchApp';
 import { openNewSchoolConsole } from '../testing/newSchoolAdmin';
-import { findButton } from '../testing/scheduleScreens';
 import { fillField, pressControl } from '../testing/screenActions';
+import { findButton } from '../testing/screenQueries';
 import { createTestPhone, type TestPhone } from '../testing/testPhone';
 
 const STUDENT_COUNT = 2000;
@@ -69,7 +69,7 @@ async function printSlips(phone: TestPhone): Promise<string> {
   return extractPdfText(phone.sharing.sharedFiles[0]!.bytes);
 }
 
-it('takes a 2,000-student school from empty to working slips through the screens', async () => {
+it('imports a 2,000-student school and prints slips whose codes complete a sign-up', async () => {
   const adminPhone = await openNewSchoolConsole();
   await importBellsAndRoster(adminPhone);
   const slipsText = await printSlips(adminPhone);

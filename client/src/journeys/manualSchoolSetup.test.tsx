@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import type { AdminParamList } from '../routes/paramLists';
-import { submitJoinCode, submitProfile, submitSignUp, waitForRoute } from '../testing/identityActions';
+import { submitJoinCode, submitProfile, submitSignUp } from '../testing/identityActions';
 import { launchApp, quitApp } from '../testing/launchApp';
+import { waitForRoute } from '../testing/navigationActions';
 import { openNewSchoolConsole } from '../testing/newSchoolAdmin';
-import { findButton, getCountdown } from '../testing/scheduleScreens';
 import { fillField, pickDateOrTime, pickOption, pressControl } from '../testing/screenActions';
+import { findButton, getCountdown } from '../testing/screenQueries';
 import { createTestPhone } from '../testing/testPhone';
 
 jest.setTimeout(300_000);
 
-async function saveForm(expectedRouteName: keyof AdminParamList) {
+async function saveAndReturnTo(expectedRouteName: keyof AdminParamList) {
   await pressControl('Save');
   await waitForRoute(expectedRouteName);
 }
@@ -21,7 +22,7 @@ async function addBellSchedule() {
   await fillField('Name', 'Regular');
   await pickDateOrTime('End', '08:50');
   await pressControl(/^Add Period 2/);
-  await saveForm('AdminConsole');
+  await saveAndReturnTo('AdminConsole');
 }
 
 async function addDayTypes() {
@@ -29,10 +30,10 @@ async function addDayTypes() {
   await pressControl('Day types');
   await pressControl(/^Regular day/);
   await fillField('Name', 'A day');
-  await saveForm('DayTypes');
+  await saveAndReturnTo('DayTypes');
   await pressControl('Add a day type');
   await fillField('Name', 'B day');
-  await saveForm('DayTypes');
+  await saveAndReturnTo('DayTypes');
   await pressControl('Back');
 }
 
@@ -42,7 +43,7 @@ async function addTerm() {
   await fillField('Name', 'School year');
   await pickDateOrTime('First day', '2026-08-24');
   await pickDateOrTime('Last day', '2027-06-11');
-  await saveForm('Terms');
+  await saveAndReturnTo('Terms');
   await pressControl('Back');
 }
 
@@ -94,7 +95,7 @@ async function issueClaimCode(): Promise<string> {
   return (await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).props.children;
 }
 
-it("takes an empty school to a student's correct Today through the screens", async () => {
+it("configures an empty school through the forms, so that a student's Today is correct", async () => {
   const adminPhone = await openNewSchoolConsole();
   await addBellSchedule();
   await addDayTypes();

@@ -2,11 +2,13 @@ import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
 import { memberEndpoints } from '@bellpack/domain/api/members';
 import { rosterEndpoints } from '@bellpack/domain/api/roster';
 
-import { submitJoinCode, waitForRoute } from '../testing/identityActions';
-import { launchApp, launchAppAs, openScreen } from '../testing/launchApp';
-import { createPermittedPhone, listPendingByTitle, openEntryForm } from '../testing/reminderFixtures';
-import { findButton } from '../testing/scheduleScreens';
-import { answerConfirmation, fillField, pressControl, waitUntilTextIsAbsent } from '../testing/screenActions';
+import { changeEntryRoom, openEntryForm } from '../testing/entryActions';
+import { submitJoinCode } from '../testing/identityActions';
+import { launchApp, launchAppAs } from '../testing/launchApp';
+import { openScreen, waitForRoute } from '../testing/navigationActions';
+import { createPermittedPhone, listPendingByTitle } from '../testing/reminderFixtures';
+import { answerConfirmation, fillField, pressControl } from '../testing/screenActions';
+import { findButton, waitUntilTextIsAbsent } from '../testing/screenQueries';
 import type { TestPhone } from '../testing/testPhone';
 import { addMembership, createClient, createSchool } from '../testing/testServer';
 
@@ -82,12 +84,7 @@ describe('a student with the app open', () => {
       rosterEntryId: school.student.rosterEntryId!,
       membershipId: school.student.membershipId,
     };
-    await openEntryForm('Math 7');
-    await fillField('Room', 'Annex');
-    await pressControl('Save');
-    await waitForRoute('EditSchedule');
-    await pressControl('Back');
-    await phone.waitUntilIdle();
+    await changeEntryRoom(phone, 'Math 7', 'Annex');
     await admin.callEndpoint(rosterEndpoints.resetClaim, { params });
     const { code } = await admin.callEndpoint(rosterEndpoints.issueRosterCode, {
       params,

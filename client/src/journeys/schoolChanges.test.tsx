@@ -1,14 +1,15 @@
 import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
-import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
 import { schoolEndpoints } from '@bellpack/domain/api/schools';
 import { screen } from '@testing-library/react-native';
 
-import { waitForRoute } from '../testing/identityActions';
+import { changeEntryRoom } from '../testing/entryActions';
 import { importRows } from '../testing/importActions';
-import { launchApp, launchAppAs, openScreen, quitApp, restartApp } from '../testing/launchApp';
-import { launchLakeviewStudent, listPendingByTitle, openEntryForm } from '../testing/reminderFixtures';
-import { findButton } from '../testing/scheduleScreens';
-import { fillField, pressControl } from '../testing/screenActions';
+import { launchApp, launchAppAs, quitApp, restartApp } from '../testing/launchApp';
+import { openScreen } from '../testing/navigationActions';
+import { launchLakeviewStudent, listPendingByTitle } from '../testing/reminderFixtures';
+import { updateDefaultBells } from '../testing/scheduleAdminActions';
+import { pressControl } from '../testing/screenActions';
+import { findButton } from '../testing/screenQueries';
 import type { TestPhone } from '../testing/testPhone';
 import { createClient } from '../testing/testServer';
 
@@ -19,30 +20,17 @@ beforeEach(async () => {
   ({ school, phone } = await launchLakeviewStudent());
 });
 
-async function changeMathRoom() {
-  await openEntryForm('Math 7');
-  await fillField('Room', 'Annex');
-  await pressControl('Save');
-  await waitForRoute('EditSchedule');
-  await pressControl('Back');
-  await phone.waitUntilIdle();
-}
-
-async function renamePeriod(oldName: string, newName: string) {
-  const { callEndpoint } = createClient(school.admin);
-  const schedule = (await callEndpoint(bellScheduleEndpoints.listBellSchedules)).bellSchedules[0]!;
-  const periods = schedule.periods.map((period) =>
-    period.label === oldName ? { ...period, label: newName } : period,
+function renamePeriod(oldName: string, newName: string) {
+  return updateDefaultBells(
+    school,
+    (periods) => periods.map((period) => (period.label === oldName ? { ...period, label: newName } : period)),
+    [{ field: 'label', oldName, newName }],
   );
-  await callEndpoint(bellScheduleEndpoints.updateBellSchedule, {
-    params: { bellScheduleId: schedule.id },
-    body: { ...schedule, periods, renames: [{ field: 'label', oldName, newName }] },
-  });
 }
 
 it('keeps a class that was edited offline before its period was renamed', async () => {
   phone.goOffline();
-  await changeMathRoom();
+  await changeEntryRoom(phone, 'Math 7', 'Annex');
   await renamePeriod('Period 3', 'Block C');
 
   await phone.goOnline();
@@ -51,7 +39,7 @@ it('keeps a class that was edited offline before its period was renamed', async 
 });
 
 it('keeps a customized class and its reminders after an import replaces its period', async () => {
-  await changeMathRoom();
+  await changeEntryRoom(phone, 'Math 7', 'Annex');
   await quitApp(phone);
   const adminPhone = await launchAppAs(school.admin);
 
@@ -93,7 +81,7 @@ it('shows no class and plans no reminder after the last term', async () => {
   expect(phone.notifications.getPendingNotifications()).toEqual([]);
 });
 
-it('guesses no class on a phone that has been offline beyond the cached calendar', async () => {
+it('shows no class on a phone that has been offline beyond the cached calendar', async () => {
   phone.goOffline();
   phone.setNow('2028-03-07T09:50-05:00');
 

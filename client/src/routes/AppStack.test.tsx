@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { screen } from '@testing-library/react-native';
 
+import { openScreen } from '../testing/navigationActions';
 import { createSchool } from '../testing/testServer';
 
 const SCREENS_DIRECTORY = join(__dirname, '../screens');
@@ -20,8 +21,7 @@ for (const path of adminModulePaths) {
 }
 
 // An import statement would load the app before the mocks are registered.
-const { launchAppAs, openScreen } =
-  jest.requireActual<typeof import('../testing/launchApp')>('../testing/launchApp');
+const { launchAppAs } = jest.requireActual<typeof import('../testing/launchApp')>('../testing/launchApp');
 
 it('evaluates no admin module until the admin console opens', async () => {
   await launchAppAs((await createSchool()).admin);

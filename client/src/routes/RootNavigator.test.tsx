@@ -1,10 +1,10 @@
-import type { Role } from '@bellpack/domain/models/membership';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { launchApp, launchAppAs } from '../testing/launchApp';
+import { waitForRoute } from '../testing/navigationActions';
 import { answerConfirmation, pressControl } from '../testing/screenActions';
 import { createTestPhone } from '../testing/testPhone';
-import { addMembership, createSchool, createUser } from '../testing/testServer';
+import { createMember, createSchool } from '../testing/testServer';
 import { navigationRef } from './navigation';
 
 const JOIN_LINK = 'bellpack://join?code=ABC234&role=parent';
@@ -15,39 +15,35 @@ beforeAll(async () => {
   ({ schoolId } = await createSchool());
 });
 
-async function createMember(...roles: Role[]) {
-  return addMembership(await createUser('Sam Lee'), { schoolId, roles });
-}
-
 async function launchOfflineWithoutCache() {
-  const phone = createTestPhone({ token: (await createMember('parent')).token });
+  const phone = createTestPhone({ token: (await createMember(schoolId, 'parent')).token });
   phone.goOffline();
   await launchApp(phone);
   return phone;
 }
 
 it('replaces the ID Card tab with Events for a user who is only a parent', async () => {
-  await launchAppAs(await createMember('parent'));
+  await launchAppAs(await createMember(schoolId, 'parent'));
 
   expect(await screen.findByTestId('tab-events')).toBeOnTheScreen();
   expect(screen.queryByTestId('tab-idCard')).not.toBeOnTheScreen();
 });
 
 it('keeps the ID Card tab for a parent who also teaches', async () => {
-  await launchAppAs(await createMember('parent', 'teacher'));
+  await launchAppAs(await createMember(schoolId, 'parent', 'teacher'));
 
   expect(await screen.findByTestId('tab-idCard')).toBeOnTheScreen();
 });
 
 it('has no Admin route for a teacher', async () => {
-  await launchAppAs(await createMember('teacher'));
+  await launchAppAs(await createMember(schoolId, 'teacher'));
   await screen.findByTestId('tab-today');
 
   expect(navigationRef.getRootState()?.routeNames).not.toContain('Admin');
 });
 
 it('opens the admin console at the requested tab', async () => {
-  await launchAppAs(await createMember('admin'));
+  await launchAppAs(await createMember(schoolId, 'admin'));
   await screen.findByTestId('tab-today');
 
   navigationRef.navigate('Admin', { screen: 'AdminConsole', params: { tab: 'joinCodes' } });
@@ -62,9 +58,7 @@ it('keeps a join link until the stage has the JoinSchool route', async () => {
   phone.incomingLinks.receiveUrl(JOIN_LINK);
   await phone.goOnline();
 
-  await waitFor(() =>
-    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'JoinSchool', params: { code: 'ABC234' } }),
-  );
+  await waitForRoute('JoinSchool', { code: 'ABC234' });
 });
 
 it('lets the user sign out if the first download fails', async () => {
@@ -73,5 +67,5 @@ it('lets the user sign out if the first download fails', async () => {
   await pressControl('Sign out');
   await answerConfirmation(phone, 'Sign out');
 
-  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('SignIn'));
+  await waitForRoute('SignIn');
 });

@@ -1,15 +1,14 @@
 import { createTestId } from '@bellpack/domain/testing/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchApp, openScreen, quitApp } from '../testing/launchApp';
-import { launchLakeviewStudent, listPendingByTitle, openEntryForm } from '../testing/reminderFixtures';
+import { openEntryForm } from '../testing/entryActions';
+import { launchApp, quitApp } from '../testing/launchApp';
+import { openScreen, waitForRoute } from '../testing/navigationActions';
+import { createAnnouncement, listAlertMessages, startPushPhone } from '../testing/pushFixtures';
+import { launchLakeviewStudent, listPendingByTitle } from '../testing/reminderFixtures';
 import { answerConfirmation, fillField, pressControl } from '../testing/screenActions';
 import { addMembership, createClient, createSchool } from '../testing/testServer';
 import { navigationRef } from './navigation';
-
-async function waitForRoute(name: string, params: object) {
-  await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params }));
-}
 
 /** Lakeview is active. The phone has not yet synced the membership in Riverside. */
 async function launchWithSecondSchool() {
@@ -60,7 +59,7 @@ describe('a tap', () => {
     await waitForRoute('ClubThread', { threadId });
   });
 
-  it('says so if the user is no longer in its school', async () => {
+  it('shows an error if the user is no longer in its school', async () => {
     const { phone } = await launchLakeviewStudent();
 
     phone.notifications.tapNotification({ type: 'club', schoolId: createTestId(), clubId: createTestId() });
@@ -102,4 +101,22 @@ describe('a tap for another school', () => {
       { fields: { room: 'Lab 9' } },
     ]);
   });
+});
+
+it('opens a tapped push in the school that sent it', async () => {
+  const riverside = await createSchool('riverside');
+  const lakeview = await createSchool('lakeview');
+  await addMembership(riverside.parent, { schoolId: lakeview.schoolId, roles: ['parent'] });
+  const { phone, pushToken } = await startPushPhone(riverside.parent);
+  phone.getServices().preferences.switchSchool(riverside.schoolId);
+  await phone.stopServices();
+  await createAnnouncement(lakeview, { body: 'Lakeview is closed today.' });
+  await waitFor(async () => expect(await listAlertMessages(pushToken)).toHaveLength(1));
+  const [message] = await listAlertMessages(pushToken);
+
+  phone.notifications.tapNotification(message!.data);
+  await launchApp(phone);
+
+  expect(await screen.findByRole('header', { name: 'Snow day' })).toBeOnTheScreen();
+  expect(screen.getByText(/^Lakeview.* · Jan 12, 2027/)).toBeOnTheScreen();
 });

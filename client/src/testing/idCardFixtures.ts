@@ -1,14 +1,9 @@
 import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
 import { idCardEndpoints, type IdCardInput } from '@bellpack/domain/api/idCards';
-import { toByteArray } from 'base64-js';
 
 import { launchAppAs } from './launchApp';
 import { pressControl } from './screenActions';
 import { createClient } from './testServer';
-
-export const ONE_PIXEL_PNG = toByteArray(
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==',
-);
 
 export function getStudentParams(school: SampleSchool) {
   return { rosterEntryId: school.student.rosterEntryId! };

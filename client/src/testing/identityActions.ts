@@ -3,21 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { SAMPLE_PASSWORD } from '@bellpack/dev/seed/sampleSchool';
 import { waitFor } from '@testing-library/react-native';
 
-import { navigationRef } from '../routes/navigation';
-import type { AdminParamList, AppParamList, TabParamList } from '../routes/paramLists';
-import { fillField, pressControl } from './screenActions';
+import { waitForRoute } from './navigationActions';
+import { answerConfirmation, fillField, pressControl } from './screenActions';
+import type { TestPhone } from './testPhone';
 import { listMail } from './testServer';
 
 export function generateEmail(): string {
   return `${randomUUID()}@users.example`;
-}
-
-export async function waitForRoute(
-  routeName: keyof (AppParamList & TabParamList & AdminParamList),
-): Promise<void> {
-  await waitFor(() =>
-    expect(navigationRef.isReady() && navigationRef.getCurrentRoute()?.name).toBe(routeName),
-  );
 }
 
 /** Waits for a mail to `address` that holds a code, and returns the first such code. */
@@ -53,4 +45,21 @@ export async function submitJoinCode(code: string, roleLabel = 'Student'): Promi
 export async function submitProfile(displayName: string): Promise<void> {
   await fillField('Your name', displayName);
   await pressControl('Finish');
+}
+
+/** Starts on Sign In, and uses the mailed code. */
+export async function submitPasswordReset(email: string, newPassword = SAMPLE_PASSWORD): Promise<void> {
+  await fillField('E-mail', email);
+  await pressControl('Forgot password?');
+  await pressControl('Send code');
+  await fillField('Code from the e-mail', await waitForMailedCode(email));
+  await fillField('New password', newPassword);
+  await pressControl('Save and sign in');
+}
+
+export async function submitAccountDeletion(phone: TestPhone, password = SAMPLE_PASSWORD): Promise<void> {
+  await pressControl('Delete account');
+  await fillField('Password', password);
+  await pressControl('Delete my account');
+  await answerConfirmation(phone, 'Delete');
 }

@@ -1,13 +1,13 @@
 import './configureRendering';
 
-import { CommonActions } from '@react-navigation/native';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import type { SampleMember } from '@bellpack/dev/seed/sampleSchool';
+import { render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
-import { navigationRef } from '../routes/navigation';
-import type { AppParamList } from '../routes/paramLists';
 import { flushRendering } from './screenActions';
+import { stubResponses } from './syncFixtures';
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from './testPhone';
+import { createClient } from './testServer';
 
 /** Cold-starts the app on `phone`. Resolves after the launch sync, unless requests are hanging. */
 export async function launchApp(phone: TestPhone): Promise<void> {
@@ -23,6 +23,14 @@ export async function launchAppAs(user: { token: string }, options?: TestPhoneOp
   return phone;
 }
 
+/** Launches the app with a school-data response that has no bell schedule. */
+export async function launchAppWithoutBells(member: SampleMember): Promise<void> {
+  const schoolData = await createClient(member).getSchoolData();
+  const phone = createTestPhone({ token: member.token });
+  stubResponses(phone, '/school-data', 200, { ...schoolData, bellSchedules: [] });
+  await launchApp(phone);
+}
+
 export async function quitApp(phone: TestPhone): Promise<void> {
   screen.unmount();
   await phone.stopServices();
@@ -31,14 +39,4 @@ export async function quitApp(phone: TestPhone): Promise<void> {
 export async function restartApp(phone: TestPhone): Promise<void> {
   await quitApp(phone);
   await launchApp(phone);
-}
-
-/** Navigates directly, for a test that is not about the way to the screen. */
-export async function openScreen<Name extends keyof AppParamList>(
-  name: Name,
-  params?: AppParamList[Name],
-): Promise<void> {
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  act(() => navigationRef.dispatch(CommonActions.navigate(name, params)));
-  await flushRendering();
 }

@@ -1,9 +1,9 @@
-import { SAMPLE_PASSWORD } from '@bellpack/dev/seed/sampleSchool';
 import { waitFor } from '@testing-library/react-native';
 
-import { generateEmail, submitProfile, waitForMailedCode, waitForRoute } from './identityActions';
+import { generateEmail, submitPasswordReset, submitProfile } from './identityActions';
 import { launchApp } from './launchApp';
-import { fillField, pressControl } from './screenActions';
+import { waitForRoute } from './navigationActions';
+import { pressControl } from './screenActions';
 import { createTestPhone, type TestPhone } from './testPhone';
 import { callControlRoute, listMail } from './testServer';
 
@@ -15,12 +15,7 @@ export async function openNewSchoolConsole(): Promise<TestPhone> {
   const phone = createTestPhone();
   await launchApp(phone);
 
-  await fillField('E-mail', adminEmail);
-  await pressControl('Forgot password?');
-  await pressControl('Send code');
-  await fillField('Code from the e-mail', await waitForMailedCode(adminEmail));
-  await fillField('New password', SAMPLE_PASSWORD);
-  await pressControl('Save and sign in');
+  await submitPasswordReset(adminEmail);
   await submitProfile('Pat Morgan');
   await pressControl('More');
   await pressControl('Admin console');

@@ -30,9 +30,10 @@ export async function startPushPhone(user: { token: string }) {
   return pushPhone;
 }
 
-/** A job sends pushes, so poll with `waitFor`. */
-export function listPushes(token: string): Promise<RecordedPush[]> {
-  return callControlRoute({ url: '/dev/pushes', params: { token } });
+/** Excludes silent sync pushes. A job sends pushes, so poll with `waitFor`. */
+export async function listAlertMessages(token: string) {
+  const pushes = await callControlRoute<RecordedPush[]>({ url: '/dev/pushes', params: { token } });
+  return pushes.map(({ message }) => message).filter(({ alert }) => alert);
 }
 
 export function setPushStatus(token: string, status: RecordedPush['status']): Promise<void> {

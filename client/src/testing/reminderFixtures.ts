@@ -1,12 +1,11 @@
 import type { SampleMember } from '@bellpack/dev/seed/sampleSchool';
 
-import { launchApp, openScreen } from './launchApp';
-import { pressControl } from './screenActions';
+import { launchApp } from './launchApp';
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from './testPhone';
 import { createSchool } from './testServer';
 
 /** Lakeview's Math 7 starts at 10:00 on this Tuesday, and its student has more than 60 upcoming reminders. */
-export const BEFORE_MATH = '2027-01-05T09:50-05:00';
+const BEFORE_MATH = '2027-01-05T09:50-05:00';
 
 /** Returns a signed-in phone in Lakeview's timezone on which notifications are allowed. */
 export function createPermittedPhone({ token }: SampleMember, options?: TestPhoneOptions): TestPhone {
@@ -37,9 +36,4 @@ export function listPendingByTitle(phone: TestPhone, title: string) {
 
 export function listDeliveredTitles(phone: TestPhone): string[] {
   return phone.notifications.getDeliveredNotifications().map(({ title }) => title);
-}
-
-export async function openEntryForm(title: string): Promise<void> {
-  await openScreen('EditSchedule');
-  await pressControl(new RegExp(`^${title},`));
 }

@@ -1,27 +1,33 @@
-// Changes that a school's admin makes through the API.
+// API calls as a school's admin.
 import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
 import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
 import { calendarEndpoints } from '@bellpack/domain/api/calendar';
 import { courseEndpoints, type MeetingInput } from '@bellpack/domain/api/courses';
 import { enrollmentEndpoints } from '@bellpack/domain/api/enrollments';
 import { syncEndpoints } from '@bellpack/domain/api/sync';
+import type { Period } from '@bellpack/domain/models/bellSchedule';
 import { convertMinutesToTime, convertTimeToMinutes } from '@bellpack/domain/time/wallClockTime';
 
 import { createClient } from './testServer';
 
-export async function delayDefaultBells({ admin }: SampleSchool, delayMinutes: number): Promise<void> {
+export async function updateDefaultBells(
+  { admin }: SampleSchool,
+  updatePeriods: (periods: Period[]) => Period[],
+  renames: { field: 'label'; oldName: string; newName: string }[] = [],
+): Promise<void> {
   const { callEndpoint } = createClient(admin);
   const bellSchedule = (await callEndpoint(bellScheduleEndpoints.listBellSchedules)).bellSchedules[0]!;
-  const delayTime = (time: string) => convertMinutesToTime(convertTimeToMinutes(time) + delayMinutes);
-  const periods = bellSchedule.periods.map((period) => ({
-    ...period,
-    start: delayTime(period.start),
-    end: delayTime(period.end),
-  }));
   await callEndpoint(bellScheduleEndpoints.updateBellSchedule, {
     params: { bellScheduleId: bellSchedule.id },
-    body: { ...bellSchedule, periods },
+    body: { ...bellSchedule, periods: updatePeriods(bellSchedule.periods), renames },
   });
+}
+
+export function delayDefaultBells(school: SampleSchool, delayMinutes: number): Promise<void> {
+  const delayTime = (time: string) => convertMinutesToTime(convertTimeToMinutes(time) + delayMinutes);
+  return updateDefaultBells(school, (periods) =>
+    periods.map((period) => ({ ...period, start: delayTime(period.start), end: delayTime(period.end) })),
+  );
 }
 
 export async function editCalendarDay(
@@ -37,13 +43,13 @@ export async function editCalendarDay(
   });
 }
 
-export async function enrollStudentInNewCourse(
-  { admin, student }: SampleSchool,
+/** Returns the course's id. */
+export async function createCourse(
+  { admin }: SampleSchool,
   title: string,
   meetings: Omit<MeetingInput, 'id'>[],
-): Promise<void> {
-  const { callEndpoint } = createClient(admin);
-  const { id: courseId } = await callEndpoint(courseEndpoints.createCourse, {
+): Promise<string> {
+  const { id } = await createClient(admin).callEndpoint(courseEndpoints.createCourse, {
     body: {
       title,
       section: '',
@@ -54,9 +60,25 @@ export async function enrollStudentInNewCourse(
       teacherIds: [],
     },
   });
-  await callEndpoint(enrollmentEndpoints.addEnrollments, {
+  return id;
+}
+
+export async function findCourse({ admin }: SampleSchool, title: string) {
+  const { items } = await createClient(admin).callEndpoint(courseEndpoints.listCourses, {
+    query: { search: title },
+  });
+  return items[0];
+}
+
+export async function enrollStudentInNewCourse(
+  school: SampleSchool,
+  title: string,
+  meetings: Omit<MeetingInput, 'id'>[],
+): Promise<void> {
+  const courseId = await createCourse(school, title, meetings);
+  await createClient(school.admin).callEndpoint(enrollmentEndpoints.addEnrollments, {
     params: { courseId },
-    body: { rosterEntryIds: [student.rosterEntryId!], startsOn: null, endsOn: null },
+    body: { rosterEntryIds: [school.student.rosterEntryId!], startsOn: null, endsOn: null },
   });
 }
 

@@ -54,6 +54,7 @@ export async function answerConfirmation(
   return dialog;
 }
 
-export async function waitUntilTextIsAbsent(text: Name): Promise<void> {
-  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+export async function saveForm(): Promise<void> {
+  await pressControl('Save');
+  await screen.findByText('Saved');
 }

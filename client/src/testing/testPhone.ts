@@ -45,7 +45,7 @@ afterEach(async () => {
   runningServices.clear();
 });
 
-/** Returns a device's fakes. Their state outlives the app's process, which `startServices` stands for. */
+/** Returns a device's fakes. Their state persists across `stopServices` and `startServices`, which simulate a restart. */
 export function createTestPhone({
   now = TEST_NOW,
   language = 'en',

@@ -49,6 +49,11 @@ export function addMembership(
   return callControlRoute({ method: 'POST', url: '/dev/memberships', data: { user, ...membership } });
 }
 
+/** Creates a user whose membership has no roster entry. */
+export async function createMember(schoolId: string, ...roles: Role[]): Promise<SampleMember> {
+  return addMembership(await createUser('Sam Lee'), { schoolId, roles });
+}
+
 /** Returns the mail sent to `address` so far, oldest first. A job sends it, so poll with `waitFor`. */
 export function listMail(address: string): Promise<ReceivedMail[]> {
   return callControlRoute({ url: '/dev/mail', params: { to: address } });

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { ApiError, NetworkError } from '../../services/api/errors';
 import { PREVIOUS_SCREEN_TITLE, renderScreen } from '../../testing/renderScreen';
 import { answerConfirmation, fillField, flushRendering, pressControl } from '../../testing/screenActions';
+import { findConnectionError } from '../../testing/screenQueries';
 import type { TestPhoneOptions } from '../../testing/testPhone';
 import { FormScreen } from './FormScreen';
 import { TextField } from './TextField';
@@ -100,7 +101,7 @@ it('keeps the input after a NetworkError', async () => {
 
   await saveTitle('Concert');
 
-  expect(await screen.findByText(/need an internet connection/)).toBeOnTheScreen();
+  expect(await findConnectionError()).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Concert');
 });
 

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { renderScreen } from '../../testing/renderScreen';
 import { pressControl } from '../../testing/screenActions';
+import { findButton } from '../../testing/screenQueries';
 import { Button } from '../buttons/Button';
 import { GroupedList } from './GroupedList';
 import { ListRow } from './ListRow';
@@ -32,7 +32,7 @@ async function recyclePendingCell() {
 it('shows no spinner in a cell that was recycled during a pending press', async () => {
   await recyclePendingCell();
 
-  expect(await screen.findByRole('button', { name: 'Robotics' })).not.toBeBusy();
+  expect(await findButton('Robotics')).not.toBeBusy();
 });
 
 it('accepts a press in a cell that was recycled during a pending press', async () => {

@@ -1,9 +1,11 @@
 import { announcementEndpoints } from '@bellpack/domain/api/announcements';
 import { screen } from '@testing-library/react-native';
 
-import { launchAppAs, openScreen } from '../../testing/launchApp';
+import { launchAppAs } from '../../testing/launchApp';
+import { openAdminTab, openScreen } from '../../testing/navigationActions';
 import { createAnnouncement, listAdminAnnouncements } from '../../testing/pushFixtures';
 import { answerConfirmation, fillField, pickDateOrTime, pressControl } from '../../testing/screenActions';
+import { findButton, findConnectionError, findVersionConflictError } from '../../testing/screenQueries';
 import { stubResponses } from '../../testing/syncFixtures';
 import type { TestPhone, TestPhoneOptions } from '../../testing/testPhone';
 import { createClient, createSchool } from '../../testing/testServer';
@@ -11,7 +13,7 @@ import { createClient, createSchool } from '../../testing/testServer';
 async function composeAnnouncement(phoneOptions?: TestPhoneOptions) {
   const school = await createSchool();
   const phone = await launchAppAs(school.admin, phoneOptions);
-  await openScreen('Admin', { screen: 'AdminConsole', params: { tab: 'announcements' } });
+  await openAdminTab('announcements');
   await pressControl('New announcement');
   await fillField('Title', 'Snow day');
   await fillField('Message', 'School is closed today.');
@@ -22,7 +24,7 @@ async function openDraft() {
   const school = await createSchool();
   const announcementId = await createAnnouncement(school, { timing: 'draft' });
   const phone = await launchAppAs(school.admin);
-  await openScreen('Admin', { screen: 'AdminConsole', params: { tab: 'announcements' } });
+  await openAdminTab('announcements');
   await pressControl(/^Snow day, Draft/);
   await screen.findByDisplayValue('Snow day');
   return { school, phone, announcementId };
@@ -75,7 +77,7 @@ it('lists a saved draft', async () => {
   await pressControl('Draft', 'radio');
   await pressControl('Save draft');
 
-  expect(await screen.findByRole('button', { name: 'Snow day, Draft · Everyone' })).toBeOnTheScreen();
+  expect(await findButton('Snow day, Draft · Everyone')).toBeOnTheScreen();
 });
 
 it("schedules in the school's timezone, not the phone's", async () => {
@@ -109,7 +111,7 @@ it('keeps the input when sending offline', async () => {
 
   await sendNow(phone);
 
-  expect(await screen.findByText(/You need an internet connection/)).toBeOnTheScreen();
+  expect(await findConnectionError()).toBeOnTheScreen();
   expect(screen.getByDisplayValue('School is closed today.')).toBeOnTheScreen();
 });
 
@@ -117,7 +119,7 @@ it('sends once if the admin presses again after a lost response', async () => {
   const { school, phone } = await composeAnnouncement();
   phone.network.mode = 'droppingResponses';
   await sendNow(phone);
-  await screen.findByText(/You need an internet connection/);
+  await findConnectionError();
   phone.network.mode = 'online';
 
   await sendNow(phone);
@@ -144,7 +146,7 @@ it('sends an edited draft', async () => {
   await fillField('Title', 'Ice day');
   await sendNow(phone);
 
-  expect(await screen.findByRole('button', { name: /^Ice day, Sent/ })).toBeOnTheScreen();
+  expect(await findButton(/^Ice day, Sent/)).toBeOnTheScreen();
 });
 
 it("does not overwrite another admin's edit", async () => {
@@ -164,5 +166,5 @@ it("does not overwrite another admin's edit", async () => {
 
   await sendNow(phone);
 
-  expect(await screen.findByText(/Someone else changed this/)).toBeOnTheScreen();
+  expect(await findVersionConflictError()).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchAppAs, openScreen } from '../../testing/launchApp';
+import { launchAppAs } from '../../testing/launchApp';
+import { openAdminTab } from '../../testing/navigationActions';
 import {
   createAnnouncement,
   listAdminAnnouncements,
@@ -10,13 +11,14 @@ import {
   startPushPhone,
 } from '../../testing/pushFixtures';
 import { answerConfirmation, fillField, pressControl } from '../../testing/screenActions';
+import { findButton, waitUntilTextIsAbsent } from '../../testing/screenQueries';
 import { createClient, createSchool } from '../../testing/testServer';
 
 const SCHEDULE = { timing: 'scheduled', sendDate: '2027-01-13', sendTime: '07:30' } as const;
 
 async function openReport(school: SampleSchool) {
   const phone = await launchAppAs(school.admin);
-  await openScreen('Admin', { screen: 'AdminConsole', params: { tab: 'announcements' } });
+  await openAdminTab('announcements');
   await pressControl(/^Snow day, /);
   return phone;
 }
@@ -60,9 +62,7 @@ it('keeps the send time when a scheduled announcement is edited', async () => {
   await fillField('Title', 'Ice day');
   await pressControl('Schedule', 'button');
 
-  expect(
-    await screen.findByRole('button', { name: /^Ice day, Scheduled · Jan 13, 7:30\sAM/ }),
-  ).toBeOnTheScreen();
+  expect(await findButton(/^Ice day, Scheduled · Jan 13, 7:30\sAM/)).toBeOnTheScreen();
 });
 
 it('keeps a canceled announcement as a draft', async () => {
@@ -85,6 +85,6 @@ it('removes a deleted announcement from the list', async () => {
   await pressControl('Delete announcement');
   await answerConfirmation(phone, 'Delete');
 
-  await screen.findByRole('button', { name: 'New announcement' });
-  await waitFor(() => expect(screen.queryAllByText('Snow day')).toHaveLength(0));
+  await findButton('New announcement');
+  await waitUntilTextIsAbsent('Snow day');
 });

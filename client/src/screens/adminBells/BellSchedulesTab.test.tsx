@@ -1,14 +1,20 @@
 import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../routes/navigation';
-import { launchAdminTab } from '../../testing/adminCalendarFixtures';
-import { answerConfirmation, fillField, pickDateOrTime, pressControl } from '../../testing/screenActions';
-
-async function saveForm() {
-  await pressControl('Save');
-  await screen.findByText('Saved');
-}
+import { launchAdminTab } from '../../testing/adminFixtures';
+import { waitForRoute } from '../../testing/navigationActions';
+import {
+  answerConfirmation,
+  fillField,
+  pickDateOrTime,
+  pressControl,
+  saveForm,
+} from '../../testing/screenActions';
+import {
+  findConnectionError,
+  findVersionConflictError,
+  waitUntilTextIsAbsent,
+} from '../../testing/screenQueries';
 
 async function relabelSecondPeriod() {
   await pressControl(/^Regular,/);
@@ -81,7 +87,7 @@ describe('a new bell schedule', () => {
 });
 
 describe('a changed period name', () => {
-  it('carries through to the courses', async () => {
+  it('propagates to the courses', async () => {
     const { student } = await launchAdminTab('bells');
 
     await relabelSecondPeriod();
@@ -125,10 +131,10 @@ it('removes a deleted schedule from the list', async () => {
   await answerConfirmation(phone, 'Delete');
 
   await screen.findByText('Late start');
-  await waitFor(() => expect(screen.queryByText('Half day')).not.toBeOnTheScreen());
+  await waitUntilTextIsAbsent('Half day');
 });
 
-it('says what uses a schedule that cannot be deleted', async () => {
+it('lists the references that prevent a deletion', async () => {
   const { phone } = await launchAdminTab('bells');
 
   await pressControl(/^Late start,/);
@@ -156,7 +162,7 @@ it("reports another admin's edit, even after a refetch", async () => {
 
   await pressControl('Save');
 
-  expect(await screen.findByText(/Someone else changed this/)).toBeOnTheScreen();
+  expect(await findVersionConflictError()).toBeOnTheScreen();
 });
 
 it('keeps the form offline and saves it after reconnecting', async () => {
@@ -166,7 +172,7 @@ it('keeps the form offline and saves it after reconnecting', async () => {
   phone.goOffline();
 
   await pressControl('Save');
-  await screen.findByText(/You need an internet connection/);
+  await findConnectionError();
   await phone.goOnline();
   await saveForm();
 
@@ -178,5 +184,5 @@ it('links to the bells import', async () => {
 
   await pressControl('Import a bells file');
 
-  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Import', params: { kind: 'bells' } });
+  await waitForRoute('Import', { kind: 'bells' });
 });

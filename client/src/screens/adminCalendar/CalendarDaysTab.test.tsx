@@ -1,8 +1,8 @@
 import { calendarEndpoints } from '@bellpack/domain/api/calendar';
 import { screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../routes/navigation';
-import { launchAdminTab } from '../../testing/adminCalendarFixtures';
+import { launchAdminTab } from '../../testing/adminFixtures';
+import { waitForRoute } from '../../testing/navigationActions';
 import { answerConfirmation, fillField, pickDateOrTime, pressControl } from '../../testing/screenActions';
 import type { TestPhone } from '../../testing/testPhone';
 
@@ -104,5 +104,5 @@ it('links to the calendar import', async () => {
 
   await pressControl('Import a calendar file');
 
-  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Import', params: { kind: 'calendar' } });
+  await waitForRoute('Import', { kind: 'calendar' });
 });

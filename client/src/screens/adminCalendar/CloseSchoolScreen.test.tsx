@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchAdminTab } from '../../testing/adminCalendarFixtures';
+import { launchAdminTab } from '../../testing/adminFixtures';
 import {
   answerConfirmation,
   fillField,
@@ -8,6 +8,7 @@ import {
   pickOption,
   pressControl,
 } from '../../testing/screenActions';
+import { findConnectionError } from '../../testing/screenQueries';
 import type { TestPhone } from '../../testing/testPhone';
 
 async function openClosureForm(sampleName?: 'lakeview') {
@@ -82,7 +83,7 @@ it('keeps an edited message when the date changes', async () => {
   expect(screen.getByDisplayValue('Stay warm.')).toBeOnTheScreen();
 });
 
-it('closes without a question while the announcement is only prefilled', async () => {
+it('closes without a confirmation while the announcement is only prefilled', async () => {
   await openClosureForm();
 
   await pressControl('Back');
@@ -104,6 +105,6 @@ it('keeps the announcement when it is sent offline', async () => {
   await pressControl('Close and announce');
   await answerConfirmation(phone, 'Close and announce');
 
-  expect(await screen.findByText(/You need an internet connection/)).toBeOnTheScreen();
+  expect(await findConnectionError()).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Stay warm.')).toBeOnTheScreen();
 });

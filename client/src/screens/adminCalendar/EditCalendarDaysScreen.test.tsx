@@ -1,7 +1,7 @@
 import { calendarEndpoints } from '@bellpack/domain/api/calendar';
 import { screen } from '@testing-library/react-native';
 
-import { launchAdminTab } from '../../testing/adminCalendarFixtures';
+import { launchAdminTab } from '../../testing/adminFixtures';
 import {
   answerConfirmation,
   fillField,
@@ -9,6 +9,7 @@ import {
   pickOption,
   pressControl,
 } from '../../testing/screenActions';
+import { findConnectionError, findVersionConflictError } from '../../testing/screenQueries';
 
 describe('one day', () => {
   it('shows its new day type and bells in the grid', async () => {
@@ -47,7 +48,7 @@ describe('one day', () => {
     });
 
     await pressControl('Save');
-    await screen.findByText(/Someone else changed this/);
+    await findVersionConflictError();
     await pressControl('Back');
     await answerConfirmation(phone, 'Discard');
     await pressControl(/^Saturday, Jan 16/);
@@ -64,7 +65,7 @@ describe('one day', () => {
     await fillField('Note (optional)', 'Pep rally');
     await pressControl('Save');
 
-    expect(await screen.findByText(/You need an internet connection/)).toBeOnTheScreen();
+    expect(await findConnectionError()).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Pep rally')).toBeOnTheScreen();
   });
 });

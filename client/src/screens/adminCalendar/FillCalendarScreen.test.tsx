@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchAdminTab } from '../../testing/adminCalendarFixtures';
+import { launchAdminTab } from '../../testing/adminFixtures';
 import { fillField, pickOption, pressControl } from '../../testing/screenActions';
 
 async function submitFill() {
@@ -18,7 +18,7 @@ it('previews a rotation without saving it', async () => {
   expect((await resolveStudentDay('2027-01-13')).dayType).toBe('A day');
 });
 
-it('fills a three-day rotation with a day type created on the way', async () => {
+it('fills a three-day rotation with a day type created from the form', async () => {
   const { resolveStudentDay } = await launchAdminTab('calendar');
   await pressControl('Fill a rotation');
   await pressControl('New day type');

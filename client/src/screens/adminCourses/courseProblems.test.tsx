@@ -1,11 +1,12 @@
 import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
 import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
-import { courseEndpoints } from '@bellpack/domain/api/courses';
 import { importEndpoints } from '@bellpack/domain/api/imports';
 import { encodeImportUpload } from '@bellpack/domain/imports/importUpload';
 import { screen } from '@testing-library/react-native';
 
-import { launchAppAs, openScreen } from '../../testing/launchApp';
+import { launchAppAs } from '../../testing/launchApp';
+import { openAdminTab } from '../../testing/navigationActions';
+import { createCourse, findCourse } from '../../testing/scheduleAdminActions';
 import { pickOption, pressControl } from '../../testing/screenActions';
 import { createClient, createSchool } from '../../testing/testServer';
 
@@ -17,15 +18,8 @@ beforeEach(async () => {
 
 async function launchCoursesTab() {
   const phone = await launchAppAs(school.admin);
-  await openScreen('Admin', { screen: 'AdminConsole', params: { tab: 'courses' } });
+  await openAdminTab('courses');
   return phone;
-}
-
-async function createCourse(title: string, periodLabel?: string) {
-  const meetings = periodLabel ? [{ id: null, dayType: null, periodLabel }] : [];
-  await createClient(school.admin).callEndpoint(courseEndpoints.createCourse, {
-    body: { title, section: '', room: '', meetings, periodGroup: null, termIds: [], teacherIds: [] },
-  });
 }
 
 async function importRoster(csvText: string) {
@@ -39,14 +33,7 @@ async function importRoster(csvText: string) {
   });
 }
 
-async function findCourse(title: string) {
-  const { items } = await createClient(school.admin).callEndpoint(courseEndpoints.listCourses, {
-    query: { search: title },
-  });
-  return items[0];
-}
-
-it('says when no course needs attention', async () => {
+it('shows an empty state if no course has a problem', async () => {
   await launchCoursesTab();
 
   await pressControl('Needs attention, None');
@@ -55,8 +42,8 @@ it('says when no course needs attention', async () => {
 });
 
 it('sets the period of all courses that have none', async () => {
-  await createCourse('Band');
-  await createCourse('Drama');
+  await createCourse(school, 'Band', []);
+  await createCourse(school, 'Drama', []);
   await launchCoursesTab();
   await pressControl('Needs attention, 2');
   await pressControl('No period yet, 2 courses');
@@ -66,7 +53,9 @@ it('sets the period of all courses that have none', async () => {
   await pressControl('Set period');
 
   await screen.findByText('Nothing to fix');
-  expect((await findCourse('Drama'))?.meetings).toMatchObject([{ periodLabel: 'Period 7', dayType: null }]);
+  expect((await findCourse(school, 'Drama'))?.meetings).toMatchObject([
+    { periodLabel: 'Period 7', dayType: null },
+  ]);
 });
 
 it('replaces an imported period that no bell schedule has', async () => {
@@ -79,11 +68,11 @@ it('replaces an imported period that no bell schedule has', async () => {
   await pressControl('Set period');
 
   await screen.findByText('Nothing to fix');
-  expect((await findCourse('Homeroom'))?.meetings).toMatchObject([{ periodLabel: 'Period 1' }]);
+  expect((await findCourse(school, 'Homeroom'))?.meetings).toMatchObject([{ periodLabel: 'Period 1' }]);
 });
 
 it('requires a selection', async () => {
-  await createCourse('Band');
+  await createCourse(school, 'Band', []);
   await launchCoursesTab();
   await pressControl('Needs attention, 1');
   await pressControl(/^No period yet/);
@@ -95,7 +84,7 @@ it('requires a selection', async () => {
 });
 
 it('sets the period group of only the selected courses', async () => {
-  await createCourse('Band', 'Period 5');
+  await createCourse(school, 'Band', [{ dayType: null, periodLabel: 'Period 5' }]);
   const periods = ['Grade 6', 'Grade 7'].map((periodGroup) => ({
     label: 'Period 5',
     start: '12:00',
@@ -114,12 +103,12 @@ it('sets the period group of only the selected courses', async () => {
   await pressControl('Set period group');
 
   await screen.findByText('1 course');
-  expect((await findCourse('Choir'))?.periodGroup).toBe('Grade 7');
-  expect((await findCourse('Band'))?.periodGroup).toBeNull();
+  expect((await findCourse(school, 'Choir'))?.periodGroup).toBe('Grade 7');
+  expect((await findCourse(school, 'Band'))?.periodGroup).toBeNull();
 });
 
 it('disables the back button while a fix is being saved', async () => {
-  await createCourse('Band');
+  await createCourse(school, 'Band', []);
   const phone = await launchCoursesTab();
   await pressControl('Needs attention, 1');
   await pressControl(/^No period yet/);

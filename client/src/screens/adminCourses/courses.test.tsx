@@ -2,15 +2,20 @@ import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
 import { courseEndpoints } from '@bellpack/domain/api/courses';
 import { screen } from '@testing-library/react-native';
 
-import { launchAdminTab } from '../../testing/adminCalendarFixtures';
+import { launchAdminTab } from '../../testing/adminFixtures';
+import { findCourse } from '../../testing/scheduleAdminActions';
 import {
   answerConfirmation,
   fillField,
   pickDateOrTime,
   pickOption,
   pressControl,
-  waitUntilTextIsAbsent,
 } from '../../testing/screenActions';
+import {
+  findConnectionError,
+  findVersionConflictError,
+  waitUntilTextIsAbsent,
+} from '../../testing/screenQueries';
 import type { TestPhone } from '../../testing/testPhone';
 import { createClient } from '../../testing/testServer';
 
@@ -22,20 +27,13 @@ beforeEach(async () => {
   await pressControl('All courses, 15');
 });
 
-async function findCourse(title: string) {
-  const { items } = await createClient(school.admin).callEndpoint(courseEndpoints.listCourses, {
-    query: { search: title },
-  });
-  return items[0];
-}
-
 async function findStudentCourse(courseTitle: string) {
   const { courses } = await createClient(school.student).getPersonalData();
   return courses.find(({ title }) => title === courseTitle);
 }
 
 async function editBiologyAsAnotherAdmin(room: string) {
-  const course = (await findCourse('Biology'))!;
+  const course = (await findCourse(school, 'Biology'))!;
   await createClient(school.admin).callEndpoint(courseEndpoints.updateCourse, {
     params: { courseId: course.id },
     body: { ...course, room, termIds: [], teacherIds: [] },
@@ -75,7 +73,7 @@ describe('the course form', () => {
     await pressControl('Save');
 
     await screen.findByText('No students yet');
-    expect(await findCourse('Astronomy')).toMatchObject({
+    expect(await findCourse(school, 'Astronomy')).toMatchObject({
       teachers: [{ name: 'Mr. Patel' }],
       terms: [{ name: 'Semester 2' }],
       meetings: [
@@ -95,7 +93,7 @@ describe('the course form', () => {
   });
 
   it("keeps a meeting's id when it moves to another period", async () => {
-    const [meeting] = (await findCourse('Biology'))!.meetings;
+    const [meeting] = (await findCourse(school, 'Biology'))!.meetings;
     await openBiologyForm();
     await pickOption('Period', /^Period 3/);
     await pickOption('Period group', /^Lunch B/);
@@ -103,14 +101,14 @@ describe('the course form', () => {
     await pressControl('Save');
 
     await screen.findByText('Saved');
-    expect(await findCourse('Biology')).toMatchObject({
+    expect(await findCourse(school, 'Biology')).toMatchObject({
       periodGroup: 'Lunch B',
       meetings: [{ ...meeting, periodLabel: 'Period 3' }],
     });
   });
 
   it("keeps a meeting's id when another meeting is added and removed", async () => {
-    const { meetings } = (await findCourse('Biology'))!;
+    const { meetings } = (await findCourse(school, 'Biology'))!;
     await openBiologyForm();
     await pressControl('Add a meeting time');
     await pressControl('Remove meeting time 2');
@@ -118,7 +116,7 @@ describe('the course form', () => {
     await pressControl('Save');
 
     await screen.findByText('Saved');
-    expect(await findCourse('Biology')).toMatchObject({ meetings, version: 2 });
+    expect(await findCourse(school, 'Biology')).toMatchObject({ meetings, version: 2 });
   });
 
   it("reports another admin's edit even after a refetch", async () => {
@@ -129,7 +127,7 @@ describe('the course form', () => {
 
     await pressControl('Save');
 
-    expect(await screen.findByText(/^Someone else changed this/)).toBeOnTheScreen();
+    expect(await findVersionConflictError()).toBeOnTheScreen();
   });
 
   it("opens with another admin's edit instead of the cached course", async () => {
@@ -149,11 +147,11 @@ describe('the course form', () => {
 
     await pressControl('Save');
 
-    expect(await screen.findByText(/^You need an internet connection/)).toBeOnTheScreen();
+    expect(await findConnectionError()).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Annex')).toBeOnTheScreen();
   });
 
-  it('deletes a course after saying how many students it has', async () => {
+  it('deletes a course after a confirmation with its student count', async () => {
     await openBiologyForm();
 
     await pressControl('Delete course');
@@ -161,7 +159,7 @@ describe('the course form', () => {
 
     await screen.findByText('Algebra II');
     expect(dialog.message).toContain('2 students');
-    expect(await findCourse('Biology')).toBeUndefined();
+    expect(await findCourse(school, 'Biology')).toBeUndefined();
   });
 });
 

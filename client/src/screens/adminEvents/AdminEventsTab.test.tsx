@@ -1,15 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../routes/navigation';
 import { createEvent, launchRiversideAs } from '../../testing/activityFixtures';
-import { openScreen } from '../../testing/launchApp';
+import { openAdminTab, waitForRoute } from '../../testing/navigationActions';
 import { answerConfirmation, fillField, pickDateOrTime, pressControl } from '../../testing/screenActions';
+import { findButton, findConnectionError, waitUntilTextIsAbsent } from '../../testing/screenQueries';
 import type { TestPhoneOptions } from '../../testing/testPhone';
 import { createClient } from '../../testing/testServer';
 
 async function openEventsTab(options?: TestPhoneOptions) {
   const fixture = await launchRiversideAs('admin', options);
-  await openScreen('Admin', { screen: 'AdminConsole', params: { tab: 'events' } });
+  await openAdminTab('events');
   return fixture;
 }
 
@@ -23,7 +23,7 @@ it("creates an event in the school's timezone from a phone in another", async ()
   await pickDateOrTime('End time', '11:30');
   await pressControl('Save');
 
-  await screen.findByRole('button', { name: /^Open house,/ });
+  await findButton(/^Open house,/);
   const { events } = await createClient(school.student).getSchoolData();
   expect(events.at(-1)).toMatchObject({
     startsAt: '2027-02-02T17:00:00.000Z',
@@ -38,9 +38,7 @@ it("keeps an event's length when its start date moves", async () => {
   await pickDateOrTime('Start date', '2027-02-01');
   await pressControl('Save');
 
-  expect(
-    await screen.findByRole('button', { name: /^Book fair, Mon, Feb 1 – Wed, Feb 3/ }),
-  ).toBeOnTheScreen();
+  expect(await findButton(/^Book fair, Mon, Feb 1 – Wed, Feb 3/)).toBeOnTheScreen();
 });
 
 it('refuses an end before the start', async () => {
@@ -61,7 +59,7 @@ it('keeps the form offline', async () => {
 
   await pressControl('Save');
 
-  await screen.findByText(/You need an internet connection/);
+  await findConnectionError();
   expect(screen.getByDisplayValue('Open house')).toBeOnTheScreen();
 });
 
@@ -73,7 +71,7 @@ it('deletes an event after a confirmation', async () => {
   await answerConfirmation(phone, 'Delete');
 
   await screen.findByText('Staff meeting');
-  await waitFor(() => expect(screen.queryByText('Book fair')).not.toBeOnTheScreen());
+  await waitUntilTextIsAbsent('Book fair');
 });
 
 it('lists ended events under Past', async () => {
@@ -90,5 +88,5 @@ it('links to the calendar import', async () => {
 
   await pressControl('Import a calendar file');
 
-  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Import', params: { kind: 'calendar' } });
+  await waitForRoute('Import', { kind: 'calendar' });
 });

@@ -3,21 +3,12 @@ import { idCardEndpoints } from '@bellpack/domain/api/idCards';
 import { rosterEndpoints } from '@bellpack/domain/api/roster';
 import { screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../routes/navigation';
-import { launchAdminTab } from '../../testing/adminCalendarFixtures';
-import {
-  getStudentParams,
-  ONE_PIXEL_PNG,
-  revokeStudentCard,
-  updateStudentCard,
-} from '../../testing/idCardFixtures';
-import {
-  answerConfirmation,
-  fillField,
-  pickDateOrTime,
-  pressControl,
-  waitUntilTextIsAbsent,
-} from '../../testing/screenActions';
+import { launchAdminTab } from '../../testing/adminFixtures';
+import { getStudentParams, revokeStudentCard, updateStudentCard } from '../../testing/idCardFixtures';
+import { waitForRoute } from '../../testing/navigationActions';
+import { ONE_PIXEL_PNG } from '../../testing/sampleImage';
+import { answerConfirmation, fillField, pickDateOrTime, pressControl } from '../../testing/screenActions';
+import { findVersionConflictError, waitUntilTextIsAbsent } from '../../testing/screenQueries';
 import type { TestPhone } from '../../testing/testPhone';
 import { createClient } from '../../testing/testServer';
 
@@ -58,7 +49,7 @@ describe('the list', () => {
   it('links to the photo import', async () => {
     await pressControl('Import photos');
 
-    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Import', params: { kind: 'photos' } });
+    await waitForRoute('Import', { kind: 'photos' });
   });
 });
 
@@ -95,7 +86,7 @@ describe('one card', () => {
 
     await pressControl('Save');
 
-    expect(await screen.findByText(/^Someone else changed this/)).toBeOnTheScreen();
+    expect(await findVersionConflictError()).toBeOnTheScreen();
     expect(await getStudentCard()).toMatchObject({ barcodeValue: 'FIRST' });
   });
 

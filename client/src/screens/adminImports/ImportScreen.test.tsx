@@ -1,12 +1,13 @@
 import type { ImportKind } from '@bellpack/domain/imports/importOptions';
 import { MAX_IMPORT_BYTES } from '@bellpack/domain/imports/importUpload';
 import { decodeUtf8, encodeUtf8 } from '@bellpack/domain/imports/utf8';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { launchAppAs, openScreen } from '../../testing/launchApp';
+import { launchAppAs } from '../../testing/launchApp';
+import { openScreen } from '../../testing/navigationActions';
 import { answerConfirmation, pickDateOrTime, pressControl } from '../../testing/screenActions';
-import { createClient, createSchool } from '../../testing/testServer';
 import type { TestPhone } from '../../testing/testPhone';
+import { createClient, createSchool } from '../../testing/testServer';
 
 const ROSTER_HEADER = 'Student number,Name,Course,Period,Term';
 const NOAH = '710244,Noah Brooks';
@@ -23,13 +24,8 @@ async function chooseFile(phone: TestPhone, ...lines: string[]) {
   await pressControl(/^Choose/);
 }
 
-async function pressImport() {
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled());
-  await pressControl('Import');
-}
-
 async function completeImport() {
-  await pressImport();
+  await pressControl('Import', 'button');
   await screen.findByText('Import complete');
 }
 
@@ -59,7 +55,7 @@ it('offers the slips after a roster is imported', async () => {
   expect(screen.getByRole('button', { name: 'Print sign-up slips' })).toBeOnTheScreen();
 });
 
-it('locates an error and blocks the import', async () => {
+it('shows the row and column of an error, and blocks the import', async () => {
   const { phone } = await openImport('bells');
 
   await chooseFile(phone, 'Schedule,Period,Start,End', 'Rally,1,soon,9:00');
@@ -135,7 +131,7 @@ it('deactivates missing students after a confirmation', async () => {
   await chooseFile(phone, 'Student number,Name', '1,Ana');
 
   await pressControl('Deactivate them');
-  await pressImport();
+  await pressControl('Import', 'button');
   await answerConfirmation(phone, 'Deactivate and import');
   await screen.findByText('Import complete');
 
@@ -148,7 +144,7 @@ it('shows progress while the import runs', async () => {
   await screen.findByText('What will change');
   phone.network.mode = 'hanging';
 
-  await pressImport();
+  await pressControl('Import', 'button');
 
   expect(await screen.findByRole('progressbar', { name: 'Importing…' })).toBeOnTheScreen();
 });
@@ -159,7 +155,7 @@ it('keeps the preview if the connection fails', async () => {
   await screen.findByText('What will change');
   phone.network.mode = 'unreachable';
 
-  await pressImport();
+  await pressControl('Import', 'button');
 
   expect(await screen.findByText(/safe to import again/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled();
@@ -172,4 +168,13 @@ it('refuses an oversized file before sending it', async () => {
   await pressControl(/^Choose/);
 
   expect(await screen.findByText(/more than 100 MB/)).toBeOnTheScreen();
+});
+
+it("deletes the picker's copy of a refused file", async () => {
+  const { phone } = await openImport('photos');
+  phone.documentPicker.selectedFiles = [{ name: 'photos.zip', bytes: new Uint8Array(MAX_IMPORT_BYTES + 1) }];
+
+  await pressControl(/^Choose/);
+
+  expect(phone.documentPicker.deletedCopyNames).toEqual(['photos.zip']);
 });

@@ -1,15 +1,10 @@
 import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
 import { screen } from '@testing-library/react-native';
 
-import { launchAdminTab } from '../../testing/adminCalendarFixtures';
+import { launchAdminTab } from '../../testing/adminFixtures';
 import { decodeRenderedQrCode } from '../../testing/decodeBarcode';
-import {
-  answerConfirmation,
-  fillField,
-  pickDateOrTime,
-  pressControl,
-  waitUntilTextIsAbsent,
-} from '../../testing/screenActions';
+import { answerConfirmation, fillField, pickDateOrTime, pressControl } from '../../testing/screenActions';
+import { findButton, waitUntilTextIsAbsent } from '../../testing/screenQueries';
 import type { TestPhone } from '../../testing/testPhone';
 
 let school: SampleSchool;
@@ -70,7 +65,7 @@ it('reactivates an expired code with a later date', async () => {
 
   await pressControl('Save');
 
-  expect(await screen.findByRole('button', { name: 'Share' })).toBeOnTheScreen();
+  expect(await findButton('Share')).toBeOnTheScreen();
 });
 
 it('stops offering to share a code once it is revoked', async () => {

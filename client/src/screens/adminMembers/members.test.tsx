@@ -2,8 +2,9 @@ import type { SampleMember, SampleSchool } from '@bellpack/dev/seed/sampleSchool
 import { memberEndpoints } from '@bellpack/domain/api/members';
 import { screen } from '@testing-library/react-native';
 
-import { launchAdminTab } from '../../testing/adminCalendarFixtures';
-import { answerConfirmation, pressControl, waitUntilTextIsAbsent } from '../../testing/screenActions';
+import { launchAdminTab } from '../../testing/adminFixtures';
+import { answerConfirmation, pressControl } from '../../testing/screenActions';
+import { waitUntilTextIsAbsent } from '../../testing/screenQueries';
 import type { TestPhone } from '../../testing/testPhone';
 import { createClient } from '../../testing/testServer';
 
@@ -70,7 +71,7 @@ it('shows the refusal to demote the last admin', async () => {
   expect(await screen.findByText(/at least one admin/)).toBeOnTheScreen();
 });
 
-it('closes the console when the user gives up their only role', async () => {
+it('closes the console when the user removes their own only role', async () => {
   await promoteTeacher();
 
   const dialog = await demoteMember(/^Dana Whitfield/);

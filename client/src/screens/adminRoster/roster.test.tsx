@@ -4,14 +4,9 @@ import { buildJoinLink } from '@bellpack/domain/links/joinLink';
 import { normalizeCode } from '@bellpack/domain/models/codes';
 import { screen } from '@testing-library/react-native';
 
-import { launchAdminTab } from '../../testing/adminCalendarFixtures';
-import {
-  answerConfirmation,
-  fillField,
-  pickOption,
-  pressControl,
-  waitUntilTextIsAbsent,
-} from '../../testing/screenActions';
+import { launchAdminTab } from '../../testing/adminFixtures';
+import { answerConfirmation, fillField, pickOption, pressControl } from '../../testing/screenActions';
+import { findButton, waitUntilTextIsAbsent } from '../../testing/screenQueries';
 import type { TestPhone } from '../../testing/testPhone';
 import { createClient } from '../../testing/testServer';
 
@@ -104,7 +99,7 @@ it('adds a student to a course from their record', async () => {
   await pickOption('Add to a course', /^Biology/);
 
   await screen.findByText('Added to Biology');
-  expect(await screen.findByRole('button', { name: /^Biology/ })).toBeOnTheScreen();
+  expect(await findButton(/^Biology/)).toBeOnTheScreen();
 });
 
 describe('codes and links', () => {
@@ -175,10 +170,10 @@ describe("an entry's status", () => {
 
     await pressControl('Reactivate');
 
-    expect(await screen.findByRole('button', { name: 'Deactivate' })).toBeOnTheScreen();
+    expect(await findButton('Deactivate')).toBeOnTheScreen();
   });
 
-  it('says what uses an active entry instead of deleting it', async () => {
+  it('lists the references to an active entry instead of deleting it', async () => {
     await pressControl('Delete from roster');
     await answerConfirmation(phone, 'Delete');
 

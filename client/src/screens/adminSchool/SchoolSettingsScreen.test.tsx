@@ -2,12 +2,17 @@ import { calendarEndpoints } from '@bellpack/domain/api/calendar';
 import { schoolEndpoints } from '@bellpack/domain/api/schools';
 import { screen } from '@testing-library/react-native';
 
-import { launchAdminTab } from '../../testing/adminCalendarFixtures';
-import { answerConfirmation, fillField, pickOption, pressControl } from '../../testing/screenActions';
+import { launchAdminTab } from '../../testing/adminFixtures';
+import { ONE_PIXEL_PNG } from '../../testing/sampleImage';
+import {
+  answerConfirmation,
+  fillField,
+  pickOption,
+  pressControl,
+  saveForm,
+} from '../../testing/screenActions';
+import { findVersionConflictError } from '../../testing/screenQueries';
 import type { TestPhone } from '../../testing/testPhone';
-
-const ONE_PIXEL_PNG =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==';
 
 async function openSchoolSettings() {
   const fixture = await launchAdminTab('bells');
@@ -16,13 +21,8 @@ async function openSchoolSettings() {
   return fixture;
 }
 
-async function saveForm() {
-  await pressControl('Save');
-  await screen.findByText('Saved');
-}
-
 async function addLogo(phone: TestPhone) {
-  phone.imagePicker.selectedBytes = new Uint8Array(Buffer.from(ONE_PIXEL_PNG, 'base64'));
+  phone.imagePicker.selectedBytes = ONE_PIXEL_PNG;
   await pressControl(/^Add a logo/);
   await screen.findByText('Change logo');
 }
@@ -84,7 +84,7 @@ it("reports another admin's edit", async () => {
 
   await pressControl('Save');
 
-  expect(await screen.findByText(/Someone else changed this/)).toBeOnTheScreen();
+  expect(await findVersionConflictError()).toBeOnTheScreen();
 });
 
 it('lists an action with its admin in the audit log', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchAppAs, openScreen } from '../../testing/launchApp';
+import { launchAppAs } from '../../testing/launchApp';
+import { openScreen } from '../../testing/navigationActions';
 import { fillField, pressControl } from '../../testing/screenActions';
 import { createEmptySchool } from '../../testing/testServer';
 
@@ -24,7 +25,7 @@ it('marks a step as done after its screen saves', async () => {
 it.each([
   ['Set the terms', 'No terms yet'],
   ['Add courses', 'No courses yet'],
-])('leads from "%s" to its empty list', async (stepTitle, expectedText) => {
+])('navigates from "%s" to its empty list', async (stepTitle, expectedText) => {
   await openChecklistOfNewSchool();
 
   await pressControl(stepTitle);
@@ -36,7 +37,7 @@ it.each([
   ['Plan the calendar', 'Calendar Days'],
   ['Add your students', 'Courses & Rosters'],
   ['Share a join code', 'Join Codes'],
-])('leads from "%s" to the %s tab', async (stepTitle, tabName) => {
+])('navigates from "%s" to the %s tab', async (stepTitle, tabName) => {
   await openChecklistOfNewSchool();
 
   await pressControl(stepTitle);

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchAdminTab } from '../../testing/adminCalendarFixtures';
+import { launchAdminTab } from '../../testing/adminFixtures';
 import { pickOption, pressControl } from '../../testing/screenActions';
 import type { TestPhone } from '../../testing/testPhone';
 

@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { PAGE_SIZE } from '@bellpack/domain/api/paging';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { submitJoinCode, submitProfile, waitForRoute } from '../../testing/identityActions';
-import { launchAppAs, openScreen, restartApp } from '../../testing/launchApp';
+import { submitJoinCode, submitProfile } from '../../testing/identityActions';
+import { launchAppAs, restartApp } from '../../testing/launchApp';
+import { openScreen, waitForRoute } from '../../testing/navigationActions';
 import { createAnnouncement } from '../../testing/pushFixtures';
-import { pressControl, waitUntilTextIsAbsent } from '../../testing/screenActions';
+import { pressControl } from '../../testing/screenActions';
+import { findButton, queryButton, waitUntilTextIsAbsent } from '../../testing/screenQueries';
 import { createClient, createSchool, createUser } from '../../testing/testServer';
 
 const NEWEST_TITLE = 'North lot closed this week';
@@ -44,7 +46,7 @@ describe('the inbox', () => {
     await pressControl('Back');
 
     expect(await screen.findByText('1 unread')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^Unread, North lot/ })).toBeNull();
+    expect(queryButton(/^Unread, North lot/)).toBeNull();
   });
 
   it('marks all announcements read', async () => {
@@ -61,7 +63,7 @@ describe('the inbox', () => {
 
     phone.notifications.receivePush();
 
-    expect(await screen.findByRole('button', { name: /^Unread, Snow day/ })).toBeOnTheScreen();
+    expect(await findButton(/^Unread, Snow day/)).toBeOnTheScreen();
   });
 
   it('sends the read mark of an announcement opened offline once the phone reconnects', async () => {
@@ -98,7 +100,7 @@ describe('older announcements', () => {
     await createAnnouncement(school, { title: 'Late start' });
     await phone.runSync();
 
-    await screen.findByRole('button', { name: /^Unread, Late start/ });
+    await findButton(/^Unread, Late start/);
     await waitFor(() => expect(isListed(school.ids[NEWEST_TITLE]!)).toBe(true));
   });
 
@@ -158,7 +160,7 @@ describe('an announcement', () => {
     expect(phone.externalLinks.openedUrls).toEqual(['https://school.example/forms']);
   });
 
-  it('says that it was removed', async () => {
+  it('shows an empty state if it was deleted', async () => {
     await openStudentInbox();
 
     await openScreen('AnnouncementDetail', { announcementId: randomUUID() });

@@ -3,13 +3,14 @@ import { screen } from '@testing-library/react-native';
 
 import {
   generateEmail,
+  submitPasswordReset,
   submitSignIn,
   submitSignUp,
-  waitForMailedCode,
-  waitForRoute,
 } from '../../testing/identityActions';
 import { launchApp, launchAppAs } from '../../testing/launchApp';
-import { fillField, pressControl } from '../../testing/screenActions';
+import { waitForRoute } from '../../testing/navigationActions';
+import { pressControl } from '../../testing/screenActions';
+import { findConnectionError } from '../../testing/screenQueries';
 import { createTestPhone } from '../../testing/testPhone';
 import { createClient, createSchool, createUser } from '../../testing/testServer';
 
@@ -33,14 +34,14 @@ describe('Sign In', () => {
     expect(screen.getByDisplayValue(email)).toBeOnTheScreen();
   });
 
-  it('says that it needs a connection', async () => {
+  it('shows a connection error while offline', async () => {
     const phone = createTestPhone();
     await launchApp(phone);
     phone.goOffline();
 
     await submitSignIn(generateEmail());
 
-    expect(await screen.findByText(/You need an internet connection/)).toBeOnTheScreen();
+    expect(await findConnectionError()).toBeOnTheScreen();
   });
 
   it('fills in the address after the session ends', async () => {
@@ -63,7 +64,7 @@ describe('Sign Up', () => {
     expect(await screen.findByText('Use at least 8 characters')).toBeOnTheScreen();
   });
 
-  it('says that an address is taken', async () => {
+  it('refuses an address that has an account', async () => {
     const { email } = await createUser();
     await launchApp(createTestPhone());
 
@@ -77,12 +78,7 @@ it('signs in after a password reset with the mailed code', async () => {
   const { email } = await createUser();
   await launchApp(createTestPhone());
 
-  await fillField('E-mail', email);
-  await pressControl('Forgot password?');
-  await pressControl('Send code');
-  await fillField('Code from the e-mail', await waitForMailedCode(email));
-  await fillField('New password', 'another-password');
-  await pressControl('Save and sign in');
+  await submitPasswordReset(email, 'another-password');
 
   expect(await screen.findByText(`Signed in as ${email}`)).toBeOnTheScreen();
 });

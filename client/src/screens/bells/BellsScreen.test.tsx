@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchAppAs, openScreen } from '../../testing/launchApp';
+import { launchAppAs } from '../../testing/launchApp';
+import { openScreen } from '../../testing/navigationActions';
 import { pickDateOrTime, pressControl } from '../../testing/screenActions';
 import type { TestPhone } from '../../testing/testPhone';
 import { createSchool } from '../../testing/testServer';

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchAppAs, openScreen } from '../../testing/launchApp';
-import { findButton } from '../../testing/scheduleScreens';
+import { launchAppAs } from '../../testing/launchApp';
+import { openScreen } from '../../testing/navigationActions';
 import { pressControl } from '../../testing/screenActions';
+import { findButton } from '../../testing/screenQueries';
 import type { TestPhone } from '../../testing/testPhone';
 import { createSchool } from '../../testing/testServer';
 

@@ -2,9 +2,11 @@ import { clubEndpoints } from '@bellpack/domain/api/clubs';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchRiversideAs } from '../../testing/activityFixtures';
-import { openScreen, restartApp } from '../../testing/launchApp';
+import { restartApp } from '../../testing/launchApp';
+import { openScreen } from '../../testing/navigationActions';
 import { listPendingByTitle } from '../../testing/reminderFixtures';
 import { answerConfirmation, pressControl } from '../../testing/screenActions';
+import { findButton } from '../../testing/screenQueries';
 import { createClient } from '../../testing/testServer';
 
 async function openRoboticsAs(login: 'student' | 'teacher') {
@@ -43,7 +45,7 @@ it('leaves the club after a confirmation', async () => {
   await pressControl('Leave club');
   await answerConfirmation(phone, 'Leave');
 
-  expect(await screen.findByRole('button', { name: 'Join club' })).toBeOnTheScreen();
+  expect(await findButton('Join club')).toBeOnTheScreen();
 });
 
 it('cancels the reminders when the switch is turned off', async () => {
@@ -77,7 +79,7 @@ it('hides Edit club and Members from a student', async () => {
   expect(screen.queryAllByRole('button', { name: /^(Edit club|Members)$/ })).toEqual([]);
 });
 
-it('says when a sync removes the open club', async () => {
+it('shows an empty state after a sync removes the open club', async () => {
   const { school, phone, clubId } = await openRoboticsAs('student');
   await createClient(school.admin).callEndpoint(clubEndpoints.deleteClub, { params: { clubId } });
 

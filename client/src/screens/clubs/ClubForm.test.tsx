@@ -1,8 +1,8 @@
 import { clubEndpoints } from '@bellpack/domain/api/clubs';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { launchRiversideAs } from '../../testing/activityFixtures';
-import { openScreen } from '../../testing/launchApp';
+import { openAdminTab, openScreen } from '../../testing/navigationActions';
 import {
   answerConfirmation,
   fillField,
@@ -10,6 +10,7 @@ import {
   pickOption,
   pressControl,
 } from '../../testing/screenActions';
+import { findButton, findVersionConflictError, waitUntilTextIsAbsent } from '../../testing/screenQueries';
 import { createClient } from '../../testing/testServer';
 
 describe('as the advisor', () => {
@@ -58,14 +59,14 @@ describe('as the advisor', () => {
     await fillField('Name', 'Robotics Team');
     await pressControl('Save');
 
-    expect(await screen.findByText(/Someone else changed this/)).toBeOnTheScreen();
+    expect(await findVersionConflictError()).toBeOnTheScreen();
   });
 });
 
 describe('as an admin', () => {
   async function openClubsTab() {
     const fixture = await launchRiversideAs('admin');
-    await openScreen('Admin', { screen: 'AdminConsole', params: { tab: 'clubs' } });
+    await openAdminTab('clubs');
     return fixture;
   }
 
@@ -80,7 +81,7 @@ describe('as an admin', () => {
     await pressControl('Add a meeting');
     await pressControl('Save');
 
-    await screen.findByRole('button', { name: /^Running Club,/ });
+    await findButton(/^Running Club,/);
     const { clubs } = await createClient(school.student).getSchoolData();
     expect(clubs.find(({ name }) => name === 'Running Club')).toMatchObject({
       category: 'Sports',
@@ -96,7 +97,7 @@ describe('as an admin', () => {
     await pressControl('Active');
     await pressControl('Save');
 
-    expect(await screen.findByRole('button', { name: /^Ceramics,.*Inactive$/ })).toBeOnTheScreen();
+    expect(await findButton(/^Ceramics,.*Inactive$/)).toBeOnTheScreen();
   });
 
   it('deletes a club after a confirmation', async () => {
@@ -107,7 +108,7 @@ describe('as an admin', () => {
     await answerConfirmation(phone, 'Delete');
 
     await screen.findByText('Chess Club');
-    await waitFor(() => expect(screen.queryByText('Ceramics')).not.toBeOnTheScreen());
+    await waitUntilTextIsAbsent('Ceramics');
   });
 
   it('searches the clubs', async () => {
@@ -116,7 +117,7 @@ describe('as an admin', () => {
 
     await fillField('Search clubs', 'chess');
 
-    await waitFor(() => expect(screen.queryByText('Ceramics')).not.toBeOnTheScreen());
+    await waitUntilTextIsAbsent('Ceramics');
     expect(screen.getByText('Chess Club')).toBeOnTheScreen();
   });
 });

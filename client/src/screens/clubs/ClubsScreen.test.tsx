@@ -30,7 +30,7 @@ it('searches offline, ignoring case and accents', async () => {
   expect(screen.queryByText('Ceramics')).toBeNull();
 });
 
-it('says when no club matches', async () => {
+it('shows an empty state if no club matches', async () => {
   await launchRiversideAs('student');
   await pressControl('Clubs');
 

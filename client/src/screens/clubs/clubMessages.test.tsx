@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { contactClub, launchRiversideAs, sendReply } from '../../testing/activityFixtures';
-import { openScreen } from '../../testing/launchApp';
+import { openAdminTab, openScreen } from '../../testing/navigationActions';
 import { answerConfirmation, fillField, pressControl } from '../../testing/screenActions';
+import { findButton, findConnectionError } from '../../testing/screenQueries';
 import { createClient } from '../../testing/testServer';
 
 const QUESTION = 'Do I need a laptop?';
@@ -54,7 +55,7 @@ describe('the contact form', () => {
 
     await pressControl('Send');
 
-    await screen.findByText(/You need an internet connection/);
+    await findConnectionError();
     expect(screen.getByDisplayValue(QUESTION)).toBeOnTheScreen();
   });
 
@@ -62,7 +63,7 @@ describe('the contact form', () => {
     const { school, phone } = await openContactForm();
     phone.network.mode = 'droppingResponses';
     await pressControl('Send');
-    await screen.findByText(/You need an internet connection/);
+    await findConnectionError();
     await phone.goOnline();
 
     await pressControl('Send');
@@ -80,9 +81,7 @@ describe('unread marks', () => {
     await pressControl('Clubs');
     await pressControl('Club messages');
 
-    expect(
-      await screen.findByRole('button', { name: /^Maya Torres, Robotics Club.*, New$/s }),
-    ).toBeOnTheScreen();
+    expect(await findButton(/^Maya Torres, Robotics Club.*, New$/s)).toBeOnTheScreen();
   });
 
   it("show a reply in the student's tab and inbox", async () => {
@@ -93,7 +92,7 @@ describe('unread marks', () => {
     await pressControl('Clubs, 1 unread');
     await pressControl('1 unread conversation');
 
-    expect(await screen.findByRole('button', { name: /^Robotics Club.*, New$/s })).toBeOnTheScreen();
+    expect(await findButton(/^Robotics Club.*, New$/s)).toBeOnTheScreen();
   });
 
   it('clear when the thread is opened', async () => {
@@ -133,7 +132,7 @@ describe('a thread', () => {
     await fillField('Write a message', ANSWER);
     await pressControl('Send');
 
-    await screen.findByText(/You need an internet connection/);
+    await findConnectionError();
     expect(screen.getByDisplayValue(ANSWER)).toBeOnTheScreen();
   });
 
@@ -149,7 +148,7 @@ describe('a thread', () => {
 
   it('opens for an admin from the Clubs tab of the console', async () => {
     await launchWithThread('admin');
-    await openScreen('Admin', { screen: 'AdminConsole', params: { tab: 'clubs' } });
+    await openAdminTab('clubs');
 
     await pressControl('All club messages');
     await pressControl(/^Maya Torres, Robotics Club/);

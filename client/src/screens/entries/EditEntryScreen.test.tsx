@@ -1,8 +1,9 @@
 import { createTestId } from '@bellpack/domain/testing/builders';
 import { screen } from '@testing-library/react-native';
 
-import { launchAppAs, openScreen, restartApp } from '../../testing/launchApp';
-import { openEntryForm } from '../../testing/reminderFixtures';
+import { openEntryForm } from '../../testing/entryActions';
+import { launchAppAs, restartApp } from '../../testing/launchApp';
+import { openScreen } from '../../testing/navigationActions';
 import { answerConfirmation, fillField, pickDateOrTime, pressControl } from '../../testing/screenActions';
 import { buildEntryCreation, buildEntryUpdate } from '../../testing/syncFixtures';
 import { createClient, createSchool } from '../../testing/testServer';

@@ -2,16 +2,18 @@ import type { EntryFields } from '@bellpack/domain/models/scheduleEntry';
 import { buildEntryFields, createTestId } from '@bellpack/domain/testing/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchApp, openScreen } from '../../testing/launchApp';
+import { openEntryForm } from '../../testing/entryActions';
+import { launchApp } from '../../testing/launchApp';
+import { openScreen } from '../../testing/navigationActions';
 import {
   createPermittedPhone,
   launchLakeviewStudent,
   listPendingByTitle,
-  openEntryForm,
 } from '../../testing/reminderFixtures';
 import { answerConfirmation, fillField, pickOption, pressControl } from '../../testing/screenActions';
+import { queryButton } from '../../testing/screenQueries';
 import { buildEntryCreation, enqueueMutation, getVisibleData } from '../../testing/syncFixtures';
-import { addMembership, createSchool, createUser } from '../../testing/testServer';
+import { createMember, createSchool } from '../../testing/testServer';
 
 /** Opens Edit Schedule after one class was edited, one was deleted and one entry was added. */
 async function openChangedSchedule() {
@@ -39,7 +41,7 @@ describe('deleting a class', () => {
     await answerConfirmation(phone, 'Delete');
 
     await screen.findByText('From your school');
-    expect(screen.queryByRole('button', { name: /^Math 7/ })).toBeNull();
+    expect(queryButton(/^Math 7/)).toBeNull();
     await waitFor(() => expect(listPendingByTitle(phone, 'Math 7')).toEqual([]));
   });
 
@@ -84,7 +86,7 @@ describe('Reset to generated', () => {
 describe('a student without a roster entry', () => {
   it("adds a class by period that follows each day's bells", async () => {
     const { schoolId } = await createSchool('lakeview');
-    const student = await addMembership(await createUser('Sam'), { schoolId, roles: ['student'] });
+    const student = await createMember(schoolId, 'student');
     const phone = createPermittedPhone(student, { now: '2027-01-14T07:00-05:00' });
     await launchApp(phone);
     await openScreen('EditSchedule');

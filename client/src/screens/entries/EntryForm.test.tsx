@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, launchAppAs, openScreen } from '../../testing/launchApp';
+import { launchAppAs, launchAppWithoutBells } from '../../testing/launchApp';
+import { openScreen } from '../../testing/navigationActions';
 import { enrollStudentInNewCourse } from '../../testing/scheduleAdminActions';
 import { answerConfirmation, fillField, pickDateOrTime, pressControl } from '../../testing/screenActions';
-import { stubResponses } from '../../testing/syncFixtures';
-import { createTestPhone } from '../../testing/testPhone';
-import { createClient, createSchool } from '../../testing/testServer';
+import { findButton } from '../../testing/screenQueries';
+import { createSchool } from '../../testing/testServer';
 
 describe('a course with two meetings', () => {
   async function openFirstMeeting() {
@@ -20,7 +20,7 @@ describe('a course with two meetings', () => {
     return phone;
   }
 
-  it('takes an edit in both by default', async () => {
+  it('applies an edit to both by default', async () => {
     await openFirstMeeting();
 
     await fillField('Room', 'Stage');
@@ -30,7 +30,7 @@ describe('a course with two meetings', () => {
     expect(screen.getByText('B day · Period 4 · Stage')).toBeOnTheScreen();
   });
 
-  it('takes an edit in one if the user picks it', async () => {
+  it('applies an edit to one if the user picks it', async () => {
     await openFirstMeeting();
 
     await pressControl(/^Change only this meeting/);
@@ -49,19 +49,13 @@ describe('a course with two meetings', () => {
     await answerConfirmation(phone, 'Delete');
 
     expect(await screen.findByText('B day · Period 4')).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: /^Restore, / })).toHaveAccessibleName(
-      /A day · Period 1$/,
-    );
+    expect(await findButton(/^Restore, /)).toHaveAccessibleName(/A day · Period 1$/);
   });
 });
 
 describe('in a school without bells', () => {
   it('asks for a start and an end instead of a period', async () => {
-    const { student } = await createSchool();
-    const schoolData = await createClient(student).getSchoolData();
-    const phone = createTestPhone({ token: student.token });
-    stubResponses(phone, '/school-data', 200, { ...schoolData, bellSchedules: [] });
-    await launchApp(phone);
+    await launchAppWithoutBells((await createSchool()).student);
     await openScreen('EditSchedule');
 
     await pressControl('Add a class or activity');

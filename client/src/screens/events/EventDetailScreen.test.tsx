@@ -2,7 +2,7 @@ import { eventEndpoints } from '@bellpack/domain/api/events';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createEvent, launchRiversideAs } from '../../testing/activityFixtures';
-import { openScreen } from '../../testing/launchApp';
+import { openScreen } from '../../testing/navigationActions';
 import { listPendingByTitle } from '../../testing/reminderFixtures';
 import { pressControl } from '../../testing/screenActions';
 import type { TestPhoneOptions } from '../../testing/testPhone';
@@ -34,7 +34,7 @@ it('loads an event outside the cached dates', async () => {
   expect(await screen.findByLabelText('Tuesday, Feb 1, 2028, All day')).toBeOnTheScreen();
 });
 
-it('says when a sync removes the open event', async () => {
+it('shows an empty state after a sync removes the open event', async () => {
   const { school, phone, eventId } = await openConcert();
   await createClient(school.admin).callEndpoint(eventEndpoints.deleteEvent, { params: { eventId } });
 
@@ -93,12 +93,11 @@ describe('Add to device calendar', () => {
 
   it('links to Settings if the permission is refused', async () => {
     const { phone } = await openConcert();
-    const openAppSettings = jest.spyOn(phone.externalLinks, 'openAppSettings');
     phone.deviceCalendar.formResult = 'permissionDenied';
 
     await pressControl('Add to device calendar');
     await pressControl('Open Settings');
 
-    expect(openAppSettings).toHaveBeenCalledTimes(1);
+    expect(phone.externalLinks.openedUrls).toEqual(['app-settings:']);
   });
 });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createEvent, launchRiversideAs } from '../../testing/activityFixtures';
-import { openScreen } from '../../testing/launchApp';
+import { openScreen } from '../../testing/navigationActions';
 import { pressControl } from '../../testing/screenActions';
+import { findConnectionError } from '../../testing/screenQueries';
 
 async function openListWithEvent(fields: Parameters<typeof createEvent>[1]) {
   const { school, phone } = await launchRiversideAs('student');
@@ -54,6 +55,6 @@ it('keeps the cached events if later ones cannot load', async () => {
 
   await pressControl('Show later events');
 
-  await screen.findByText(/You need an internet connection/);
+  await findConnectionError();
   expect(screen.getByText('Picture retakes')).toBeOnTheScreen();
 });

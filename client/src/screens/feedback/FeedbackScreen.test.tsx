@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchFeedbackScreen, submitFeedback, waitForFeedbackMail } from '../../testing/feedbackFixtures';
-import { ONE_PIXEL_PNG } from '../../testing/idCardFixtures';
+import { ONE_PIXEL_PNG } from '../../testing/sampleImage';
 import { pressControl } from '../../testing/screenActions';
+import { findConnectionError } from '../../testing/screenQueries';
 import type { TestPhone } from '../../testing/testPhone';
 
 const FEEDBACK_TEXT = 'Please add a lunch menu.';
@@ -51,6 +52,6 @@ it('asks for a connection and keeps the text while offline', async () => {
 
   await submitFeedback(FEEDBACK_TEXT);
 
-  expect(await screen.findByText(/^You need an internet connection/)).toBeOnTheScreen();
+  expect(await findConnectionError()).toBeOnTheScreen();
   expect(screen.getByDisplayValue(FEEDBACK_TEXT)).toBeOnTheScreen();
 });

@@ -3,26 +3,24 @@ import { idCardEndpoints } from '@bellpack/domain/api/idCards';
 import { rosterEndpoints } from '@bellpack/domain/api/roster';
 import { schoolEndpoints } from '@bellpack/domain/api/schools';
 import { screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { decodeRenderedBarcode } from '../../testing/decodeBarcode';
 import {
   getStudentParams,
   launchIdCardTab,
-  ONE_PIXEL_PNG,
   revokeStudentCard,
   updateStudentCard,
 } from '../../testing/idCardFixtures';
+import { ONE_PIXEL_PNG } from '../../testing/sampleImage';
 import { flushRendering, pressControl } from '../../testing/screenActions';
-import { addMembership, createClient, createSchool, createUser } from '../../testing/testServer';
+import { setFontScale } from '../../testing/setFontScale';
+import { createClient, createMember, createSchool } from '../../testing/testServer';
 
 const LONGEST_VALUE = 'RHS-library-AbCdEfGhIjKl-0048213';
 
 let school: SampleSchool;
 
-beforeAll(() => {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-});
+beforeAll(() => setFontScale(1));
 
 beforeEach(async () => {
   school = await createSchool();
@@ -36,9 +34,7 @@ function setStudentNumber(studentNumber: string | null) {
 }
 
 async function launchAsUnclaimedStudent() {
-  return launchIdCardTab(
-    await addMembership(await createUser('Sam Reyes'), { schoolId: school.schoolId, roles: ['student'] }),
-  );
+  return launchIdCardTab(await createMember(school.schoolId, 'student'));
 }
 
 describe('a valid card', () => {

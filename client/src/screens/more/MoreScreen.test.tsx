@@ -1,10 +1,10 @@
 import type { SampleSchool, SampleUser } from '@bellpack/dev/seed/sampleSchool';
 import { screen } from '@testing-library/react-native';
 
-import { waitForRoute } from '../../testing/identityActions';
 import { launchAppAs } from '../../testing/launchApp';
-import { queryButton } from '../../testing/scheduleScreens';
+import { waitForRoute } from '../../testing/navigationActions';
 import { pressControl } from '../../testing/screenActions';
+import { queryButton } from '../../testing/screenQueries';
 import { createSchool } from '../../testing/testServer';
 
 let school: SampleSchool;
@@ -24,7 +24,7 @@ it.each([
   ['Announcements, 2 unread', 'Announcements'],
   ['Bells', 'Bells'],
   ['Settings', 'Settings'],
-] as const)('leads from "%s" to %s', async (rowLabel, expectedRoute) => {
+] as const)('navigates from "%s" to %s', async (rowLabel, expectedRoute) => {
   await openMore(school.student);
 
   await pressControl(rowLabel);

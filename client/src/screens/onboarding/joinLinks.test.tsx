@@ -3,11 +3,12 @@ import { buildJoinLink } from '@bellpack/domain/links/joinLink';
 import { screen } from '@testing-library/react-native';
 
 import { selectActiveSchool } from '../../services/store/selectors';
-import { submitJoinCode, submitProfile, submitSignUp, waitForRoute } from '../../testing/identityActions';
+import { submitJoinCode, submitProfile, submitSignUp } from '../../testing/identityActions';
 import { launchApp, launchAppAs, restartApp } from '../../testing/launchApp';
+import { waitForRoute } from '../../testing/navigationActions';
 import { answerConfirmation, fillField, pressControl } from '../../testing/screenActions';
 import { createTestPhone } from '../../testing/testPhone';
-import { addMembership, createSchool, createUser } from '../../testing/testServer';
+import { createMember, createSchool, createUser } from '../../testing/testServer';
 
 let school: SampleSchool;
 
@@ -76,10 +77,7 @@ it('links a student in a second school and makes that school active', async () =
 });
 
 it("opens the claim form for a member of the link's school", async () => {
-  const student = await addMembership(await createUser('Ava'), {
-    schoolId: school.schoolId,
-    roles: ['student'],
-  });
+  const student = await createMember(school.schoolId, 'student');
   const phone = await launchAppAs(student);
 
   phone.incomingLinks.receiveUrl(buildStudentLink());

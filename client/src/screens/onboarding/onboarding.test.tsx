@@ -1,15 +1,17 @@
-import { SAMPLE_PASSWORD, type SampleSchool } from '@bellpack/dev/seed/sampleSchool';
+import type { SampleSchool } from '@bellpack/dev/seed/sampleSchool';
 import { screen } from '@testing-library/react-native';
 
 import { selectActiveSchool } from '../../services/store/selectors';
 import {
+  submitAccountDeletion,
   submitJoinCode,
   submitProfile,
   waitForMailedCode,
-  waitForRoute,
 } from '../../testing/identityActions';
 import { launchAppAs } from '../../testing/launchApp';
+import { waitForRoute } from '../../testing/navigationActions';
 import { answerConfirmation, fillField, pressControl } from '../../testing/screenActions';
+import { findConnectionError } from '../../testing/screenQueries';
 import type { TestPhone } from '../../testing/testPhone';
 import { createSchool, createUser } from '../../testing/testServer';
 
@@ -37,7 +39,7 @@ describe('Join School', () => {
   it('succeeds on a retry after a lost response', async () => {
     phone.network.mode = 'droppingResponses';
     await submitJoinCode(school.joinCodes.student);
-    await screen.findByText(/You need an internet connection/);
+    await findConnectionError();
 
     phone.network.mode = 'online';
     await pressControl('Join school');
@@ -46,10 +48,7 @@ describe('Join School', () => {
   });
 
   it('lets a user without a school delete their account', async () => {
-    await pressControl('Delete account');
-    await fillField('Password', SAMPLE_PASSWORD);
-    await pressControl('Delete my account');
-    await answerConfirmation(phone, 'Delete');
+    await submitAccountDeletion(phone);
 
     await waitForRoute('SignIn');
   });

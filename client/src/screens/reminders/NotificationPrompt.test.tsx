@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp, restartApp } from '../../testing/launchApp';
 import { pressControl } from '../../testing/screenActions';
+import { waitUntilTextIsAbsent } from '../../testing/screenQueries';
 import { createTestPhone, type TestPhone } from '../../testing/testPhone';
 import { createSchool } from '../../testing/testServer';
 
@@ -57,12 +58,12 @@ describe('on Today', () => {
     expect(screen.queryByText('Notifications are off')).toBeNull();
   });
 
-  it('leads once to the exact alarm page on a phone that has one', async () => {
+  it('links once to the exact alarm page on a phone that has one', async () => {
     const phone = await launchToday({ permission: 'granted', hasExactAlarmSetting: true });
 
     await pressControl('Open Settings');
 
     expect(phone.notifications.state.exactAlarmPageVisitCount).toBe(1);
-    await waitFor(() => expect(screen.queryByText('Get reminders on time')).toBeNull());
+    await waitUntilTextIsAbsent('Get reminders on time');
   });
 });

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { NotificationPermission } from '../../adapters/notifications';
-import { launchApp, openScreen } from '../../testing/launchApp';
+import { launchApp } from '../../testing/launchApp';
+import { openScreen } from '../../testing/navigationActions';
 import { createPermittedPhone, listPendingByTitle } from '../../testing/reminderFixtures';
 import { answerConfirmation, pressControl } from '../../testing/screenActions';
 import { createClient, createSchool } from '../../testing/testServer';
@@ -77,7 +78,7 @@ describe('with notifications allowed', () => {
     expect(listPendingByTitle(phone, 'Test reminder')).toHaveLength(1);
   });
 
-  it('says so if the phone refuses a reminder', async () => {
+  it('shows an error if the OS refuses a reminder', async () => {
     const { phone } = await openSettings('granted');
     jest.spyOn(phone.notifications, 'scheduleNotification').mockRejectedValue(new Error('Refused'));
 

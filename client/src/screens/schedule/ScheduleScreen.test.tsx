@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import type { SampleSchool, SampleUser } from '@bellpack/dev/seed/sampleSchool';
-import { bellScheduleEndpoints } from '@bellpack/domain/api/bellSchedules';
 import { buildEntryFields, buildPeriod } from '@bellpack/domain/testing/builders';
 import { screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { waitForRoute } from '../../testing/identityActions';
 import { launchAppAs } from '../../testing/launchApp';
-import { findButton, queryButton, setFontScale } from '../../testing/scheduleScreens';
+import { waitForRoute } from '../../testing/navigationActions';
+import { updateDefaultBells } from '../../testing/scheduleAdminActions';
 import { pickDateOrTime, pressControl } from '../../testing/screenActions';
+import { findButton, queryButton } from '../../testing/screenQueries';
+import { setFontScale } from '../../testing/setFontScale';
 import { enqueueMutation } from '../../testing/syncFixtures';
 import type { TestPhoneOptions } from '../../testing/testPhone';
-import { createClient, createSchool } from '../../testing/testServer';
+import { createSchool } from '../../testing/testServer';
 
 let school: SampleSchool;
 
@@ -56,7 +57,7 @@ describe('navigation', () => {
     ['Add to schedule', 'EditEntry'],
     ['Edit schedule', 'EditSchedule'],
     [/^Biology, Monday/, 'ClassDetail'],
-  ] as const)('leads from %s to %s', async (buttonName, expectedRoute) => {
+  ] as const)('navigates from %s to %s', async (buttonName, expectedRoute) => {
     await openSchedule(school.student);
 
     await pressControl(buttonName);
@@ -75,18 +76,6 @@ describe('the week', () => {
     expect(await findButton('Piano, Sunday, Jan 10, 4:00 – 5:00 PM')).toBeOnTheScreen();
   });
 
-  it('shows a club once it is joined', async () => {
-    const phone = await openSchedule(school.student);
-
-    await enqueueMutation(phone, {
-      type: 'setClubMembership',
-      clubId: school.ids['Drama Society']!,
-      isMember: true,
-    });
-
-    expect(await findButton(/^Drama Society, Tuesday, Jan 12/)).toBeOnTheScreen();
-  });
-
   it("shows only the next term's course in a week of that term", async () => {
     await openSchedule(school.student);
 
@@ -97,13 +86,7 @@ describe('the week', () => {
   });
 
   it('keeps a class in Period 1 after Period 0 is inserted', async () => {
-    const { callEndpoint } = createClient(school.admin);
-    const bellSchedule = (await callEndpoint(bellScheduleEndpoints.listBellSchedules)).bellSchedules[0]!;
-    const periods = [buildPeriod('Period 0', '07:30', '08:15'), ...bellSchedule.periods];
-    await callEndpoint(bellScheduleEndpoints.updateBellSchedule, {
-      params: { bellScheduleId: bellSchedule.id },
-      body: { ...bellSchedule, periods },
-    });
+    await updateDefaultBells(school, (periods) => [buildPeriod('Period 0', '07:30', '08:15'), ...periods]);
 
     await openSchedule(school.student);
 

@@ -2,10 +2,11 @@ import { SAMPLE_PASSWORD, type SampleSchool, type SampleUser } from '@bellpack/d
 import { authEndpoints } from '@bellpack/domain/api/auth';
 import { screen } from '@testing-library/react-native';
 
-import { generateEmail, waitForMailedCode, waitForRoute } from '../../testing/identityActions';
-import { launchAppAs, openScreen } from '../../testing/launchApp';
+import { generateEmail, submitAccountDeletion, waitForMailedCode } from '../../testing/identityActions';
+import { launchAppAs } from '../../testing/launchApp';
+import { openScreen, waitForRoute } from '../../testing/navigationActions';
 import { answerConfirmation, fillField, pickOption, pressControl } from '../../testing/screenActions';
-import type { TestPhone } from '../../testing/testPhone';
+import { findButton } from '../../testing/screenQueries';
 import { addMembership, createClient, createSchool } from '../../testing/testServer';
 
 let school: SampleSchool;
@@ -36,7 +37,7 @@ describe('school', () => {
 
     await pickOption(/^Switch school/, /^Lakeview/);
 
-    expect(await screen.findByRole('button', { name: /^Switch school, Lakeview/ })).toBeOnTheScreen();
+    expect(await findButton(/^Switch school, Lakeview/)).toBeOnTheScreen();
   });
 
   it("lists a student's linked parents", async () => {
@@ -80,18 +81,11 @@ describe('school', () => {
 });
 
 describe('account', () => {
-  async function submitAccountDeletion(phone: TestPhone, password: string) {
-    await pressControl('Delete account');
-    await fillField('Password', password);
-    await pressControl('Delete my account');
-    await answerConfirmation(phone, 'Delete');
-  }
-
   it('warns about an unsent edit before signing out', async () => {
     const phone = await openSettingsAs(school.student);
     phone.goOffline();
     await pickOption(/^Theme/, 'Dark');
-    await screen.findByRole('button', { name: 'Theme, Dark' });
+    await findButton('Theme, Dark');
 
     await pressControl('Sign out');
 
@@ -109,7 +103,7 @@ describe('account', () => {
   it("deletes the last admin's account after a second confirmation", async () => {
     const phone = await openSettingsAs(school.admin);
 
-    await submitAccountDeletion(phone, SAMPLE_PASSWORD);
+    await submitAccountDeletion(phone);
     await answerConfirmation(phone, 'Delete anyway');
 
     await waitForRoute('SignIn');

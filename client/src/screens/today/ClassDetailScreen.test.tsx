@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { launchAppAs } from '../../testing/launchApp';
 import { delayDefaultBells, removeStudentFromCourse } from '../../testing/scheduleAdminActions';
-import { findButton, queryButton } from '../../testing/scheduleScreens';
 import { fillField, pressControl } from '../../testing/screenActions';
+import { findButton, queryButton } from '../../testing/screenQueries';
 import { createSchool } from '../../testing/testServer';
 
 it('shows the times, room, teacher, period, term and reminder of a class', async () => {
@@ -31,7 +31,7 @@ it("is read-only for a child's class", async () => {
   expect(queryButton('Edit')).toBeNull();
 });
 
-it('explains that the class is gone once its enrollment is removed', async () => {
+it('shows an empty state after the enrollment is removed', async () => {
   const school = await createSchool();
   const phone = await launchAppAs(school.student);
   await pressControl(/^Studio Art/);

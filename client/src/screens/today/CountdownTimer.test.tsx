@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { Text } from '../../components/text/Text';
 import { launchAppAs } from '../../testing/launchApp';
-import { findButton, getCountdown } from '../../testing/scheduleScreens';
 import { flushRendering } from '../../testing/screenActions';
+import { findButton, getCountdown } from '../../testing/screenQueries';
 import type { TestPhone } from '../../testing/testPhone';
 import { createSchool } from '../../testing/testServer';
 

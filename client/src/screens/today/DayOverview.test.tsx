@@ -3,21 +3,16 @@ import { membershipEndpoints } from '@bellpack/domain/api/memberships';
 import type { Role } from '@bellpack/domain/models/membership';
 import { screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../routes/navigation';
-import { waitForRoute } from '../../testing/identityActions';
-import { launchApp, launchAppAs } from '../../testing/launchApp';
-import { findButton, queryButton } from '../../testing/scheduleScreens';
+import { launchAppAs, launchAppWithoutBells } from '../../testing/launchApp';
+import { waitForRoute } from '../../testing/navigationActions';
 import { pressControl } from '../../testing/screenActions';
-import { stubResponses } from '../../testing/syncFixtures';
-import { createTestPhone } from '../../testing/testPhone';
-import { addMembership, createClient, createSchool, createUser } from '../../testing/testServer';
+import { findButton, queryButton } from '../../testing/screenQueries';
+import { createClient, createMember, createSchool } from '../../testing/testServer';
 
 let school: SampleSchool;
 
 async function launchNewMember(role: Role) {
-  await launchAppAs(
-    await addMembership(await createUser('Sam Lee'), { schoolId: school.schoolId, roles: [role] }),
-  );
+  await launchAppAs(await createMember(school.schoolId, role));
 }
 
 beforeEach(async () => {
@@ -74,14 +69,11 @@ it.each([
   await waitForRoute(expectedRoute);
 });
 
-it('leads the admin of a school without bells to the setup checklist', async () => {
-  const schoolData = await createClient(school.admin).getSchoolData();
-  const phone = createTestPhone({ token: school.admin.token });
-  stubResponses(phone, '/school-data', 200, { ...schoolData, bellSchedules: [] });
-  await launchApp(phone);
+it('links the admin of a school without bells to the setup checklist', async () => {
+  await launchAppWithoutBells(school.admin);
   await screen.findByText('No classes today');
 
   await pressControl('Open setup checklist');
 
-  expect(navigationRef.getCurrentRoute()?.name).toBe('SetupChecklist');
+  await waitForRoute('SetupChecklist');
 });

@@ -1,7 +1,7 @@
 import { membershipEndpoints } from '@bellpack/domain/api/memberships';
 import { schoolEndpoints } from '@bellpack/domain/api/schools';
-import { toByteArray } from 'base64-js';
 
+import { ONE_PIXEL_PNG } from '../../testing/sampleImage';
 import {
   buildEntryCreation,
   enqueueMutation,
@@ -10,15 +10,11 @@ import {
 } from '../../testing/syncFixtures';
 import { createClient } from '../../testing/testServer';
 
-const PNG_BYTES = toByteArray(
-  'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACCAIAAAD91JpzAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAE0lEQVQImWP4z8DwnwGM/zMwAAAf7gP9qS/A4gAAAABJRU5ErkJggg==',
-);
-
 async function startPhoneWithLogo() {
   const { phone, school, client } = await startStudentPhone();
 
   async function uploadLogo(): Promise<string> {
-    await createClient(school.admin).callEndpoint(schoolEndpoints.setSchoolLogo, { body: PNG_BYTES });
+    await createClient(school.admin).callEndpoint(schoolEndpoints.setSchoolLogo, { body: ONE_PIXEL_PNG });
     return (await client.getSchoolData()).school.logoUrl!;
   }
 

@@ -1,15 +1,17 @@
+import type { SampleName } from '@bellpack/dev/seed/sampleSchool';
 import { resolveSchoolDay } from '@bellpack/domain/schedule/resolveSchoolDay';
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
 
 import type { AdminTab } from '../routes/paramLists';
-import { launchAppAs, openScreen } from './launchApp';
+import { launchAppAs } from './launchApp';
+import { openAdminTab } from './navigationActions';
 import { createClient, createSchool } from './testServer';
 
 /** Launches the app as the admin of a new sample school, on one tab of the admin console. */
-export async function launchAdminTab(tab: AdminTab, sampleName?: 'riverside' | 'lakeview') {
+export async function launchAdminTab(tab: AdminTab, sampleName?: SampleName) {
   const school = await createSchool(sampleName);
   const phone = await launchAppAs(school.admin);
-  await openScreen('Admin', { screen: 'AdminConsole', params: { tab } });
+  await openAdminTab(tab);
   const student = createClient(school.student);
 
   return {
