@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { joinSpokenParts } from '../../formatting/joinSpokenParts';
 import { useFirstWeekday, useFormatters } from '../../formatting/useFormatters';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/fonts';
 import { IconButton } from '../buttons/IconButton';
@@ -37,16 +38,16 @@ export function MonthGrid({
   function renderDay(date: CalendarDate): ReactElement {
     if (!isDateInRange(date, monthRange)) return <View key={date} className="flex-1" />;
     const appearance = getDayAppearance(date);
-    const labelParts = [
+    const accessibilityLabel = joinSpokenParts(
       formatLongDate(date),
       date === today && t('dates.today'),
       appearance.description ?? appearance.caption,
-    ];
+    );
     return (
       <MonthGridDay
         key={date}
         dayOfMonth={Number(date.slice(8))}
-        accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+        accessibilityLabel={accessibilityLabel}
         appearance={appearance}
         isSelected={date === selectedDate}
         isToday={date === today}

@@ -4,6 +4,7 @@ import { getSpecialBellSchedule } from '@bellpack/domain/today/specialBellSchedu
 import { abbreviateDayType } from '@bellpack/domain/week/abbreviateDayType';
 import { useTranslation } from 'react-i18next';
 
+import { joinSpokenParts } from '../../formatting/joinSpokenParts';
 import { useFormatters } from '../../formatting/useFormatters';
 import type { DayAppearance } from './MonthGridDay';
 
@@ -21,13 +22,11 @@ export function useDayAppearance(
       caption: status === 'closed' ? t('dayOff') : abbreviation,
       isCaptionHighlighted: status === 'closed',
       isFilled: status === 'open',
-      description: [
+      description: joinSpokenParts(
         dayType ?? t('noSchool'),
         getSpecialBellSchedule(day, school)?.name,
         note && formatDayNote(note),
-      ]
-        .filter(Boolean)
-        .join(', '),
+      ),
     };
   };
 }

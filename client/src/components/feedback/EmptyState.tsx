@@ -5,7 +5,7 @@ import { Button, type ButtonAction } from '../buttons/Button';
 import { Icon, type IconName } from '../icons/Icon';
 import { Text } from '../text/Text';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
   /** Tells the user what to do next. */

@@ -1,10 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { useAdapters } from '../../providers/AdaptersProvider';
-import { PickerButton } from '../inputs/PickerButton';
-import { FieldFrame } from './FieldFrame';
+import { PickerField } from './PickerField';
 import { type FieldProps, useField } from './useField';
 
 export interface DateTimeFieldOptions<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
@@ -38,38 +36,32 @@ export function DateTimeField<Values extends FieldValues, Output>({
 }: DateTimeFieldProps<Values, Output>): ReactElement {
   const { DateTimePicker } = useAdapters();
   const { value, errorMessage, onChange } = useField<string, Values, Output>(binding);
-  const [isOpen, setIsOpen] = useState(false);
-
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
-  function handleConfirm(selectedValue: string): void {
-    setIsOpen(false);
-    onChange(selectedValue);
-  }
 
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
-      <PickerButton
-        accessibilityLabel={accessibilityLabel}
-        icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
-        valueText={value ? formatValue(value) : ''}
-        placeholder={placeholder}
-        hasError={errorMessage !== undefined}
-        onPress={openPicker}
-        onClear={isClearable ? () => onChange(null) : undefined}
-      />
-      {isOpen && (
-        <DateTimePicker
-          mode={mode}
-          label={accessibilityLabel}
-          value={value || initialValue}
-          onConfirm={handleConfirm}
-          onCancel={() => setIsOpen(false)}
-        />
-      )}
-    </FieldFrame>
+    <PickerField
+      label={label}
+      hint={hint}
+      errorMessage={errorMessage}
+      accessibilityLabel={accessibilityLabel}
+      icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
+      valueText={value ? formatValue(value) : ''}
+      placeholder={placeholder}
+      onClear={isClearable ? () => onChange(null) : undefined}
+    >
+      {({ title, isOpen, onClose }) =>
+        isOpen && (
+          <DateTimePicker
+            mode={mode}
+            label={title}
+            value={value || initialValue}
+            onConfirm={(selectedValue) => {
+              onClose();
+              onChange(selectedValue);
+            }}
+            onCancel={onClose}
+          />
+        )
+      }
+    </PickerField>
   );
 }

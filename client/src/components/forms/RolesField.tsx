@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { useFormatters } from '../../formatting/useFormatters';
+import { buildOptions } from '../inputs/option';
 import { ChipSelectField } from './ChipSelectField';
 import type { FieldProps } from './useField';
 
@@ -11,6 +12,6 @@ export function RolesField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output>,
 ): ReactElement {
   const { formatAudience } = useFormatters();
-  const options = roleSchema.options.map((role) => ({ value: role, label: formatAudience([role]) }));
+  const options = buildOptions(roleSchema.options, (role) => formatAudience([role]));
   return <ChipSelectField {...props} options={options} isMultiple />;
 }

@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 
 import { useFirstWeekday, useFormatters } from '../../formatting/useFormatters';
 import { listWeekdays } from '../calendar/monthDates';
+import { buildOptions } from '../inputs/option';
 import { ChipSelectField } from './ChipSelectField';
 import type { FieldProps } from './useField';
 
@@ -16,9 +17,6 @@ export function WeekdaysField<Values extends FieldValues, Output>({
   ...fieldProps
 }: WeekdaysFieldProps<Values, Output>): ReactElement {
   const { formatWeekday } = useFormatters();
-  const options = listWeekdays(useFirstWeekday()).map((weekday) => ({
-    value: weekday,
-    label: formatWeekday(weekday, 'short'),
-  }));
+  const options = buildOptions(listWeekdays(useFirstWeekday()), (weekday) => formatWeekday(weekday, 'short'));
   return <ChipSelectField {...fieldProps} options={options} isMultiple={isMultiple} />;
 }

@@ -14,6 +14,12 @@ export interface FieldBinding<Values extends FieldValues, Output> {
   name: FieldPath<Values>;
 }
 
+export interface RangeBinding<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  startName: FieldPath<Values>;
+  endName: FieldPath<Values>;
+}
+
 export interface FieldProps<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
   label: string;
   hint?: string;

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../icons/Icon';
 import { Text } from '../text/Text';
 import { getBorderClass } from './borderClass';
 
-interface PickerButtonProps {
+export interface PickerButtonProps {
   accessibilityLabel: string;
   /** The current choice. If it is empty, `placeholder` is shown. */
   valueText: string;

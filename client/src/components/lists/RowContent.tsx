@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinSpokenParts } from '../../formatting/joinSpokenParts';
 import { Badge } from '../display/Badge';
 import { Icon, type IconName } from '../icons/Icon';
 import { useIsLargeText } from '../layout/useIsLargeText';
@@ -23,7 +24,7 @@ export interface RowContentProps {
 }
 
 export function buildRowLabel({ title, subtitle, value, badge }: RowContentProps): string {
-  return [title, subtitle, value, badge].filter(Boolean).join(', ');
+  return joinSpokenParts(title, subtitle, value, badge);
 }
 
 /** The layout shared by all rows. `children` follow the text. */

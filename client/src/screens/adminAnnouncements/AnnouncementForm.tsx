@@ -24,6 +24,7 @@ import { RolesField } from '../../components/forms/RolesField';
 import { TextField } from '../../components/forms/TextField';
 import { TimeField } from '../../components/forms/TimeField';
 import { useZodForm } from '../../components/forms/useZodForm';
+import { buildOptions } from '../../components/inputs/option';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
@@ -113,10 +114,7 @@ export function AnnouncementForm({ announcement }: { announcement?: AdminAnnounc
         control={control}
         name="timing"
         label={t('form.timing')}
-        options={announcementTimingSchema.options.map((value) => ({
-          value,
-          label: t(`form.timings.${value}`),
-        }))}
+        options={buildOptions(announcementTimingSchema.options, (value) => t(`form.timings.${value}`))}
       />
       {timing === 'scheduled' && (
         <>

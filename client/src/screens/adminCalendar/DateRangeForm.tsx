@@ -8,11 +8,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
-import { DateField } from '../../components/forms/DateField';
-import { FieldRow } from '../../components/forms/FieldRow';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
+import { DateRangeFields } from './DateRangeFields';
 import { DayFields } from './DayFields';
 import { useDayActions } from './useDayActions';
 
@@ -64,10 +63,7 @@ export function DateRangeForm({ calendar, firstDate, isBreak }: DateRangeFormPro
       onSubmit={handleSubmit}
       destructiveAction={range && !isBreak ? buildResetAction(range) : undefined}
     >
-      <FieldRow>
-        <DateField control={control} name="startsOn" label={t('firstDay')} />
-        <DateField control={control} name="endsOn" label={t('lastDay')} initialDate={startsOn} />
-      </FieldRow>
+      <DateRangeFields control={control} startName="startsOn" endName="endsOn" />
       {isBreak ? (
         <TextField
           control={control}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipSelectField } from '../../components/forms/ChipSelectField';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
+import { buildOptions } from '../../components/inputs/option';
 import { useBellScheduleOptions } from './useBellScheduleOptions';
 
 interface DayFieldsProps {
@@ -27,10 +28,10 @@ export function DayFields({
   const { t } = useTranslation('adminCalendar');
   const noSchool = useWatch({ control, name: 'noSchool' });
   const bellOptions = useBellScheduleOptions(calendar.bellSchedules, unsetBellsLabel);
-  const dayTypeOptions = [null, ...calendar.school.dayTypes].map((value) => ({
-    value,
-    label: value ?? unsetDayTypeLabel,
-  }));
+  const dayTypeOptions = buildOptions(
+    [null, ...calendar.school.dayTypes],
+    (value) => value ?? unsetDayTypeLabel,
+  );
   const statusOptions = [
     { value: false, label: t('days.schoolDay') },
     { value: true, label: t('noSchool') },

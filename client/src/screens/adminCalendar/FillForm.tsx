@@ -6,8 +6,6 @@ import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField } from '../../components/forms/DateField';
-import { FieldRow } from '../../components/forms/FieldRow';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { useZodForm } from '../../components/forms/useZodForm';
@@ -17,6 +15,7 @@ import { Text } from '../../components/text/Text';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
+import { DateRangeFields } from './DateRangeFields';
 import { FillPreview } from './FillPreview';
 import { PatternFields } from './PatternFields';
 
@@ -63,10 +62,7 @@ export function FillForm({ calendar, dayTypes }: FillFormProps): ReactElement {
           />
         ))}
       </ListSection>
-      <FieldRow>
-        <DateField control={control} name="startsOn" label={t('firstDay')} />
-        <DateField control={control} name="endsOn" label={t('lastDay')} />
-      </FieldRow>
+      <DateRangeFields control={control} startName="startsOn" endName="endsOn" />
       <PatternFields form={form} dayTypes={dayTypes} bellSchedules={calendar.bellSchedules} />
       <SwitchField
         control={control}

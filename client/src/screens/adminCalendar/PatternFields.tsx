@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { SelectField } from '../../components/forms/SelectField';
+import { buildOptions } from '../../components/inputs/option';
 import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useAdminNavigation } from '../../routes/navigation';
@@ -32,7 +33,7 @@ export function PatternFields({ form, dayTypes, bellSchedules }: PatternFieldsPr
   const [kind, steps] = useWatch({ control, name: ['kind', 'steps'] });
   const bellOptions = useBellScheduleOptions(bellSchedules, t('defaultBells'));
   const dayTypeValues = kind === 'weekly' ? [null, ...dayTypes] : dayTypes;
-  const dayTypeOptions = dayTypeValues.map((value) => ({ value, label: value ?? t('fill.keptDayType') }));
+  const dayTypeOptions = buildOptions(dayTypeValues, (value) => value ?? t('fill.keptDayType'));
 
   function getStepName(index: number): string {
     return kind === 'weekly' ? formatWeekday(index + 1) : t('fill.step', { number: index + 1 });

@@ -5,14 +5,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
-import { DateField } from '../../components/forms/DateField';
-import { FieldRow } from '../../components/forms/FieldRow';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useDeleteAction } from '../../components/forms/useDeleteAction';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
+import { DateRangeFields } from './DateRangeFields';
 
 export function TermForm({ term }: { term?: AdminTerm }): ReactElement {
   const { t } = useTranslation(['adminCalendar', 'common']);
@@ -50,10 +49,7 @@ export function TermForm({ term }: { term?: AdminTerm }): ReactElement {
   return (
     <FormScreen form={form} onSubmit={handleSubmit} destructiveAction={deleteAction}>
       <TextField control={control} name="name" label={t('name')} placeholder={t('terms.namePlaceholder')} />
-      <FieldRow>
-        <DateField control={control} name="startsOn" label={t('firstDay')} />
-        <DateField control={control} name="endsOn" label={t('lastDay')} initialDate={startsOn} />
-      </FieldRow>
+      <DateRangeFields control={control} startName="startsOn" endName="endsOn" />
       {isShortened && <Banner tone="warning" message={t('terms.shortenedNotice')} />}
     </FormScreen>
   );

@@ -1,16 +1,17 @@
 import type { AdminCourse } from '@bellpack/domain/api/courses';
+import { selectColor } from '@bellpack/domain/schedule/courseColors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/buttons/Button';
+import { AvatarHeading } from '../../components/display/AvatarHeading';
 import { Banner } from '../../components/feedback/Banner';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useAdminNavigation } from '../../routes/navigation';
-import { RecordHeading } from '../adminRoster/RecordHeading';
 import { useCourseFormatters } from './useCourseFormatters';
 
 export function CourseSummary({ course }: { course: AdminCourse }): ReactElement {
@@ -22,8 +23,8 @@ export function CourseSummary({ course }: { course: AdminCourse }): ReactElement
 
   return (
     <View className="gap-4">
-      <RecordHeading
-        recordId={courseId}
+      <AvatarHeading
+        color={selectColor(courseId)}
         name={formatTitle(course)}
         details={joinDetails(
           formatRoom(course.room),

@@ -6,12 +6,12 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import type { AdminScreenProps } from '../../routes/navigation';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
+import { EnrollmentDateFields } from './EnrollmentDateFields';
 import { RosterEntriesField } from './RosterEntriesField';
 
 export function EnrollStudentsScreen({ route }: AdminScreenProps<'EnrollStudents'>): ReactElement {
@@ -35,19 +35,10 @@ export function EnrollStudentsScreen({ route }: AdminScreenProps<'EnrollStudents
         query={{ role: 'student', excludedCourseId: courseId }}
         emptyMessage={t('enrollment.noCandidates')}
       />
-      <DateField
-        isClearable
+      <EnrollmentDateFields
         control={form.control}
-        name="startsOn"
-        label={t('enrollment.firstDay')}
-        placeholder={t('enrollment.courseStart')}
-      />
-      <DateField
-        isClearable
-        control={form.control}
-        name="endsOn"
-        label={t('enrollment.lastDay')}
-        placeholder={t('enrollment.courseEnd')}
+        startName="startsOn"
+        endName="endsOn"
         hint={t('enrollment.datesHint')}
       />
     </FormScreen>

@@ -8,7 +8,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/feedback/showToast';
-import { DateField } from '../../components/forms/DateField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { useFormSubmit } from '../../components/forms/useFormSubmit';
 import { useZodForm } from '../../components/forms/useZodForm';
@@ -17,6 +16,7 @@ import { ListSection } from '../../components/lists/ListSection';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useAdminNavigation } from '../../routes/navigation';
+import { EnrollmentDateFields } from './EnrollmentDateFields';
 
 interface EnrollmentFormProps {
   courseId: string;
@@ -50,20 +50,7 @@ export function EnrollmentForm({ courseId, enrollment, onClose }: EnrollmentForm
 
   return (
     <>
-      <DateField
-        isClearable
-        control={form.control}
-        name="startsOn"
-        label={t('enrollment.firstDay')}
-        placeholder={t('enrollment.courseStart')}
-      />
-      <DateField
-        isClearable
-        control={form.control}
-        name="endsOn"
-        label={t('enrollment.lastDay')}
-        placeholder={t('enrollment.courseEnd')}
-      />
+      <EnrollmentDateFields control={form.control} startName="startsOn" endName="endsOn" />
       <SubmitButton submission={submission} />
       <ListSection>
         <ListRow

@@ -2,10 +2,9 @@ import { rosterEndpoints, type RosterEntrySummary, type RosterQuery } from '@bel
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { FieldFrame } from '../../components/forms/FieldFrame';
+import { PickerField } from '../../components/forms/PickerField';
 import { type FieldProps, useField } from '../../components/forms/useField';
 import { toggleValue } from '../../components/inputs/option';
-import { PickerButton } from '../../components/inputs/PickerButton';
 import { PagedPickerSheet } from '../../components/sheets/PagedPickerSheet';
 import { useRosterDetails } from '../adminRoster/useRosterDetails';
 
@@ -28,7 +27,6 @@ export function RosterEntriesField<Values extends FieldValues, Output>({
 }: RosterEntriesFieldProps<Values, Output>): ReactElement {
   const formatDetails = useRosterDetails();
   const { value, errorMessage, onChange } = useField<string[], Values, Output>(binding);
-  const [isOpen, setIsOpen] = useState(false);
   const [namesById, setNamesById] = useState(
     Object.fromEntries(initialEntries.map(({ id, name }) => [id, name])),
   );
@@ -40,26 +38,25 @@ export function RosterEntriesField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
-      <PickerButton
-        accessibilityLabel={label}
-        valueText={selectedIds.map((id) => namesById[id]).join(', ')}
-        hasError={errorMessage !== undefined}
-        onPress={() => setIsOpen(true)}
-        onClear={() => onChange([])}
-      />
-      <PagedPickerSheet
-        isMultiple
-        title={label}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        endpoint={rosterEndpoints.listRosterEntries}
-        request={{ query }}
-        getOption={(entry) => ({ value: entry.id, label: entry.name, description: formatDetails(entry) })}
-        selectedValues={selectedIds}
-        onSelect={toggleEntry}
-        emptyMessage={emptyMessage}
-      />
-    </FieldFrame>
+    <PickerField
+      label={label}
+      hint={hint}
+      errorMessage={errorMessage}
+      valueText={selectedIds.map((id) => namesById[id]).join(', ')}
+      onClear={() => onChange([])}
+    >
+      {(pickerProps) => (
+        <PagedPickerSheet
+          {...pickerProps}
+          isMultiple
+          endpoint={rosterEndpoints.listRosterEntries}
+          request={{ query }}
+          getOption={(entry) => ({ value: entry.id, label: entry.name, description: formatDetails(entry) })}
+          selectedValues={selectedIds}
+          onSelect={toggleEntry}
+          emptyMessage={emptyMessage}
+        />
+      )}
+    </PickerField>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { ChipRow } from '../../components/chips/ChipRow';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { buildOptions } from '../../components/inputs/option';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { PagedList } from '../../components/lists/PagedList';
@@ -47,7 +48,7 @@ export function AdminEventsTab(): ReactElement {
         />
       </ListSection>
       <ChipRow
-        options={eventTimeframeSchema.options.map((value) => ({ value, label: t(`${value}.label`) }))}
+        options={buildOptions(eventTimeframeSchema.options, (value) => t(`${value}.label`))}
         value={timeframe}
         onChange={setTimeframe}
       />

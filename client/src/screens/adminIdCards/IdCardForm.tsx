@@ -5,9 +5,11 @@ import {
   idCardInputSchema,
 } from '@bellpack/domain/api/idCards';
 import { MAX_BARCODE_LENGTH, resolveBarcodeValue } from '@bellpack/domain/models/idCard';
+import { selectColor } from '@bellpack/domain/schedule/courseColors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AvatarHeading } from '../../components/display/AvatarHeading';
 import { Banner } from '../../components/feedback/Banner';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -17,7 +19,6 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
-import { RecordHeading } from '../adminRoster/RecordHeading';
 import { useRosterDetails } from '../adminRoster/useRosterDetails';
 import { CARD_ACTIONS } from './cardActions';
 import { useSuggestedValidThrough } from './useSuggestedValidThrough';
@@ -54,7 +55,7 @@ export function IdCardForm({ holder }: { holder: Cardholder }): ReactElement {
       submitLabel={action === 'edit' ? undefined : t(`${action}.title`)}
     >
       <ScreenHeader title={t(`${action}.title`)} />
-      <RecordHeading recordId={rosterEntryId} name={holder.name} details={formatDetails(holder)} />
+      <AvatarHeading color={selectColor(rosterEntryId)} name={holder.name} details={formatDetails(holder)} />
       {action === 'reissue' && <Banner message={t('form.reissueNotice')} />}
       <DateField control={form.control} name="validThrough" label={t('form.validThrough')} />
       <TextField

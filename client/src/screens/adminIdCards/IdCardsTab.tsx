@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../components/chips/ChipRow';
 import { Avatar } from '../../components/display/Avatar';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { buildOptions } from '../../components/inputs/option';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { PagedList } from '../../components/lists/PagedList';
@@ -26,10 +27,7 @@ export function IdCardsTab(): ReactElement {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<CardholderFilter>('all');
   const query = usePagedQuery(idCardEndpoints.listCardholders, { query: { search, filter } });
-  const filterOptions = cardholderFilterSchema.options.map((value) => ({
-    value,
-    label: formatFilter(value),
-  }));
+  const filterOptions = buildOptions(cardholderFilterSchema.options, formatFilter);
 
   function formatFilter(value: CardholderFilter): string {
     if (value === 'all') return t('common:all');

@@ -12,6 +12,7 @@ import { FormIntroduction } from '../../components/forms/FormIntroduction';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { useZodForm } from '../../components/forms/useZodForm';
+import { buildOptions } from '../../components/inputs/option';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
@@ -30,10 +31,7 @@ export function IssueAllIdCardsScreen(): ReactElement {
     validThrough,
     shouldRenewExpired: true,
   });
-  const roleOptions = rosterRoleSchema.options.map((value) => ({
-    value,
-    label: t(`common:audiences.${value}`),
-  }));
+  const roleOptions = buildOptions(rosterRoleSchema.options, (value) => t(`common:audiences.${value}`));
   const duplicateCount = previewIssue.data?.duplicateCount ?? 0;
 
   async function handleSubmit(body: BulkIssueInput): Promise<boolean> {

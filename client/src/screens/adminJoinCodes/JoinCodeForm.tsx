@@ -14,6 +14,7 @@ import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NumberField } from '../../components/forms/NumberField';
 import { useZodForm } from '../../components/forms/useZodForm';
+import { buildOptions } from '../../components/inputs/option';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
@@ -44,10 +45,7 @@ export function JoinCodeForm({ joinCode }: JoinCodeFormProps): ReactElement {
       maxUses: DEFAULT_MAX_USES,
     },
   );
-  const roleOptions = joinRoleSchema.options.map((role) => ({
-    value: role,
-    label: t(`common:audiences.${role}`),
-  }));
+  const roleOptions = buildOptions(joinRoleSchema.options, (role) => t(`common:audiences.${role}`));
 
   async function handleSubmit({ role, ...limits }: JoinCodeInput): Promise<void> {
     if (joinCode) {

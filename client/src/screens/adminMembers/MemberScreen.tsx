@@ -1,7 +1,9 @@
 import { type Member, memberEndpoints } from '@bellpack/domain/api/members';
+import { selectColor } from '@bellpack/domain/schedule/courseColors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AvatarHeading } from '../../components/display/AvatarHeading';
 import { Banner } from '../../components/feedback/Banner';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
@@ -12,7 +14,6 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
-import { RecordHeading } from '../adminRoster/RecordHeading';
 import { MemberAccessSection } from './MemberAccessSection';
 
 export function MemberScreen({ navigation, route }: AdminScreenProps<'Member'>): ReactElement {
@@ -32,8 +33,8 @@ export function MemberScreen({ navigation, route }: AdminScreenProps<'Member'>):
     const { rosterEntry, isEmailVerified } = member;
     return (
       <Screen onRefresh={query.refetch}>
-        <RecordHeading
-          recordId={rosterEntry?.id ?? member.id}
+        <AvatarHeading
+          color={selectColor(rosterEntry?.id ?? member.id)}
           name={member.name}
           details={formatRoles(member.roles)}
         />

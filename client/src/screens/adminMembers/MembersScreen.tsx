@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../components/chips/ChipRow';
 import { Avatar } from '../../components/display/Avatar';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import type { Option } from '../../components/inputs/option';
+import { buildOptions, type Option } from '../../components/inputs/option';
 import { ListRow } from '../../components/lists/ListRow';
 import { PagedList } from '../../components/lists/PagedList';
 import { useFormatters } from '../../formatting/useFormatters';
@@ -31,7 +31,7 @@ export function MembersScreen({ navigation }: AdminScreenProps<'Members'>): Reac
   });
   const filterOptions: Option<MemberFilter>[] = [
     { value: 'all', label: t('common:all') },
-    ...roleSchema.options.map((role) => ({ value: role, label: t(`common:audiences.${role}`) })),
+    ...buildOptions(roleSchema.options, (role) => t(`common:audiences.${role}`)),
     { value: 'removed', label: t('list.removed') },
   ];
 

@@ -13,6 +13,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
+import { buildOptions } from '../../components/inputs/option';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useApiMutation } from '../../hooks/useApiMutation';
@@ -36,7 +37,7 @@ export function RosterEntryForm({ role, entry }: RosterEntryFormProps): ReactEle
   const updateEntry = useApiMutation(rosterEndpoints.updateRosterEntry);
   const form = useZodForm(rosterEntryInputSchema, entry ?? BLANK_ENTRY);
   const { control } = form;
-  const gradeOptions = GRADES.map((grade) => ({ value: grade, label: formatGrade(grade) }));
+  const gradeOptions = buildOptions(GRADES, formatGrade);
 
   async function handleSubmit(input: RosterEntryInput): Promise<void> {
     if (entry) {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/buttons/IconButton';
+import { AvatarHeading } from '../../components/display/AvatarHeading';
 import { ColorBar } from '../../components/display/ColorBar';
 import { Banner } from '../../components/feedback/Banner';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -20,7 +21,6 @@ import { useCourseFormatters } from '../adminCourses/useCourseFormatters';
 import { AccountSection } from './AccountSection';
 import { AddToCourseButton } from './AddToCourseButton';
 import { ParentsSection } from './ParentsSection';
-import { RecordHeading } from './RecordHeading';
 import { StatusSection } from './StatusSection';
 import { useRosterDetails } from './useRosterDetails';
 
@@ -56,7 +56,7 @@ export function RosterEntryScreen({ navigation, route }: AdminScreenProps<'Roste
         <GroupedList
           header={
             <View className="gap-4">
-              <RecordHeading recordId={id} name={entry.name} details={formatDetails(entry)} />
+              <AvatarHeading color={selectColor(id)} name={entry.name} details={formatDetails(entry)} />
               {!active && <Banner tone="warning" message={t('status.inactiveBanner')} />}
               <AccountSection entry={entry} />
               {role === 'student' && <ParentsSection entry={entry} />}

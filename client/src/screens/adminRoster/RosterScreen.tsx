@@ -14,6 +14,7 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { ChipRow } from '../../components/chips/ChipRow';
 import { Avatar } from '../../components/display/Avatar';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { buildOptions } from '../../components/inputs/option';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ListRow } from '../../components/lists/ListRow';
 import { PagedList } from '../../components/lists/PagedList';
@@ -36,11 +37,8 @@ export function RosterScreen({ navigation, route }: AdminScreenProps<'Roster'>):
   const query = usePagedQuery(rosterEndpoints.listRosterEntries, {
     query: { role, search, filter, grade: grade ?? undefined },
   });
-  const filterOptions = rosterFilterSchema.options.map((value) => ({
-    value,
-    label: t(`list.filters.${value}`),
-  }));
-  const gradeOptions = GRADES.map((value) => ({ value, label: formatGrade(value) }));
+  const filterOptions = buildOptions(rosterFilterSchema.options, (value) => t(`list.filters.${value}`));
+  const gradeOptions = buildOptions(GRADES, formatGrade);
 
   function openNewEntry(): void {
     navigation.navigate('EditRosterEntry', { role });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { Screen } from '../../components/layout/Screen';
+import { EmptyScreen } from '../../components/feedback/EmptyScreen';
 import { useAdminNavigation } from '../../routes/navigation';
 
 /** Replaces an edit form whose record another admin deleted. */
@@ -10,12 +9,10 @@ export function DeletedRecordState(): ReactElement {
   const { t } = useTranslation(['adminSchool', 'common']);
   const navigation = useAdminNavigation();
   return (
-    <Screen isCentered>
-      <EmptyState
-        icon="delete-outline"
-        title={t('deletedRecord')}
-        action={{ label: t('common:actions.back'), onPress: () => navigation.goBack() }}
-      />
-    </Screen>
+    <EmptyScreen
+      icon="delete-outline"
+      title={t('deletedRecord')}
+      action={{ label: t('common:actions.back'), onPress: () => navigation.goBack() }}
+    />
   );
 }

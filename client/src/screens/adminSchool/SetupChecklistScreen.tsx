@@ -8,6 +8,7 @@ import { Icon } from '../../components/icons/Icon';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
+import { joinSpokenParts } from '../../formatting/joinSpokenParts';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
 import { SetupProgress } from './SetupProgress';
@@ -38,7 +39,11 @@ export function SetupChecklistScreen({ navigation }: AdminScreenProps<'SetupChec
         }
         title={title}
         subtitle={subtitle}
-        accessibilityLabel={[title, t(isDone ? 'checklist.done' : 'checklist.notDone'), subtitle].join(', ')}
+        accessibilityLabel={joinSpokenParts(
+          title,
+          t(isDone ? 'checklist.done' : 'checklist.notDone'),
+          subtitle,
+        )}
         onPress={navigateByStep[step]}
       />
     );

@@ -11,6 +11,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/SelectField';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { useZodForm } from '../../components/forms/useZodForm';
+import { buildOptions } from '../../components/inputs/option';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAdapters } from '../../providers/AdaptersProvider';
@@ -24,11 +25,10 @@ export function PrintSlipsScreen(): ReactElement {
   const createSlips = useApiMutation(slipEndpoints.createSlips);
   const form = useZodForm(slipOptionsSchema, { grade: null, isUnclaimedOnly: true, language });
   const { control } = form;
-  const gradeOptions = GRADES.map((value) => ({ value, label: formatGrade(value) }));
-  const languageOptions = languageSchema.options.map((value) => ({
-    value,
-    label: t(`settings:preferences.languages.${value}`),
-  }));
+  const gradeOptions = buildOptions(GRADES, formatGrade);
+  const languageOptions = buildOptions(languageSchema.options, (value) =>
+    t(`settings:preferences.languages.${value}`),
+  );
 
   async function handleSubmit(body: SlipOptions): Promise<void> {
     const file = await createSlips.mutateAsync({ body });

@@ -24,7 +24,7 @@ export function AnnouncementDetailScreen({
   const { t } = useTranslation('announcements');
   const { formatInstant } = useFormatters();
   const { schoolData, personalData } = useActiveSchool();
-  const saveMutation = useSchoolMutation();
+  const saveSchoolMutation = useSchoolMutation();
   const cachedAnnouncement = schoolData.announcements.find(({ id }) => id === announcementId);
   const query = useApiQuery(
     announcementEndpoints.getInboxItem,
@@ -35,7 +35,7 @@ export function AnnouncementDetailScreen({
 
   const markRead = useEffectEvent((id: string) => {
     if (personalData.readAnnouncementIds.includes(id)) return;
-    void saveMutation({ type: 'markAnnouncementsRead', announcementIds: [id] });
+    void saveSchoolMutation({ type: 'markAnnouncementsRead', announcementIds: [id] });
   });
 
   useEffect(() => {

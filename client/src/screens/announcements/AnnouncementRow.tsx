@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/icons/Icon';
 import { RowDivider } from '../../components/lists/RowDivider';
 import { Text } from '../../components/text/Text';
+import { joinSpokenParts } from '../../formatting/joinSpokenParts';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 
@@ -26,7 +27,7 @@ export function AnnouncementRow({ announcement, isUnread, onPress }: Announcemen
   return (
     <Pressable
       role="button"
-      aria-label={[isUnread && t('unread'), title, timeText, body].filter(Boolean).join(', ')}
+      aria-label={joinSpokenParts(isUnread && t('unread'), title, timeText, body)}
       onPress={onPress}
       className="flex-row items-center gap-3 px-4 py-3 active:opacity-50"
     >

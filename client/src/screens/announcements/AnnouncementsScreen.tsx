@@ -41,7 +41,7 @@ export function AnnouncementsScreen({ navigation }: AppScreenProps<'Announcement
   const today = useSchoolToday();
   const inbox = useInbox();
   const unreadIds = useUnreadAnnouncementIds();
-  const saveMutation = useSchoolMutation();
+  const saveSchoolMutation = useSchoolMutation();
   const { handleRefresh } = useRefresh();
 
   function formatSectionTitle(date: CalendarDate): string {
@@ -52,7 +52,7 @@ export function AnnouncementsScreen({ navigation }: AppScreenProps<'Announcement
   async function markAllRead(): Promise<void> {
     for (let offset = 0; offset < unreadIds.length; offset += MAX_READ_MARK_COUNT) {
       const announcementIds = unreadIds.slice(offset, offset + MAX_READ_MARK_COUNT);
-      await saveMutation({ type: 'markAnnouncementsRead', announcementIds });
+      await saveSchoolMutation({ type: 'markAnnouncementsRead', announcementIds });
     }
   }
 

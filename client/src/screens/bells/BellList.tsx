@@ -1,5 +1,4 @@
 import type { SchoolDay } from '@bellpack/domain/schedule/resolveSchoolDay';
-import { convertToLocalDateTime } from '@bellpack/domain/time/timezone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,15 +7,14 @@ import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
-import { useActiveSchool } from '../../hooks/useActiveSchool';
-import { useNow } from '../../hooks/useNow';
+import { useSchoolNow } from '../../hooks/useSchoolNow';
 import { getPeriodIcon } from './getPeriodIcon';
 
 /** The name and periods of the bell schedule of `day`, with the running periods marked. */
 export function BellList({ day }: { day: SchoolDay }): ReactElement {
   const { t } = useTranslation('bells');
   const { formatPeriod, formatTimeRange } = useFormatters();
-  const now = convertToLocalDateTime(useNow('minute'), useActiveSchool().schoolData.school.timezone);
+  const now = useSchoolNow();
   if (!day.bellSchedule) return <Banner icon="bell-off-outline" message={t(`noBells.${day.status}`)} />;
 
   return (

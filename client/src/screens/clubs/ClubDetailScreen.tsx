@@ -24,7 +24,7 @@ export function ClubDetailScreen({ route }: AppScreenProps<'ClubDetail'>): React
   const { t } = useTranslation('clubs');
   const { membership, schoolData, personalData } = useActiveSchool();
   const { handleRefresh } = useRefresh();
-  const saveMutation = useSchoolMutation();
+  const saveSchoolMutation = useSchoolMutation();
   const confirmAction = useConfirm();
 
   const club = schoolData.clubs.find(({ id }) => id === route.params.clubId);
@@ -39,7 +39,7 @@ export function ClubDetailScreen({ route }: AppScreenProps<'ClubDetail'>): React
   }
 
   async function joinClub({ id, name }: Club): Promise<void> {
-    const isSaved = await saveMutation({ type: 'setClubMembership', clubId: id, isMember: true });
+    const isSaved = await saveSchoolMutation({ type: 'setClubMembership', clubId: id, isMember: true });
     if (isSaved) showToast(t('detail.joined', { name }));
   }
 
@@ -49,7 +49,7 @@ export function ClubDetailScreen({ route }: AppScreenProps<'ClubDetail'>): React
       message: t('detail.leaveMessage'),
       confirmLabel: t('detail.leaveConfirm'),
     });
-    if (isConfirmed) await saveMutation({ type: 'setClubMembership', clubId: id, isMember: false });
+    if (isConfirmed) await saveSchoolMutation({ type: 'setClubMembership', clubId: id, isMember: false });
   }
 
   return (

@@ -10,6 +10,7 @@ import { FieldRow } from '../../components/forms/FieldRow';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { TimeField } from '../../components/forms/TimeField';
+import { buildOptions } from '../../components/inputs/option';
 import { Text } from '../../components/text/Text';
 import { useFirstWeekday, useFormatters } from '../../formatting/useFormatters';
 
@@ -22,10 +23,7 @@ interface ClubMeetingFieldsProps {
 export function ClubMeetingFields({ control, index, onRemove }: ClubMeetingFieldsProps): ReactElement {
   const { t } = useTranslation('clubs');
   const { formatWeekday } = useFormatters();
-  const weekdayOptions = listWeekdays(useFirstWeekday()).map((weekday) => ({
-    value: weekday,
-    label: formatWeekday(weekday),
-  }));
+  const weekdayOptions = buildOptions(listWeekdays(useFirstWeekday()), formatWeekday);
   const number = index + 1;
 
   return (

@@ -23,13 +23,13 @@ export function ClubMeetingsSection({
 }: ClubMeetingsSectionProps): ReactElement {
   const { t } = useTranslation('clubs');
   const { formatRoom, formatTimeRange, formatWeekday } = useFormatters();
-  const saveMutation = useSchoolMutation();
+  const saveSchoolMutation = useSchoolMutation();
   const hasMeetings = club.meetings.length > 0;
 
   function setReminder(remind: boolean): Promise<boolean> {
-    if (clubMembership) return saveMutation({ type: 'setClubReminder', clubId: club.id, remind });
+    if (clubMembership) return saveSchoolMutation({ type: 'setClubReminder', clubId: club.id, remind });
     // The choice is stored on a club membership, so an advisor's first reminder creates one.
-    return saveMutation({ type: 'setClubMembership', clubId: club.id, isMember: true });
+    return saveSchoolMutation({ type: 'setClubMembership', clubId: club.id, isMember: true });
   }
 
   return (

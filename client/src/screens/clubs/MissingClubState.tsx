@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { Screen } from '../../components/layout/Screen';
+import { EmptyScreen } from '../../components/feedback/EmptyScreen';
 
 export function MissingClubState(): ReactElement {
   const { t } = useTranslation('clubs');
   return (
-    <Screen isCentered>
-      <EmptyState
-        icon="account-group-outline"
-        title={t('detail.missingTitle')}
-        message={t('detail.missingMessage')}
-      />
-    </Screen>
+    <EmptyScreen
+      icon="account-group-outline"
+      title={t('detail.missingTitle')}
+      message={t('detail.missingMessage')}
+    />
   );
 }

@@ -8,7 +8,7 @@ import { useSchoolMutation } from '../../hooks/useSchoolMutation';
 
 /** Marks the loaded messages of a thread as read while its screen is visible. */
 export function useMarkThreadRead({ id: threadId, messageCount }: ClubThread): void {
-  const saveMutation = useSchoolMutation();
+  const saveSchoolMutation = useSchoolMutation();
   const isFocused = useIsFocused();
   const isVisible = useAppStatus() === 'active' && isFocused;
   const hasLoadedUnreadMessages = useActiveSchool().personalData.unreadClubThreads.some(
@@ -17,7 +17,7 @@ export function useMarkThreadRead({ id: threadId, messageCount }: ClubThread): v
 
   useEffect(() => {
     if (isVisible && hasLoadedUnreadMessages) {
-      void saveMutation({ type: 'markClubThreadRead', threadId, messageCount });
+      void saveSchoolMutation({ type: 'markClubThreadRead', threadId, messageCount });
     }
-  }, [isVisible, hasLoadedUnreadMessages, threadId, messageCount, saveMutation]);
+  }, [isVisible, hasLoadedUnreadMessages, threadId, messageCount, saveSchoolMutation]);
 }

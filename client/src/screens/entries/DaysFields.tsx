@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipSelectField } from '../../components/forms/ChipSelectField';
 import { WeekdaysField } from '../../components/forms/WeekdaysField';
+import { buildOptions } from '../../components/inputs/option';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import type { EntryFormControl } from './entryFormValues';
 
@@ -31,7 +32,7 @@ export function DaysFields({ control, savedDays }: DaysFieldsProps): ReactElemen
         control={control}
         name="days.kind"
         label={t('days.label')}
-        options={kinds.map((value) => ({ value, label: t(`days.${value}`) }))}
+        options={buildOptions(kinds, (value) => t(`days.${value}`))}
       />
       {kind === 'dayTypes' && (
         <ChipSelectField

@@ -7,6 +7,7 @@ import { showToast } from '../../components/feedback/showToast';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { RowActionButton } from '../../components/lists/RowActionButton';
+import { joinSpokenParts } from '../../formatting/joinSpokenParts';
 import { useSchoolMutation } from '../../hooks/useSchoolMutation';
 import { useMeetingFormatter } from './useMeetingFormatter';
 
@@ -33,7 +34,7 @@ export function DeletedClassesSection({ entries }: { entries: EffectiveEntry[] }
             <RowActionButton
               compactIcon="restore"
               label={t('restore.action')}
-              accessibilityLabel={[t('restore.action'), entry.title, formatMeeting(entry)].join(', ')}
+              accessibilityLabel={joinSpokenParts(t('restore.action'), entry.title, formatMeeting(entry))}
               onPress={() => restoreEntry(entry)}
             />
           }

@@ -2,8 +2,7 @@ import { listPeriodChoices } from '@bellpack/domain/schedule/periodChoices';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { Screen } from '../../components/layout/Screen';
+import { EmptyScreen } from '../../components/feedback/EmptyScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useEffectiveEntries } from '../../hooks/useEffectiveEntries';
@@ -28,14 +27,12 @@ export function EditEntryScreen({ route, navigation }: AppScreenProps<'EditEntry
 
   if (!entry) {
     return (
-      <Screen isCentered>
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={t('missingTitle')}
-          message={t('missingMessage')}
-          action={{ label: t('common:actions.close'), onPress: navigation.goBack }}
-        />
-      </Screen>
+      <EmptyScreen
+        icon="calendar-remove-outline"
+        title={t('missingTitle')}
+        message={t('missingMessage')}
+        action={{ label: t('common:actions.close'), onPress: navigation.goBack }}
+      />
     );
   }
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { ChipRow } from '../../components/chips/ChipRow';
 import { StepperField } from '../../components/forms/StepperField';
+import { buildOptions } from '../../components/inputs/option';
 import { ListSection } from '../../components/lists/ListSection';
 import { ReminderSwitchRow } from '../reminders/ReminderSwitchRow';
 import type { EntryFormControl } from './entryFormValues';
@@ -55,10 +56,7 @@ export function EntryReminderFields({ control }: { control: EntryFormControl }):
             }
           />
           <ChipRow
-            options={COMMON_LEAD_MINUTES.map((minutes) => ({
-              value: minutes,
-              label: t('reminders.leadOption', { minutes }),
-            }))}
+            options={buildOptions(COMMON_LEAD_MINUTES, (minutes) => t('reminders.leadOption', { minutes }))}
             value={leadMinutes}
             onChange={setLeadMinutes}
           />

@@ -1,12 +1,11 @@
 import type { EntryFields } from '@bellpack/domain/models/scheduleEntry';
 import type { PeriodReference } from '@bellpack/domain/schedule/matchPeriods';
 import { findPeriodChoice, type PeriodChoice } from '@bellpack/domain/schedule/periodChoices';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldFrame } from '../../components/forms/FieldFrame';
+import { PickerField } from '../../components/forms/PickerField';
 import { useField } from '../../components/forms/useField';
-import { PickerButton } from '../../components/inputs/PickerButton';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
@@ -24,7 +23,6 @@ export function PeriodField({ control, periodChoices, hint }: PeriodFieldProps):
   const { formatPeriod, formatTimeRange } = useFormatters();
   const labelField = useField<string, EntryFields, EntryFields>({ control, name: 'timing.periodLabel' });
   const groupField = useField<string, EntryFields, EntryFields>({ control, name: 'timing.periodGroup' });
-  const [isOpen, setIsOpen] = useState(false);
   const reference = { periodLabel: labelField.value ?? '', periodGroup: groupField.value ?? null };
   const selectedChoice = findPeriodChoice(periodChoices, reference);
 
@@ -42,25 +40,24 @@ export function PeriodField({ control, periodChoices, hint }: PeriodFieldProps):
   }
 
   return (
-    <FieldFrame label={t('timing.periodLabel')} hint={hint} errorMessage={labelField.errorMessage}>
-      <PickerButton
-        accessibilityLabel={t('timing.periodLabel')}
-        valueText={formatReference(selectedChoice ?? reference)}
-        hasError={labelField.errorMessage !== undefined}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet
-        title={t('timing.periodLabel')}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        options={periodChoices.map((choice, choiceIndex) => ({
-          value: choiceIndex,
-          label: formatReference(choice),
-          description: choice.timeRanges.map(formatTimeRange).join(', '),
-        }))}
-        selectedValues={selectedChoice ? [periodChoices.indexOf(selectedChoice)] : []}
-        onSelect={handleSelect}
-      />
-    </FieldFrame>
+    <PickerField
+      label={t('timing.periodLabel')}
+      hint={hint}
+      errorMessage={labelField.errorMessage}
+      valueText={formatReference(selectedChoice ?? reference)}
+    >
+      {(pickerProps) => (
+        <OptionSheet
+          {...pickerProps}
+          options={periodChoices.map((choice, choiceIndex) => ({
+            value: choiceIndex,
+            label: formatReference(choice),
+            description: choice.timeRanges.map(formatTimeRange).join(', '),
+          }))}
+          selectedValues={selectedChoice ? [periodChoices.indexOf(selectedChoice)] : []}
+          onSelect={handleSelect}
+        />
+      )}
+    </PickerField>
   );
 }

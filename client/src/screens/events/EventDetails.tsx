@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { EmptyScreen } from '../../components/feedback/EmptyScreen';
 import { SyncFooter } from '../../components/feedback/SyncFooter';
 import { TimezoneBanner } from '../../components/feedback/TimezoneBanner';
 import { Screen } from '../../components/layout/Screen';
@@ -36,13 +36,12 @@ export function EventDetails({ eventId, calendar, onRefresh }: EventDetailsProps
   const event = calendar.events.find(({ id }) => id === eventId);
   if (!event) {
     return (
-      <Screen isCentered onRefresh={onRefresh}>
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={t('detail.missingTitle')}
-          message={t('detail.missingMessage')}
-        />
-      </Screen>
+      <EmptyScreen
+        icon="calendar-remove-outline"
+        title={t('detail.missingTitle')}
+        message={t('detail.missingMessage')}
+        onRefresh={onRefresh}
+      />
     );
   }
 

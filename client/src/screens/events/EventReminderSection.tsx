@@ -29,7 +29,7 @@ export function EventReminderSection({
   const { t } = useTranslation('events');
   const { formatShortDate, formatTime } = useFormatters();
   const { schoolData, personalData } = useActiveSchool();
-  const saveMutation = useSchoolMutation();
+  const saveSchoolMutation = useSchoolMutation();
   const now = useNow('minute');
 
   const { date, fireAt } = buildEventReminder(schoolData.school, event);
@@ -47,7 +47,9 @@ export function EventReminderSection({
         title={t('detail.remind')}
         subtitle={isSuppressed ? undefined : hint}
         value={personalData.reminderEventIds.includes(event.id)}
-        onValueChange={(remind) => saveMutation({ type: 'setEventReminder', eventId: event.id, remind })}
+        onValueChange={(remind) =>
+          saveSchoolMutation({ type: 'setEventReminder', eventId: event.id, remind })
+        }
       />
     </ListSection>
   );

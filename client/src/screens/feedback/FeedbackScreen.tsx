@@ -13,6 +13,7 @@ import { ChipSelectField } from '../../components/forms/ChipSelectField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
+import { buildOptions } from '../../components/inputs/option';
 import { Text } from '../../components/text/Text';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useAdapters } from '../../providers/AdaptersProvider';
@@ -33,7 +34,7 @@ export function FeedbackScreen(): ReactElement {
   });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
-  const kindOptions = feedbackKindSchema.options.map((value) => ({ value, label: t(`${value}.kind`) }));
+  const kindOptions = buildOptions(feedbackKindSchema.options, (value) => t(`${value}.kind`));
 
   async function handleSubmit(body: FeedbackInput): Promise<void> {
     await createFeedback.mutateAsync({ body });

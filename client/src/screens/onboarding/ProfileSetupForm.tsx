@@ -11,6 +11,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
+import { buildOptions } from '../../components/inputs/option';
 import { ListSection } from '../../components/lists/ListSection';
 import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../formatting/useFormatters';
@@ -87,7 +88,7 @@ export function ProfileSetupForm({ onSubmit }: ProfileSetupFormProps): ReactElem
             control={form.control}
             name="grade"
             label={t('profile.grade')}
-            options={GRADES.map((grade) => ({ value: grade, label: formatGrade(grade) }))}
+            options={buildOptions(GRADES, formatGrade)}
           />
         )}
         {canClaim && (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../components/text/Text';
+import { joinSpokenParts } from '../../formatting/joinSpokenParts';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
@@ -38,15 +39,13 @@ export function ColumnHeader({
     <View style={{ width }}>
       <Pressable
         role="button"
-        aria-label={[
+        aria-label={joinSpokenParts(
           formatLongDate(date),
           isToday && t('common:dates.today'),
           dayType,
           specialSchedule?.name,
           day?.note && formatDayNote(day.note),
-        ]
-          .filter(Boolean)
-          .join(', ')}
+        )}
         onPress={() => navigation.navigate('Bells', { date })}
         className="min-h-11 grow items-center border-l border-surface pb-1 active:opacity-60"
       >

@@ -1,10 +1,8 @@
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
-import { convertToLocalDateTime } from '@bellpack/domain/time/timezone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useActiveSchool } from '../../hooks/useActiveSchool';
-import { useNow } from '../../hooks/useNow';
+import { useSchoolNow } from '../../hooks/useSchoolNow';
 import { getTimeOffset, type GridMetrics } from './gridMetrics';
 
 /** Shades the elapsed part of the column of `date`, and draws the now line on today's. */
@@ -15,7 +13,7 @@ export function PastOverlay({
   date: CalendarDate;
   metrics: GridMetrics;
 }): ReactElement | null {
-  const now = convertToLocalDateTime(useNow('minute'), useActiveSchool().schoolData.school.timezone);
+  const now = useSchoolNow();
   const elapsedHeight =
     date < now.date ? metrics.height : Math.min(metrics.height, getTimeOffset(now.time, metrics));
   if (date > now.date || elapsedHeight < 0) return null;

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { IconName } from '../../components/icons/Icon';
+import { buildOptions } from '../../components/inputs/option';
 import { ListRow } from '../../components/lists/ListRow';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 
@@ -31,7 +32,7 @@ export function ChoiceRow<Value extends string>({
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={title}
-        options={values.map((optionValue) => ({ value: optionValue, label: getLabel(optionValue) }))}
+        options={buildOptions(values, getLabel)}
         selectedValues={[value]}
         onSelect={onSelect}
       />

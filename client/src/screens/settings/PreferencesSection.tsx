@@ -12,7 +12,7 @@ import { ChoiceRow } from './ChoiceRow';
 export function PreferencesSection(): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useAppNavigation();
-  const saveMutation = useAccountMutation();
+  const saveAccountMutation = useAccountMutation();
   const user = useUser();
 
   return (
@@ -23,7 +23,7 @@ export function PreferencesSection(): ReactElement {
         value={user.theme}
         values={themeSchema.options}
         getLabel={(theme) => t(`preferences.themes.${theme}`)}
-        onSelect={(theme) => saveMutation({ type: 'setTheme', theme })}
+        onSelect={(theme) => saveAccountMutation({ type: 'setTheme', theme })}
       />
       <ChoiceRow
         icon="translate"
@@ -31,7 +31,7 @@ export function PreferencesSection(): ReactElement {
         value={user.language}
         values={languagePreferenceSchema.options}
         getLabel={(language) => t(`preferences.languages.${language}`)}
-        onSelect={(language) => saveMutation({ type: 'setLanguage', language })}
+        onSelect={(language) => saveAccountMutation({ type: 'setLanguage', language })}
       />
       <ListRow
         icon="bell-outline"

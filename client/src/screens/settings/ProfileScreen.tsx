@@ -19,12 +19,12 @@ const displayNameInputSchema = profileInputSchema.pick({ displayName: true });
 export function ProfileScreen({ navigation }: AppScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation(['settings', 'auth', 'common', 'onboarding']);
   const closeWithToast = useCloseWithToast();
-  const saveMutation = useAccountMutation();
+  const saveAccountMutation = useAccountMutation();
   const user = useUser();
   const form = useZodForm(displayNameInputSchema, { displayName: user.displayName });
 
   async function handleSubmit({ displayName }: { displayName: string }): Promise<boolean> {
-    const isSaved = await saveMutation({ type: 'setDisplayName', displayName });
+    const isSaved = await saveAccountMutation({ type: 'setDisplayName', displayName });
     if (isSaved) closeWithToast(t('common:saved'));
     return isSaved;
   }

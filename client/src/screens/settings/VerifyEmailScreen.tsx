@@ -6,11 +6,10 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { EmptyScreen } from '../../components/feedback/EmptyScreen';
 import { FormIntroduction } from '../../components/forms/FormIntroduction';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useZodForm } from '../../components/forms/useZodForm';
-import { Screen } from '../../components/layout/Screen';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useUser } from '../../hooks/useUser';
 import { useServices } from '../../providers/ServicesProvider';
@@ -38,14 +37,12 @@ export function VerifyEmailScreen(): ReactElement {
 
   if (!isCodeRequested) {
     return (
-      <Screen isCentered>
-        <EmptyState
-          icon="email-outline"
-          title={t('verifyEmail.heading')}
-          message={t('verifyEmail.message', { email })}
-          action={{ label: t('auth:emailCode.send'), onPress: requestCode }}
-        />
-      </Screen>
+      <EmptyScreen
+        icon="email-outline"
+        title={t('verifyEmail.heading')}
+        message={t('verifyEmail.message', { email })}
+        action={{ label: t('auth:emailCode.send'), onPress: requestCode }}
+      />
     );
   }
   return (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/buttons/IconButton';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { EmptyScreen } from '../../components/feedback/EmptyScreen';
 import { SyncFooter } from '../../components/feedback/SyncFooter';
 import { TimezoneBanner } from '../../components/feedback/TimezoneBanner';
 import { Screen } from '../../components/layout/Screen';
@@ -26,14 +26,12 @@ export function ClassDetailScreen({ route, navigation }: AppScreenProps<'ClassDe
 
   if (!entry) {
     return (
-      <Screen isCentered>
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={t('detail.missingTitle')}
-          message={t('detail.missingMessage')}
-          action={{ label: t('common:actions.close'), onPress: navigation.goBack }}
-        />
-      </Screen>
+      <EmptyScreen
+        icon="calendar-remove-outline"
+        title={t('detail.missingTitle')}
+        message={t('detail.missingMessage')}
+        action={{ label: t('common:actions.close'), onPress: navigation.goBack }}
+      />
     );
   }
 

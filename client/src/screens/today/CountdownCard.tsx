@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { Text } from '../../components/text/Text';
 import { joinDetails } from '../../formatting/joinDetails';
+import { joinSpokenParts } from '../../formatting/joinSpokenParts';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
 import { ENTRY_COLORS } from '../../theme/colors';
@@ -45,7 +46,7 @@ export function CountdownCard({
   return (
     <Pressable
       role="button"
-      aria-label={[headline, title, timing, details, spokenCountdown].filter(Boolean).join(', ')}
+      aria-label={joinSpokenParts(headline, title, timing, details, spokenCountdown)}
       onPress={handlePress}
       className="active:opacity-80"
     >

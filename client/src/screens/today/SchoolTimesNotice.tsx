@@ -11,12 +11,12 @@ import { useSchoolMutation } from '../../hooks/useSchoolMutation';
 export function SchoolTimesNotice({ occurrence }: { occurrence: ClassOccurrence }): ReactElement | null {
   const { t } = useTranslation('today');
   const { formatTimeRange } = useFormatters();
-  const applyMutation = useSchoolMutation();
+  const saveSchoolMutation = useSchoolMutation();
   const { entry, differingSchoolTimes } = occurrence;
   if (!differingSchoolTimes) return null;
 
   async function restoreSchoolTimes(): Promise<void> {
-    const isSaved = await applyMutation({ type: 'restoreSchoolTimes', entryIds: [entry.id] });
+    const isSaved = await saveSchoolMutation({ type: 'restoreSchoolTimes', entryIds: [entry.id] });
     if (isSaved) showToast(t('schoolTimes.restored', { title: entry.title }));
   }
 

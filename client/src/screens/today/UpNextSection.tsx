@@ -1,10 +1,9 @@
-import { convertToLocalDateTime } from '@bellpack/domain/time/timezone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListSection } from '../../components/lists/ListSection';
 import { joinDetails } from '../../formatting/joinDetails';
-import { useNow } from '../../hooks/useNow';
+import { useSchoolNow } from '../../hooks/useSchoolNow';
 import { AgendaRow } from './AgendaRow';
 import type { PersonDayProps } from './personDayProps';
 import { useDayState } from './useDayState';
@@ -12,7 +11,7 @@ import { useDayState } from './useDayState';
 export function UpNextSection({ schoolData, student, isOneOfSeveral }: PersonDayProps): ReactElement | null {
   const { t } = useTranslation('today');
   const { today, countdown, remainingItems } = useDayState(schoolData, student?.rosterEntryId);
-  const currentTime = convertToLocalDateTime(useNow('minute'), schoolData.school.timezone).time;
+  const currentTime = useSchoolNow().time;
   if (remainingItems.length === 0) return null;
 
   const title = t(countdown?.target === 'end' ? 'upNext' : 'laterToday');
