@@ -33,8 +33,9 @@ export type EventInput = z.infer<typeof eventInputSchema>;
 export function convertEventToInput(event: SchoolEvent, timezone: string): EventInput {
   const { title, description, location, audienceRoles, allDay } = event;
   const content = { title, description, location, audienceRoles, allDay };
-  if (event.allDay)
+  if (event.allDay) {
     return { ...content, ...DEFAULT_EVENT_TIMES, startsOn: event.startsOn, endsOn: event.endsOn };
+  }
 
   const start = convertToLocalDateTime(new Date(event.startsAt), timezone);
   const end = convertToLocalDateTime(new Date(event.endsAt), timezone);

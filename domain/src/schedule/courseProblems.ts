@@ -63,8 +63,9 @@ export function findMeetingProblem(
   { dayType, periodLabel }: MeetingSlot,
   periodGroup: string | null,
 ): CourseProblem | null {
-  if (!listSchoolPeriodLabels(bellSchedules).includes(periodLabel))
+  if (!listSchoolPeriodLabels(bellSchedules).includes(periodLabel)) {
     return { kind: 'unknownPeriod', label: periodLabel };
+  }
   if (dayType !== null && !dayTypes.includes(dayType)) return { kind: 'unknownDayType', label: dayType };
   if (isPeriodGroupMissing(bellSchedules, { periodLabel, periodGroup })) {
     return { kind: 'missingPeriodGroup', label: periodLabel };

@@ -37,11 +37,13 @@ export async function readImportFiles(paths: readonly string[]): Promise<ImportF
   let byteCount = 0;
   for (const path of paths) {
     const stats = await stat(path);
-    if (stats.isDirectory())
+    if (stats.isDirectory()) {
       throw new Error(`${path} is a directory; pass the files in it, or a zip of them`);
+    }
     byteCount += stats.size;
-    if (byteCount > MAX_IMPORT_BYTES)
+    if (byteCount > MAX_IMPORT_BYTES) {
       throw new RangeError(`${path} is too large: the limit for one import is ${MAX_IMPORT_MEGABYTES} MB`);
+    }
     files.push({ name: basename(path), bytes: await readFile(path) });
   }
   return files;

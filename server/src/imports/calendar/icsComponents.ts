@@ -56,7 +56,7 @@ function* readProperties(file: ImportFile): Generator<IcsProperty> {
     const name = rawName?.toUpperCase();
     const location = { file: file.name, row: lineNumber, column: name };
     assertWithinLimit('rows', lineNumber, location);
-    if (name)
+    if (name) {
       yield {
         name,
         timezoneId: /;TZID="?([^";]+)/i.exec(parameters)?.[1]?.trim(),
@@ -64,6 +64,7 @@ function* readProperties(file: ImportFile): Generator<IcsProperty> {
         value: value.trim(),
         location,
       };
+    }
     lineNumber += foldedLine.split('\n').length - 1;
   }
 }
@@ -78,8 +79,9 @@ export function readIcsComponents(file: ImportFile): IcsComponents {
     const { name, value, location } = property;
     if (name === 'BEGIN') openComponents.push(value.toUpperCase());
     const component = openComponents.at(-1);
-    if (name === 'BEGIN' && component === 'VEVENT')
+    if (name === 'BEGIN' && component === 'VEVENT') {
       entries.push({ properties: [], location: { file: file.name, row: location.row } });
+    }
     if (name === 'BEGIN' && component === 'VTIMEZONE') timezoneLines = [];
     assertWithinLimit('events', entries.length, location);
 

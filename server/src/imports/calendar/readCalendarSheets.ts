@@ -103,13 +103,14 @@ export function readCalendarSheets(
 ): ImportedDayRange[] {
   const rows: CalendarRow[] = [];
   visitFormatRows(locateFormatTables(sheets, calendarSheetFormat, context), context.problems, (row) => {
-    if ((['dayType', 'bellSchedule', 'note'] as const).some((field) => row.getUncheckedText(field) !== ''))
+    if ((['dayType', 'bellSchedule', 'note'] as const).some((field) => row.getUncheckedText(field) !== '')) {
       rows.push(row);
-    else
+    } else {
       row.addWarning('dayType', {
         en: 'This row has no day type, so it is skipped.',
         es: 'Esta fila no tiene tipo de día, así que se omite.',
       });
+    }
     assertWithinLimit('calendarDays', rows.length, row.getLocation());
   });
 

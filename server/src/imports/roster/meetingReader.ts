@@ -169,9 +169,11 @@ export class MeetingReader {
     mappings.addPrompt({ kind, source: text, target, options });
     if (target !== null) return target;
 
-    if (text.length > MAX_LABEL_LENGTH)
+    if (text.length > MAX_LABEL_LENGTH) {
       problems.addError(location, describeExcessLength(text, MAX_LABEL_LENGTH));
-    else problems.addWarning(location, UNMATCHED_LABEL_MESSAGES[kind](quoteValue(text)));
+    } else {
+      problems.addWarning(location, UNMATCHED_LABEL_MESSAGES[kind](quoteValue(text)));
+    }
     return text;
   }
 }

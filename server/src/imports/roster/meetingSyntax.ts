@@ -48,8 +48,9 @@ function expandDayRange(text: string): string[] | undefined {
   const [, first = '', last = ''] = /^(\p{L}+) ?[-–] ?(\p{L}+)$/u.exec(text) ?? [];
   const firstWeekday = /^m$/i.test(first) ? 1 : findWeekday(first);
   const lastWeekday = findWeekday(expandWeekdayLetters(last)?.[0] ?? last);
-  if (firstWeekday && lastWeekday && firstWeekday < lastWeekday)
+  if (firstWeekday && lastWeekday && firstWeekday < lastWeekday) {
     return WEEKDAY_NAMES.slice(firstWeekday - 1, lastWeekday);
+  }
   if (first.length !== 1 || last.length !== 1) return undefined;
   return listIntegers(first.charCodeAt(0), last.charCodeAt(0))?.map((code) => String.fromCharCode(code));
 }

@@ -25,8 +25,9 @@ function buildEnrollmentKey(classId: string | null, userId: string | null): stri
 function isDeltaExport(files: ExportFileSet): boolean {
   const modes: string[] = [];
   files.visitRows(manifestFile, (row) => {
-    if (ROSTER_FILE_PROPERTY_PATTERN.test(row.getText('propertyName')))
+    if (ROSTER_FILE_PROPERTY_PATTERN.test(row.getText('propertyName'))) {
       modes.push(row.getText('value').toLowerCase());
+    }
   });
   return modes.includes('delta');
 }

@@ -138,8 +138,9 @@ export function readClever(
   context: ImportContext,
 ): ImportedRoster {
   files.assertHasFiles(studentsFile);
-  if (files.hasFile(sectionsFile) || files.hasFile(enrollmentsFile))
+  if (files.hasFile(sectionsFile) || files.hasFile(enrollmentsFile)) {
     files.assertHasFiles(sectionsFile, enrollmentsFile);
+  }
   const schoolId = selectSourceSchool(listSchoolNames(files), context);
   const studentsById = readStudents(files, schoolId, context);
 

@@ -102,8 +102,9 @@ export function readOneRoster(
   files.visitRows(classesFile, (row) => {
     const id = readRequiredIdentifier(row, 'sourcedId');
     const isAtSchool = schoolId === null || row.getText('schoolSourcedId') === schoolId;
-    if (!coursesById.get(id))
+    if (!coursesById.get(id)) {
       coursesById.set(id, isAtSchool && !isMarkedDeleted(row) ? readCourse(row, id) : null);
+    }
   });
 
   const batches = readEnrollmentBatches(files, coursesById, people);

@@ -30,8 +30,9 @@ function readDetectedFormat(
   context: ImportContext,
 ): ImportedRoster {
   const files = new ExportFileSet(sheets, context.problems);
-  if (sheets.some((sheet) => hasHeaders(sheet, ['sourcedId'])))
+  if (sheets.some((sheet) => hasHeaders(sheet, ['sourcedId']))) {
     return readOneRoster(files, meetingReader, context);
+  }
   const hasCleverFile = CLEVER_FILES.some((file) =>
     files
       .listSheets(file)

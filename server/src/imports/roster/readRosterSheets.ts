@@ -72,8 +72,9 @@ export function readRosterSheets(
   visitFormatRows(tables, context.problems, (row) => {
     if (sourceSchool !== null && row.getRequiredText('school') !== sourceSchool) return;
     const student = people.readStudent(row);
-    if (!row.hasColumn('course') || (!row.getUncheckedText('course') && !row.getUncheckedText('period')))
+    if (!row.hasColumn('course') || (!row.getUncheckedText('course') && !row.getUncheckedText('period'))) {
       return;
+    }
 
     const text = COURSE_FIELDS.map((field) => row.getUncheckedText(field)).join('\n');
     const details = detailsByText.get(text) ?? readCourseDetails(row);

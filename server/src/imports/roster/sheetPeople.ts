@@ -15,11 +15,13 @@ type RosterRow = TableRow<RosterField>;
 const STUDENT_FIELDS = ['studentNumber', 'name', 'firstName', 'lastName', 'grade', 'email'] as const;
 
 function readStudentName(row: RosterRow): string {
-  if (!row.hasColumn('name') && !row.hasColumn('lastName'))
+  if (!row.hasColumn('name') && !row.hasColumn('lastName')) {
     return formatPersonName(row.getRequiredText('firstName', MAX_NAME_LENGTH));
+  }
   const lastName = row.getUncheckedText('lastName');
-  if (!row.hasColumn('name') || (lastName && row.getUncheckedText('firstName')))
+  if (!row.hasColumn('name') || (lastName && row.getUncheckedText('firstName'))) {
     return readSplitName(row, 'firstName', 'lastName');
+  }
   // Beside "Surname", "Name" can hold the first name alone.
   if (!row.getUncheckedText('name').includes(lastName)) return readSplitName(row, 'name', 'lastName');
   return formatPersonName(row.getRequiredText('name', MAX_NAME_LENGTH));
@@ -43,8 +45,9 @@ export class SheetPeople {
     const text = row.getText('teacher');
     return getOrInsert(this.teachersByText, text, () =>
       splitTeacherNames(text).map((name) => {
-        if (name.length > MAX_NAME_LENGTH)
+        if (name.length > MAX_NAME_LENGTH) {
           row.addError('teacher', describeExcessLength(name, MAX_NAME_LENGTH));
+        }
         const teacher = {
           externalId: null,
           name,

@@ -117,8 +117,9 @@ export function prepareWorkbook(workbook: ImportFile, extractor: ArchiveExtracto
     const { rows, trailingXml } = splitWorksheet(part);
     const mergedRanges = listMergedRanges(trailingXml);
     cellCount += countUsedRangeCells(readRowBatches(rows, batchBytes));
-    for (const { rowIndex, lastRowIndex } of mergedRanges)
+    for (const { rowIndex, lastRowIndex } of mergedRanges) {
       cellCount += lastRowIndex > rowIndex ? lastRowIndex - rowIndex : 0;
+    }
     assertWithinLimit('workbookCells', cellCount, { file: workbook.name });
     return { name, tabNumber, mergedRanges, batches: buildBatches(path, rows) };
   });

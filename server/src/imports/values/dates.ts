@@ -40,8 +40,9 @@ function findMonthNumber(word: string): string | undefined {
 export function parseDate(text: string, order: DateOrder): CalendarDate | undefined {
   const dateText = removeZeroFraction(text.replace(TIME_SUFFIX_PATTERN, ''));
   if (SERIAL_NUMBER_PATTERN.test(dateText)) return addCalendarDays(SPREADSHEET_EPOCH, Number(dateText));
-  if (/^\d{8}$/.test(dateText))
+  if (/^\d{8}$/.test(dateText)) {
     return buildDate(dateText.slice(0, 4), dateText.slice(4, 6), dateText.slice(6));
+  }
 
   const words = splitWords(dateText).filter((word) => !IGNORED_WORD_PATTERN.test(word) && !findWeekday(word));
   if (words.length !== 3) return undefined;

@@ -22,8 +22,9 @@ export async function exportRoster({ db, schoolId }: SchoolContext): Promise<Exp
       .innerJoin(courses, eq(courses.id, table.courseId))
       .where(eq(courses.schoolId, schoolId))
       .orderBy(courses.title);
-    for (const { rosterEntryId, title } of rows)
+    for (const { rosterEntryId, title } of rows) {
       getOrInsert(titlesByEntryId, rosterEntryId, () => []).push(title);
+    }
   }
 
   const entries = await db

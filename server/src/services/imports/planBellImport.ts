@@ -144,8 +144,9 @@ export async function planBellImport(
     const existing = existingByName.get(buildTextKey(schedule.name));
     const periods = normalizePeriods(schedule.periods);
     if (!existing) created.push({ id: randomUUID(), name: schedule.name, periods });
-    else if (!hasSameMembers(existing.periods.map(buildPeriodKey), periods.map(buildPeriodKey)))
+    else if (!hasSameMembers(existing.periods.map(buildPeriodKey), periods.map(buildPeriodKey))) {
       updated.push({ ...existing, periods });
+    }
   }
 
   const steps = [...created, ...updated].map(planScheduleWrite);

@@ -34,8 +34,9 @@ async function planDays(
   const updated: DayRow[] = [];
   for (const [date, day] of [...daysByDate].sort(([first], [second]) => first.localeCompare(second))) {
     const existing = existingByDate.get(date);
-    if (existing?.noSchool && !day.noSchool)
+    if (existing?.noSchool && !day.noSchool) {
       problems.addWarning({}, importMessages.reopenedDay(date, existing.note));
+    }
     // A reopened holiday does not keep the holiday's note.
     const keptDay = existing?.noSchool === day.noSchool ? existing : undefined;
     const {

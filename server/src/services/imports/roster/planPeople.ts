@@ -76,8 +76,9 @@ function selectStudentNumber(
   if (
     studentNumber === existing.studentNumber ||
     studentNumber !== removeLeadingZeros(existing.studentNumber)
-  )
+  ) {
     return studentNumber;
+  }
   problems.addWarning(
     person.location,
     importMessages.droppedZeros(existing.name, studentNumber, existing.studentNumber),
