@@ -14,10 +14,10 @@ export type AdminScreenProps<Name extends keyof AdminParamList> = CompositeScree
   StackScreenProps<AppParamList>
 >;
 
-export type AppNavigation = StackNavigationProp<AppParamList>;
+type AppNavigation = StackNavigationProp<AppParamList>;
 
 /** Reaches the routes of both the admin stack and the root stack. */
-export type AdminNavigation = AdminScreenProps<keyof AdminParamList>['navigation'];
+type AdminNavigation = AdminScreenProps<keyof AdminParamList>['navigation'];
 
 /** For navigation from outside a screen. Check `isReady()` first. */
 export const navigationRef = createNavigationContainerRef<AppParamList>();

@@ -47,9 +47,11 @@ export function useNotificationTaps(stage: AppStage): void {
     const route = getItemRoute(data);
     if (!route || selectAppStage(services.store.getState()) !== 'ready' || !navigationRef.isReady()) return;
     // After a switch, the open screens would show items of the previous school.
-    if (data.schoolId === previousSchoolId)
+    if (data.schoolId === previousSchoolId) {
       navigationRef.dispatch(StackActions.push(route.name, route.params));
-    else navigationRef.reset({ index: 1, routes: [{ name: 'Tabs' }, route] });
+    } else {
+      navigationRef.reset({ index: 1, routes: [{ name: 'Tabs' }, route] });
+    }
   });
 
   useEffect(() => {

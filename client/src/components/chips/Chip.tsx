@@ -10,8 +10,6 @@ interface ChipProps extends Pick<PressableProps, 'onLayout'> {
   isSelected?: boolean;
   icon?: IconName;
   role?: 'button' | 'tab' | 'radio' | 'checkbox';
-  /** Defaults to `label`. */
-  accessibilityLabel?: string;
 }
 
 export function Chip({
@@ -21,14 +19,13 @@ export function Chip({
   isSelected = false,
   icon,
   role = 'button',
-  accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const color = isSelected ? 'on-primary' : 'foreground';
   const isCheckable = role === 'radio' || role === 'checkbox';
   return (
     <Pressable
       role={role}
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-checked={isCheckable ? isSelected : undefined}
       aria-selected={isCheckable ? undefined : isSelected}
       onPress={onPress}

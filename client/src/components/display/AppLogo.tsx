@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import logoImage from '../../../assets/splash.png';
 
-export function AppLogo({ size = 88 }: { size?: number }): ReactElement {
-  return <Image source={logoImage} accessibilityLabel="Bellpack" style={{ width: size, height: size }} />;
+const LOGO_STYLE = { width: 88, height: 88 };
+
+export function AppLogo(): ReactElement {
+  return <Image source={logoImage} accessibilityLabel="Bellpack" style={LOGO_STYLE} />;
 }

@@ -5,7 +5,7 @@ import { Screen } from '../layout/Screen';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 
-interface QueryContentProps<Data> {
+export interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;
   children: (data: Data) => ReactNode;
 }

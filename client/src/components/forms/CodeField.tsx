@@ -6,7 +6,7 @@ import { FieldFrame } from './FieldFrame';
 import { type FieldProps, useField } from './useField';
 
 type CodeFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
-  Pick<CodeInputProps, 'isNumeric' | 'autoFocus'>;
+  Pick<CodeInputProps, 'autoFocus'>;
 
 export function CodeField<Values extends FieldValues, Output>({
   control,

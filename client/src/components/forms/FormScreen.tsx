@@ -13,7 +13,7 @@ import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useFormSubmit } from './useFormSubmit';
 
 /** The space between the text cursor and the footer, enough for the field's border and error. */
-const CURSOR_CLEARANCE = 48;
+const CURSOR_BOTTOM_MARGIN = 48;
 
 export interface DestructiveAction {
   label: string;
@@ -59,7 +59,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   return (
     <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + CURSOR_CLEARANCE}
+        bottomOffset={footerHeight + CURSOR_BOTTOM_MARGIN}
         keyboardShouldPersistTaps="handled"
       >
         <View className="gap-4 px-4 pb-4 pt-2">

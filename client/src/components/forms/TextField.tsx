@@ -25,13 +25,7 @@ const KIND_PROPS = {
 
 type InputOptions = Pick<
   TextInputProps,
-  | 'placeholder'
-  | 'multiline'
-  | 'autoFocus'
-  | 'autoCapitalize'
-  | 'autoComplete'
-  | 'autoCorrect'
-  | 'keyboardType'
+  'placeholder' | 'multiline' | 'autoFocus' | 'autoCapitalize' | 'autoComplete'
 >;
 
 interface TextFieldProps<Values extends FieldValues, Output>

@@ -1,4 +1,4 @@
-export interface FieldMessage {
+interface FieldMessage {
   /** Dotted, such as `periods.0.end`. */
   path: string;
   message: string;

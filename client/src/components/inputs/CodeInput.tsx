@@ -8,14 +8,12 @@ import { getBorderClass } from './borderClass';
 const CODE_LENGTH = 6;
 
 /** Android's default keyboard composes words, and repeats the letters that the app converts to uppercase. */
-const ALPHANUMERIC_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
+const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 export interface CodeInputProps {
   accessibilityLabel: string;
   value: string;
   onChangeText: (code: string) => void;
-  /** Accepts digits only and shows the number pad. */
-  isNumeric?: boolean;
   autoFocus?: boolean;
   hasError?: boolean;
   inputRef?: Ref<TextInput>;
@@ -26,7 +24,6 @@ export function CodeInput({
   accessibilityLabel,
   value,
   onChangeText,
-  isNumeric = false,
   autoFocus,
   hasError = false,
   inputRef,
@@ -36,7 +33,7 @@ export function CodeInput({
 
   // `maxLength` would truncate a pasted code before its spaces and hyphens are removed.
   function handleChangeText(text: string): void {
-    const code = text.toUpperCase().replace(isNumeric ? /\D/g : /[^A-Z\d]/g, '');
+    const code = text.toUpperCase().replace(/[^A-Z\d]/g, '');
     onChangeText(code.slice(0, CODE_LENGTH));
   }
 
@@ -71,7 +68,7 @@ export function CodeInput({
         autoComplete="one-time-code"
         autoCorrect={false}
         caretHidden
-        keyboardType={isNumeric ? 'number-pad' : ALPHANUMERIC_KEYBOARD_TYPE}
+        keyboardType={KEYBOARD_TYPE}
         // iOS delivers no touch to a view whose opacity is 0.01 or less. The text is small so that a tap
         // on any box puts the hidden cursor after the last character.
         className="absolute inset-0 text-[1px] text-transparent opacity-[0.02]"

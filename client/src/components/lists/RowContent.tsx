@@ -12,7 +12,7 @@ export interface RowContentProps {
   subtitle?: string;
   /** Truncates `subtitle`, at twice as many lines if the text is large. By default it wraps without limit. */
   subtitleLineCount?: number;
-  /** Decorative: large text takes its space. */
+  /** Is hidden at large text sizes. */
   icon?: IconName;
   /** An Avatar, ColorBar or other element before the text. */
   leading?: ReactNode;

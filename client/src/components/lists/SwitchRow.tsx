@@ -6,19 +6,13 @@ import { usePressGuard } from '../buttons/usePressGuard';
 import { RowContent, type RowContentProps } from './RowContent';
 import { RowDivider } from './RowDivider';
 
-interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'icon' | 'leading'> {
+interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
   onValueChange: (value: boolean) => unknown;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the touch target and the accessibility element. */
-export function SwitchRow({
-  value,
-  onValueChange,
-  isDisabled = false,
-  ...content
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onValueChange, ...content }: SwitchRowProps): ReactElement {
   const colors = useThemeColors();
   const { handlePress } = usePressGuard(() => onValueChange(!value));
   return (
@@ -27,7 +21,6 @@ export function SwitchRow({
       aria-label={content.title}
       aria-checked={value}
       accessibilityHint={content.subtitle}
-      disabled={isDisabled}
       onPress={handlePress}
       className="active:opacity-70"
     >
@@ -35,7 +28,6 @@ export function SwitchRow({
         <View aria-hidden pointerEvents="none">
           <Switch
             value={value}
-            disabled={isDisabled}
             trackColor={{ false: colors.outline, true: colors.primary }}
             ios_backgroundColor={colors.outline}
             thumbColor={colors.white}

@@ -8,7 +8,8 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 export function ClosureDeliveryNotice(): ReactElement {
   const { t } = useTranslation('adminCalendar');
   const { data: audience } = useApiQuery(announcementEndpoints.getAudienceSummary, {});
-  if (audience?.pushPlatforms.length === 0)
+  if (audience?.pushPlatforms.length === 0) {
     return <Banner tone="warning" message={t('closure.noPushNotice')} />;
+  }
   return <Banner message={t('closure.syncNotice')} />;
 }

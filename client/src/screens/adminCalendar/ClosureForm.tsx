@@ -40,7 +40,7 @@ export function ClosureForm({ calendar }: { calendar: AdminCalendar }): ReactEle
   const { clock } = useAdapters();
   const closeWithToast = useCloseWithToast();
   const confirmAction = useConfirm();
-  const closeOrDelay = useApiMutation(calendarEndpoints.closeOrDelaySchool);
+  const closeOrDelaySchool = useApiMutation(calendarEndpoints.closeOrDelaySchool);
   const [initialDate] = useState(() =>
     suggestClosureDate(calendar, convertToLocalDateTime(clock.getNow(), calendar.school.timezone)),
   );
@@ -63,7 +63,7 @@ export function ClosureForm({ calendar }: { calendar: AdminCalendar }): ReactEle
     });
     if (!isConfirmed) return false;
     const expectedDays = filterDaysByRange(calendar.calendarDays, { startsOn: date, endsOn: date });
-    await closeOrDelay.mutateAsync({ body: { ...closure, expectedDays } });
+    await closeOrDelaySchool.mutateAsync({ body: { ...closure, expectedDays } });
     closeWithToast(t('closure.done'));
     return true;
   }

@@ -36,7 +36,7 @@ function useDefaultText(
   }, [form, name, text]);
 }
 
-/** Keeps the announcement's title and body in step with the other fields of `form`, until the admin edits them. */
+/** Derives the announcement's title and body from the other fields of `form`, until the admin edits them. */
 export function useClosureAnnouncement(form: UseFormReturn<Closure>, calendar: AdminCalendar): void {
   const { t } = useTranslation('adminCalendar');
   const { formatLongDate, formatTime } = useFormatters();

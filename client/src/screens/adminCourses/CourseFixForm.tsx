@@ -61,6 +61,7 @@ export function CourseFixForm({ group, options }: CourseFixFormProps): ReactElem
   const submission = useFormSubmit(form, handleSubmit);
   const { isDirty, isSubmitted } = useFormState({ control: form.control });
   const selectedIds = useWatch({ control: form.control, name: 'courseIds' });
+  const hasSelection = selectedIds.length > 0;
 
   useDiscardConfirmation(isDirty, submission.isActionRunning);
   useBackNavigationLock(submission.isSubmitting);
@@ -109,21 +110,12 @@ export function CourseFixForm({ group, options }: CourseFixFormProps): ReactElem
               totalCount: group.courseIds.length,
             })}
           </Text>
-          {selectedIds.length > 0 ? (
-            <Button
-              variant="text"
-              className="shrink"
-              label={t('problems.selectNone')}
-              onPress={() => setSelectedIds([])}
-            />
-          ) : (
-            <Button
-              variant="text"
-              className="shrink"
-              label={t('problems.selectAll')}
-              onPress={selectAllCourses}
-            />
-          )}
+          <Button
+            variant="text"
+            className="shrink"
+            label={t(hasSelection ? 'problems.selectNone' : 'problems.selectAll')}
+            onPress={hasSelection ? () => setSelectedIds([]) : selectAllCourses}
+          />
         </View>
         <SubmitButton label={t(`problems.actions.${group.kind}`)} submission={submission} />
       </View>

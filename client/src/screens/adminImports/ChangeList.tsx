@@ -38,7 +38,7 @@ function listChangeTypes(change: EntityChanges): ChangeType[] {
 
 export function ChangeList({ title, changes }: ChangeListProps): ReactElement {
   const { t } = useTranslation('adminImports');
-  const [openChange, setOpenChange] = useState<EntityChanges | null>(null);
+  const [selectedChange, setSelectedChange] = useState<EntityChanges | null>(null);
 
   function formatCount(change: EntityChanges, type: ChangeType): string {
     return t(`changeCounts.${type}`, { count: change[type].count });
@@ -53,14 +53,14 @@ export function ChangeList({ title, changes }: ChangeListProps): ReactElement {
             icon={ENTITY_ICONS[change.entity]}
             title={t(`entities.${change.entity}`)}
             subtitle={joinDetails(...listChangeTypes(change).map((type) => formatCount(change, type)))}
-            onPress={() => setOpenChange(change)}
+            onPress={() => setSelectedChange(change)}
           />
         ))}
       </ListSection>
-      {openChange && (
-        <Sheet isOpen title={t(`entities.${openChange.entity}`)} onClose={() => setOpenChange(null)}>
-          {listChangeTypes(openChange).map((type) => (
-            <RecordSection key={type} title={formatCount(openChange, type)} list={openChange[type]} />
+      {selectedChange && (
+        <Sheet isOpen title={t(`entities.${selectedChange.entity}`)} onClose={() => setSelectedChange(null)}>
+          {listChangeTypes(selectedChange).map((type) => (
+            <RecordSection key={type} title={formatCount(selectedChange, type)} list={selectedChange[type]} />
           ))}
         </Sheet>
       )}

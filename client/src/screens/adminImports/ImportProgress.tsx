@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
 import { useApiQuery } from '../../hooks/useApiQuery';
 
-const POLLING_INTERVAL_MILLISECONDS = 500;
+const POLL_INTERVAL_MILLISECONDS = 500;
 /** The part of the bar that the upload fills. The server's work fills the rest. */
 const UPLOAD_WEIGHT = 0.3;
 
@@ -23,7 +23,7 @@ export function ImportProgress({ stage, importId, uploadFraction }: ImportProgre
   const query = useApiQuery(
     importEndpoints.getImportProgress,
     { params: { importId } },
-    { refetchInterval: POLLING_INTERVAL_MILLISECONDS },
+    { refetchInterval: POLL_INTERVAL_MILLISECONDS },
   );
 
   // The server reports null again once it has finished, so the highest value is kept.

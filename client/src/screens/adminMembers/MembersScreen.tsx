@@ -48,8 +48,9 @@ export function MembersScreen({ navigation }: AdminScreenProps<'Members'>): Reac
   }
 
   function renderEmptyState(): ReactElement {
-    if (filter === 'removed')
+    if (filter === 'removed') {
       return <EmptyState icon="account-check-outline" title={t('list.noRemovedTitle')} />;
+    }
     return (
       <EmptyState
         icon="account-multiple-outline"

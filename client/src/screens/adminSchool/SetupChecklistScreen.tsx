@@ -16,7 +16,7 @@ import { SetupProgress } from './SetupProgress';
 export function SetupChecklistScreen({ navigation }: AdminScreenProps<'SetupChecklist'>): ReactElement {
   const { t } = useTranslation('adminSchool');
   const query = useApiQuery(schoolEndpoints.getSetupChecklist, {});
-  const navigateByStep: Record<SetupStep, () => void> = {
+  const pressHandlersByStep: Record<SetupStep, () => void> = {
     bellSchedules: () =>
       query.data?.bellSchedules
         ? navigation.popTo('AdminConsole', { tab: 'bells' })
@@ -44,7 +44,7 @@ export function SetupChecklistScreen({ navigation }: AdminScreenProps<'SetupChec
           t(isDone ? 'checklist.done' : 'checklist.notDone'),
           subtitle,
         )}
-        onPress={navigateByStep[step]}
+        onPress={pressHandlersByStep[step]}
       />
     );
   }

@@ -33,13 +33,13 @@ export function AnnouncementDetailScreen({
   const announcement = cachedAnnouncement ?? query.data;
   const isLoaded = announcement !== undefined;
 
-  const markRead = useEffectEvent((id: string) => {
+  const markAnnouncementRead = useEffectEvent((id: string) => {
     if (personalData.readAnnouncementIds.includes(id)) return;
     void saveSchoolMutation({ type: 'markAnnouncementsRead', announcementIds: [id] });
   });
 
   useEffect(() => {
-    if (isLoaded) markRead(announcementId);
+    if (isLoaded) markAnnouncementRead(announcementId);
   }, [isLoaded, announcementId]);
 
   if (announcement) {

@@ -19,7 +19,7 @@ import { useServices } from '../../providers/ServicesProvider';
 import type { AppScreenProps } from '../../routes/navigation';
 
 /** The space under the focused field that keeps the submit button above the keyboard. */
-const SUBMIT_BUTTON_CLEARANCE = 140;
+const FIELD_BOTTOM_OFFSET = 140;
 
 /** Unlike in a FormScreen, the submit button follows the fields, so that it precedes "Create an account". */
 export function SignInScreen({ navigation }: AppScreenProps<'SignIn'>): ReactElement {
@@ -34,7 +34,7 @@ export function SignInScreen({ navigation }: AppScreenProps<'SignIn'>): ReactEle
 
   return (
     <KeyboardAwareScrollView
-      bottomOffset={SUBMIT_BUTTON_CLEARANCE}
+      bottomOffset={FIELD_BOTTOM_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
     >

@@ -22,9 +22,9 @@ const INPUT_STYLE = { minHeight: 46, maxHeight: 132 };
 
 export function MessageComposer({ threadId }: { threadId: string }): ReactElement {
   const { t } = useTranslation(['clubs', 'common']);
-  const reply = useApiMutation(clubMessageEndpoints.replyToClubThread);
+  const replyToThread = useApiMutation(clubMessageEndpoints.replyToClubThread);
   const sendMessage = useOutgoingMessage((message) =>
-    reply.mutateAsync({ params: { threadId }, body: message }),
+    replyToThread.mutateAsync({ params: { threadId }, body: message }),
   );
   const form = useZodForm(clubMessageInputSchema, { body: '' });
   const field = useField<string, ClubMessageInput, ClubMessageInput>({ control: form.control, name: 'body' });

@@ -14,7 +14,7 @@ const BLANK_DAYS = { dayTypes: [], weekdays: [] };
 const BLANK_PERIOD = { periodLabel: '', periodGroup: null, savedTimes: [] };
 const BLANK_TIME_RANGE = { start: '', end: '' };
 
-/** Returns the starting point of a new personal entry. It is not valid until the user fills it in. */
+/** Returns the initial value of a new personal entry. It is not valid until the user fills it in. */
 export function createBlankEntry(
   entryId: string,
   entries: readonly EffectiveEntry[],

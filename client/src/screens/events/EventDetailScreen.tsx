@@ -20,8 +20,9 @@ export function EventDetailScreen({ route }: AppScreenProps<'EventDetail'>): Rea
     isOutsideCache ? { query: { startsOn: date, endsOn: date } } : null,
   );
 
-  if (!isOutsideCache)
+  if (!isOutsideCache) {
     return <EventDetails eventId={eventId} calendar={schoolData} onRefresh={handleRefresh} />;
+  }
   return (
     <QueryContent query={query}>
       {(calendar) => <EventDetails eventId={eventId} calendar={calendar} onRefresh={query.refetch} />}

@@ -7,7 +7,7 @@ import { PermissionBanner } from './PermissionBanner';
 import { useExactAlarmSettings } from './useExactAlarmSettings';
 import { useNotificationPermission } from './useNotificationPermission';
 
-/** Shows the next step toward punctual reminders. A dismissed step does not return on this device. */
+/** Prompts for the notification permission, then for exact alarms. A dismissal is stored on the device. */
 export function NotificationPrompt(): ReactElement | null {
   const { t } = useTranslation('reminders');
   const { dismissPrompt } = useServices().notificationPermission;

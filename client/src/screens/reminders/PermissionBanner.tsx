@@ -5,7 +5,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { useServices } from '../../providers/ServicesProvider';
 import { useNotificationPermission } from './useNotificationPermission';
 
-/** Explains a missing notification permission and offers the way to grant it. */
+/** Explains a missing notification permission and has the button that requests it. */
 export function PermissionBanner({ onDismiss }: { onDismiss?: () => unknown }): ReactElement | null {
   const { t } = useTranslation('reminders');
   const { notificationPermission } = useServices();

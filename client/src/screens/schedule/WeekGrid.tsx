@@ -26,7 +26,7 @@ export function WeekGrid({ columns, studentId, notices }: WeekViewProps): ReactE
   const metrics = calculateGridMetrics(columns, width, fontScale);
   const hasBlocks = columns.some(({ blocks }) => blocks.length > 0);
 
-  function revealNowLine({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollToNowLine({ nativeEvent }: LayoutChangeEvent): void {
     if (hasLaidOutRef.current) return;
     hasLaidOutRef.current = true;
     const now = convertToLocalDateTime(clock.getNow(), timezone);
@@ -43,7 +43,7 @@ export function WeekGrid({ columns, studentId, notices }: WeekViewProps): ReactE
           <ColumnHeader key={column.date} column={column} width={getColumnWidth(column, metrics)} />
         ))}
       </View>
-      <ScrollView ref={scrollViewRef} refreshControl={refreshControl} onLayout={revealNowLine}>
+      <ScrollView ref={scrollViewRef} refreshControl={refreshControl} onLayout={scrollToNowLine}>
         <View className="gap-4 px-4">{notices}</View>
         {hasBlocks && (
           <View className="flex-row pt-3">

@@ -21,7 +21,7 @@ interface TextBounds {
   prefersOneLine?: boolean;
 }
 
-export interface FittedLines {
+interface FittedLines {
   fontSize: number;
   /** The last line holds all remaining words, so it can exceed the width. */
   lines: string[];

@@ -22,7 +22,10 @@ export function DeleteAccountScreen(): ReactElement {
   const form = useZodForm(accountDeletionInputSchema, { currentPassword: '' });
 
   /** Returns false if the user cancels `confirmation`. */
-  async function confirmAndDelete(confirmation: Confirmation, body: AccountDeletionInput): Promise<boolean> {
+  async function deleteAccountIfConfirmed(
+    confirmation: Confirmation,
+    body: AccountDeletionInput,
+  ): Promise<boolean> {
     if (!(await confirmAction(confirmation))) return false;
     await api.callEndpoint(authEndpoints.deleteAccount, { body });
     await session.signOut();
@@ -32,7 +35,7 @@ export function DeleteAccountScreen(): ReactElement {
 
   async function handleSubmit(body: AccountDeletionInput): Promise<boolean> {
     try {
-      return await confirmAndDelete(
+      return await deleteAccountIfConfirmed(
         {
           title: t('deleteAccount.confirmTitle'),
           message: t('deleteAccount.heading'),
@@ -43,7 +46,7 @@ export function DeleteAccountScreen(): ReactElement {
     } catch (error) {
       const isLastAdminWarning = error instanceof ApiError && error.code === 'invalid_state';
       if (!isLastAdminWarning) throw error;
-      return confirmAndDelete(
+      return deleteAccountIfConfirmed(
         {
           title: t('deleteAccount.lastAdminTitle'),
           message: error.message,

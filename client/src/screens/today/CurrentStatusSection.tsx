@@ -9,7 +9,11 @@ import type { PersonDayProps } from './personDayProps';
 import { SchoolTimesNotice } from './SchoolTimesNotice';
 import { useDayState } from './useDayState';
 
-export function CurrentStatusSection({ schoolData, student, isOneOfSeveral }: PersonDayProps): ReactElement {
+export function CurrentStatusSection({
+  schoolData,
+  student,
+  hasMultiplePeople,
+}: PersonDayProps): ReactElement {
   const { t } = useTranslation('today');
   const studentId = student?.rosterEntryId;
   const { today, phase, countdown, nextSchoolDay } = useDayState(schoolData, studentId);
@@ -22,13 +26,13 @@ export function CurrentStatusSection({ schoolData, student, isOneOfSeveral }: Pe
   return (
     <>
       <View className="gap-1.5">
-        {(student || isOneOfSeveral) && <Text variant="section">{student?.name ?? t('ownDay')}</Text>}
+        {(student || hasMultiplePeople) && <Text variant="section">{student?.name ?? t('ownDay')}</Text>}
         {countdown ? (
           <CountdownCard
             countdown={countdown}
             headline={headline}
             studentId={studentId}
-            isCompact={isOneOfSeveral}
+            isCompact={hasMultiplePeople}
           />
         ) : (
           <Card className="gap-1">

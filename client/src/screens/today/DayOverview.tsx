@@ -29,7 +29,7 @@ export function DayOverview({ schoolData, today }: DayOverviewProps): ReactEleme
   const personCount = linkedStudents.length + (isOwnDayShown ? 1 : 0);
 
   function renderForEachPerson(Section: ComponentType<PersonDayProps>): ReactElement {
-    const props = { schoolData, isOneOfSeveral: personCount > 1 };
+    const props = { schoolData, hasMultiplePeople: personCount > 1 };
     return (
       <>
         {isOwnDayShown && <Section {...props} />}

@@ -13,7 +13,7 @@ import { useDayState } from './useDayState';
 export function NextSchoolDaySection({
   schoolData,
   student,
-  isOneOfSeveral,
+  hasMultiplePeople,
 }: PersonDayProps): ReactElement | null {
   const { t } = useTranslation('today');
   const { formatRelativeDate } = useFormatters();
@@ -27,7 +27,7 @@ export function NextSchoolDaySection({
         day={nextSchoolDay}
         title={joinDetails(
           formatRelativeDate(date, today.date),
-          isOneOfSeveral && (student?.name ?? t('ownName')),
+          hasMultiplePeople && (student?.name ?? t('ownName')),
         )}
       />
       <ListSection>

@@ -11,7 +11,7 @@ import { useSchoolToday } from '../../hooks/useSchoolToday';
 import { DayOverview } from './DayOverview';
 import { TodayHeader } from './TodayHeader';
 
-/** The days to request after today if the cached calendar has run out, so that the next school day is known. */
+/** The days to request after today if `calendarWindow` ends earlier, so that the next school day is known. */
 const LOOKAHEAD_DAY_COUNT = 120;
 
 export function TodayScreen(): ReactElement {

@@ -8,7 +8,11 @@ import { AgendaRow } from './AgendaRow';
 import type { PersonDayProps } from './personDayProps';
 import { useDayState } from './useDayState';
 
-export function UpNextSection({ schoolData, student, isOneOfSeveral }: PersonDayProps): ReactElement | null {
+export function UpNextSection({
+  schoolData,
+  student,
+  hasMultiplePeople,
+}: PersonDayProps): ReactElement | null {
   const { t } = useTranslation('today');
   const { today, countdown, remainingItems } = useDayState(schoolData, student?.rosterEntryId);
   const currentTime = useSchoolNow().time;
@@ -16,7 +20,7 @@ export function UpNextSection({ schoolData, student, isOneOfSeveral }: PersonDay
 
   const title = t(countdown?.target === 'end' ? 'upNext' : 'laterToday');
   return (
-    <ListSection title={joinDetails(title, isOneOfSeveral && (student?.name ?? t('ownName')))}>
+    <ListSection title={joinDetails(title, hasMultiplePeople && (student?.name ?? t('ownName')))}>
       {remainingItems.map((item) => (
         <AgendaRow
           key={today.items.indexOf(item)}

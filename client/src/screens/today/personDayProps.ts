@@ -6,5 +6,5 @@ export interface PersonDayProps {
   /** Undefined for the user's own day. */
   student?: LinkedStudent;
   /** True if Today shows more than one person. */
-  isOneOfSeveral: boolean;
+  hasMultiplePeople: boolean;
 }
