@@ -3,6 +3,7 @@ import { isPublishedState } from '@bellpack/domain/models/announcement';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AnnouncementContent } from '../../components/display/AnnouncementContent';
 import { Banner } from '../../components/feedback/Banner';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { TimezoneBanner } from '../../components/feedback/TimezoneBanner';
@@ -12,7 +13,6 @@ import { useFormatters } from '../../formatting/useFormatters';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { AdminScreenProps } from '../../routes/navigation';
-import { AnnouncementContent } from '../announcements/AnnouncementContent';
 import { AnnouncementActions } from './AnnouncementActions';
 import { AudienceSection } from './AudienceSection';
 import { DeliverySection } from './DeliverySection';

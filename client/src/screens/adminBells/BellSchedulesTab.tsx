@@ -9,10 +9,10 @@ import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { joinDetails } from '../../formatting/joinDetails';
+import { useBellScheduleDescription } from '../../formatting/useBellScheduleDescription';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useAdminNavigation } from '../../routes/navigation';
 import { SetupReminder } from '../adminSchool/SetupReminder';
-import { useBellScheduleDescription } from './useBellScheduleDescription';
 
 export function BellSchedulesTab(): ReactElement {
   const { t } = useTranslation('adminBells');

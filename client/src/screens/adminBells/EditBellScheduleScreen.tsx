@@ -3,11 +3,11 @@ import { suggestPeriod } from '@bellpack/domain/calendar/suggestPeriod';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeletedRecordState } from '../../components/feedback/DeletedRecordState';
 import { QuerySnapshot } from '../../components/feedback/QuerySnapshot';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
-import { DeletedRecordState } from '../adminSchool/DeletedRecordState';
 import { BellScheduleForm } from './BellScheduleForm';
 
 export function EditBellScheduleScreen({ route }: AdminScreenProps<'EditBellSchedule'>): ReactElement {

@@ -2,11 +2,11 @@ import { type AdminTerm, calendarEndpoints } from '@bellpack/domain/api/calendar
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeletedRecordState } from '../../components/feedback/DeletedRecordState';
 import { QuerySnapshot } from '../../components/feedback/QuerySnapshot';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
-import { DeletedRecordState } from '../adminSchool/DeletedRecordState';
 import { TermForm } from './TermForm';
 
 export function EditTermScreen({ route }: AdminScreenProps<'EditTerm'>): ReactElement {

@@ -1,7 +1,7 @@
 import type { BellSchedule } from '@bellpack/domain/models/bellSchedule';
 
 import type { Option } from '../../components/inputs/option';
-import { useBellScheduleDescription } from '../adminBells/useBellScheduleDescription';
+import { useBellScheduleDescription } from '../../formatting/useBellScheduleDescription';
 
 /** Returns a null option labeled `unsetLabel`, then one option for each of `bellSchedules`. */
 export function useBellScheduleOptions(bellSchedules: BellSchedule[], unsetLabel: string): Option[] {

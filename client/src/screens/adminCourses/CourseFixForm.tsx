@@ -21,12 +21,12 @@ import { useBottomInset } from '../../components/layout/useBottomInset';
 import { CheckRow } from '../../components/lists/CheckRow';
 import { PagedList } from '../../components/lists/PagedList';
 import { Text } from '../../components/text/Text';
+import { useCourseFormatters } from '../../formatting/useCourseFormatters';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { CourseFixFields } from './CourseFixFields';
 import { NoProblemsState } from './NoProblemsState';
-import { useCourseFormatters } from './useCourseFormatters';
 
 interface CourseFixFormProps {
   group: CourseProblemGroup;

@@ -8,10 +8,10 @@ import type { IconName } from '../../components/icons/Icon';
 import { GroupedList } from '../../components/lists/GroupedList';
 import { ListRow } from '../../components/lists/ListRow';
 import { Text } from '../../components/text/Text';
+import { useCourseFormatters } from '../../formatting/useCourseFormatters';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
 import { NoProblemsState } from './NoProblemsState';
-import { useCourseFormatters } from './useCourseFormatters';
 
 const PROBLEM_ICONS: Record<CourseProblemKind, IconName> = {
   noMeeting: 'bell-off-outline',

@@ -8,9 +8,9 @@ import { Avatar } from '../../components/display/Avatar';
 import { Icon } from '../../components/icons/Icon';
 import { ListRow } from '../../components/lists/ListRow';
 import { joinDetails } from '../../formatting/joinDetails';
+import { useCourseFormatters } from '../../formatting/useCourseFormatters';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useAdminNavigation } from '../../routes/navigation';
-import { useCourseFormatters } from './useCourseFormatters';
 
 export function CourseRow({ course }: { course: AdminCourse }): ReactElement {
   const { t } = useTranslation('adminCourses');

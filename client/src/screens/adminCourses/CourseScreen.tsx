@@ -13,13 +13,13 @@ import { ListRow } from '../../components/lists/ListRow';
 import { PagedList } from '../../components/lists/PagedList';
 import { Sheet } from '../../components/sheets/Sheet';
 import { joinDetails } from '../../formatting/joinDetails';
+import { useCourseFormatters } from '../../formatting/useCourseFormatters';
+import { useRosterDetails } from '../../formatting/useRosterDetails';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
-import { useRosterDetails } from '../adminRoster/useRosterDetails';
 import { CourseSummary } from './CourseSummary';
 import { EnrollmentForm } from './EnrollmentForm';
-import { useCourseFormatters } from './useCourseFormatters';
 
 const MAX_STUDENT_COUNT_WITHOUT_SEARCH = 12;
 

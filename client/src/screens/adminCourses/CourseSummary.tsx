@@ -10,9 +10,9 @@ import { Banner } from '../../components/feedback/Banner';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { joinDetails } from '../../formatting/joinDetails';
+import { useCourseFormatters } from '../../formatting/useCourseFormatters';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useAdminNavigation } from '../../routes/navigation';
-import { useCourseFormatters } from './useCourseFormatters';
 
 export function CourseSummary({ course }: { course: AdminCourse }): ReactElement {
   const { t } = useTranslation(['adminCourses', 'adminRoster']);

@@ -6,7 +6,7 @@ import { PickerField } from '../../components/forms/PickerField';
 import { type FieldProps, useField } from '../../components/forms/useField';
 import { toggleValue } from '../../components/inputs/option';
 import { PagedPickerSheet } from '../../components/sheets/PagedPickerSheet';
-import { useRosterDetails } from '../adminRoster/useRosterDetails';
+import { useRosterDetails } from '../../formatting/useRosterDetails';
 
 interface RosterEntriesFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   /** Selects the roster entries that the picker offers. */

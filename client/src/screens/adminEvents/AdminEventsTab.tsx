@@ -11,10 +11,10 @@ import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { PagedList } from '../../components/lists/PagedList';
 import { joinDetails } from '../../formatting/joinDetails';
+import { useEventFormatters } from '../../formatting/useEventFormatters';
 import { useFormatters } from '../../formatting/useFormatters';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useAdminNavigation } from '../../routes/navigation';
-import { useEventFormatters } from '../events/useEventFormatters';
 
 export function AdminEventsTab(): ReactElement {
   const { t } = useTranslation('adminEvents');

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { Badge } from '../../components/display/Badge';
 import { Card } from '../../components/display/Card';
+import { IdPhoto } from '../../components/display/IdPhoto';
 import { Text } from '../../components/text/Text';
 import { useApiImage } from '../../hooks/useApiImage';
-import { IdPhoto } from '../idCard/IdPhoto';
 import { useCardholderDetails } from './useCardholderDetails';
 
 export function CardholderHeading({ holder }: { holder: Cardholder }): ReactElement {

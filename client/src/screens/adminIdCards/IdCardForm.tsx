@@ -16,10 +16,10 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useRosterDetails } from '../../formatting/useRosterDetails';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
-import { useRosterDetails } from '../adminRoster/useRosterDetails';
 import { CARD_ACTIONS } from './cardActions';
 import { useSuggestedValidThrough } from './useSuggestedValidThrough';
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/buttons/Button';
+import { CodeCard } from '../../components/display/CodeCard';
 import { Banner } from '../../components/feedback/Banner';
 import { showToast } from '../../components/feedback/showToast';
 import { ListRow } from '../../components/lists/ListRow';
@@ -13,7 +14,6 @@ import { useActiveMembership } from '../../hooks/useActiveMembership';
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useAdapters } from '../../providers/AdaptersProvider';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
-import { CodeCard } from './CodeCard';
 
 export function JoinCodeDetails({ joinCode }: { joinCode: JoinCode }): ReactElement {
   const { t } = useTranslation(['adminJoinCodes', 'common']);

@@ -9,6 +9,7 @@ import { addCalendarDays } from '@bellpack/domain/time/calendarDate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CodeCard } from '../../components/display/CodeCard';
 import { ChipSelectField } from '../../components/forms/ChipSelectField';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -20,7 +21,6 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
 import { useAdminNavigation } from '../../routes/navigation';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
-import { CodeCard } from './CodeCard';
 
 const DEFAULT_LIFETIME_DAYS = 30;
 const DEFAULT_MAX_USES = 1000;

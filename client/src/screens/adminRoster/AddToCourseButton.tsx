@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { showToast } from '../../components/feedback/showToast';
 import { PagedPickerSheet } from '../../components/sheets/PagedPickerSheet';
+import { useCourseFormatters } from '../../formatting/useCourseFormatters';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useCourseFormatters } from '../adminCourses/useCourseFormatters';
 
 export function AddToCourseButton({ entry }: { entry: RosterEntryDetail }): ReactElement {
   const { t } = useTranslation('adminRoster');

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/buttons/Button';
+import { CodeCard } from '../../components/display/CodeCard';
 import { Banner } from '../../components/feedback/Banner';
 import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
 import { useAdapters } from '../../providers/AdaptersProvider';
-import { CodeCard } from '../adminJoinCodes/CodeCard';
 
 interface IssuedCodeContentProps {
   entry: RosterEntryDetail;

@@ -14,15 +14,15 @@ import { GroupedList } from '../../components/lists/GroupedList';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { joinDetails } from '../../formatting/joinDetails';
+import { useCourseFormatters } from '../../formatting/useCourseFormatters';
 import { useFormatters } from '../../formatting/useFormatters';
+import { useRosterDetails } from '../../formatting/useRosterDetails';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
-import { useCourseFormatters } from '../adminCourses/useCourseFormatters';
 import { AccountSection } from './AccountSection';
 import { AddToCourseButton } from './AddToCourseButton';
 import { ParentsSection } from './ParentsSection';
 import { StatusSection } from './StatusSection';
-import { useRosterDetails } from './useRosterDetails';
 
 export function RosterEntryScreen({ navigation, route }: AdminScreenProps<'RosterEntry'>): ReactElement {
   const { t } = useTranslation('adminRoster');

@@ -21,9 +21,9 @@ import { PagedList } from '../../components/lists/PagedList';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
+import { useRosterDetails } from '../../formatting/useRosterDetails';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { AdminScreenProps } from '../../routes/navigation';
-import { useRosterDetails } from './useRosterDetails';
 
 export function RosterScreen({ navigation, route }: AdminScreenProps<'Roster'>): ReactElement {
   const { t } = useTranslation(['adminRoster', 'common']);

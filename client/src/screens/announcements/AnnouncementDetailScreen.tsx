@@ -2,6 +2,7 @@ import { announcementEndpoints } from '@bellpack/domain/api/announcements';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AnnouncementContent } from '../../components/display/AnnouncementContent';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { LoadingState } from '../../components/feedback/LoadingState';
@@ -14,7 +15,6 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { useSchoolMutation } from '../../hooks/useSchoolMutation';
 import type { AppScreenProps } from '../../routes/navigation';
 import { ApiError } from '../../services/api/errors';
-import { AnnouncementContent } from './AnnouncementContent';
 
 export function AnnouncementDetailScreen({
   route,

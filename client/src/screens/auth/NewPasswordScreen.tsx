@@ -2,13 +2,13 @@ import { authEndpoints, type PasswordResetInput, passwordResetInputSchema } from
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmailCodeField } from '../../components/forms/EmailCodeField';
 import { FormIntroduction } from '../../components/forms/FormIntroduction';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { NewPasswordField } from '../../components/forms/NewPasswordField';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { useServices } from '../../providers/ServicesProvider';
 import type { AppScreenProps } from '../../routes/navigation';
-import { EmailCodeField } from './EmailCodeField';
-import { NewPasswordField } from './NewPasswordField';
 
 export function NewPasswordScreen({ route }: AppScreenProps<'NewPassword'>): ReactElement {
   const { email } = route.params;

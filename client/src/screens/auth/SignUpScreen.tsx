@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { FormIntroduction } from '../../components/forms/FormIntroduction';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { NewPasswordField } from '../../components/forms/NewPasswordField';
 import { TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { useServices } from '../../providers/ServicesProvider';
 import type { AppScreenProps } from '../../routes/navigation';
-import { NewPasswordField } from './NewPasswordField';
 
 export function SignUpScreen({ navigation }: AppScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation('auth');

@@ -1,6 +1,7 @@
 import { resolveSchoolDay } from '@bellpack/domain/schedule/resolveSchoolDay';
 import type { ReactElement } from 'react';
 
+import { BellList } from '../../components/agenda/BellList';
 import { DateNavigator } from '../../components/calendar/DateNavigator';
 import { DayHeading } from '../../components/calendar/DayHeading';
 import { MissingDatesNotice } from '../../components/calendar/MissingDatesNotice';
@@ -12,7 +13,6 @@ import { useCalendarRange } from '../../hooks/useCalendarRange';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
 import type { AppScreenProps } from '../../routes/navigation';
-import { BellList } from './BellList';
 
 export function BellsScreen({ route, navigation }: AppScreenProps<'Bells'>): ReactElement {
   const { formatFullDate } = useFormatters();

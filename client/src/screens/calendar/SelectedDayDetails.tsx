@@ -4,11 +4,11 @@ import { resolveSchoolDay } from '@bellpack/domain/schedule/resolveSchoolDay';
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
 import type { ReactElement } from 'react';
 
+import { BellList } from '../../components/agenda/BellList';
+import { DayEventRow } from '../../components/agenda/DayEventRow';
 import { DayHeading } from '../../components/calendar/DayHeading';
 import { TimezoneBanner } from '../../components/feedback/TimezoneBanner';
 import { ListSection } from '../../components/lists/ListSection';
-import { BellList } from '../bells/BellList';
-import { DayEventRow } from '../today/DayEventRow';
 
 interface SelectedDayDetailsProps {
   schoolData: SchoolData;

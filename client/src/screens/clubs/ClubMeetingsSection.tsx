@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
+import { ReminderSwitchRow } from '../../components/lists/ReminderSwitchRow';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useSchoolMutation } from '../../hooks/useSchoolMutation';
-import { ReminderSwitchRow } from '../reminders/ReminderSwitchRow';
 
 interface ClubMeetingsSectionProps {
   club: Club;

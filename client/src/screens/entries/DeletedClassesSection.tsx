@@ -8,8 +8,8 @@ import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { RowActionButton } from '../../components/lists/RowActionButton';
 import { joinSpokenParts } from '../../formatting/joinSpokenParts';
+import { useMeetingFormatter } from '../../formatting/useMeetingFormatter';
 import { useSchoolMutation } from '../../hooks/useSchoolMutation';
-import { useMeetingFormatter } from './useMeetingFormatter';
 
 export function DeletedClassesSection({ entries }: { entries: EffectiveEntry[] }): ReactElement | null {
   const { t } = useTranslation('entries');

@@ -15,6 +15,7 @@ import { useZodForm } from '../../components/forms/useZodForm';
 import { CheckRow } from '../../components/lists/CheckRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { Text } from '../../components/text/Text';
+import { useMeetingFormatter } from '../../formatting/useMeetingFormatter';
 import { useEffectiveEntries } from '../../hooks/useEffectiveEntries';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { ColorField } from './ColorField';
@@ -25,7 +26,6 @@ import { OverlapWarning } from './OverlapWarning';
 import { TimingFields } from './TimingFields';
 import { useEntryActions } from './useEntryActions';
 import { useEntryOverlaps } from './useEntryOverlaps';
-import { useMeetingFormatter } from './useMeetingFormatter';
 
 interface EntryFormProps {
   /** Must not change while the form is mounted. */

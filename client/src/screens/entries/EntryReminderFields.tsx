@@ -8,7 +8,7 @@ import { ChipRow } from '../../components/chips/ChipRow';
 import { StepperField } from '../../components/forms/StepperField';
 import { buildOptions } from '../../components/inputs/option';
 import { ListSection } from '../../components/lists/ListSection';
-import { ReminderSwitchRow } from '../reminders/ReminderSwitchRow';
+import { ReminderSwitchRow } from '../../components/lists/ReminderSwitchRow';
 import type { EntryFormControl } from './entryFormValues';
 
 const COMMON_LEAD_MINUTES = [5, 10, 15, MAX_LEAD_MINUTES];

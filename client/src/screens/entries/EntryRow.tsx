@@ -7,10 +7,10 @@ import { ColorBar } from '../../components/display/ColorBar';
 import { ListRow } from '../../components/lists/ListRow';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
+import { useMeetingFormatter } from '../../formatting/useMeetingFormatter';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
 import { useAppNavigation } from '../../routes/navigation';
-import { useMeetingFormatter } from './useMeetingFormatter';
 
 export function EntryRow({ entry }: { entry: EffectiveEntry }): ReactElement {
   const { t } = useTranslation('entries');

@@ -12,12 +12,12 @@ import type { RefreshHandler } from '../../components/layout/useRefreshControl';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { Text } from '../../components/text/Text';
+import { useEventFormatters } from '../../formatting/useEventFormatters';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useNow } from '../../hooks/useNow';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { EventReminderSection } from './EventReminderSection';
-import { useEventFormatters } from './useEventFormatters';
 
 interface EventDetailsProps {
   eventId: string;

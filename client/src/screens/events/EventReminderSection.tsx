@@ -10,11 +10,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListSection } from '../../components/lists/ListSection';
+import { ReminderSwitchRow } from '../../components/lists/ReminderSwitchRow';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useNow } from '../../hooks/useNow';
 import { useSchoolMutation } from '../../hooks/useSchoolMutation';
-import { ReminderSwitchRow } from '../reminders/ReminderSwitchRow';
 
 interface EventReminderSectionProps {
   event: SchoolEvent;

@@ -3,6 +3,7 @@ import { addCalendarDays } from '@bellpack/domain/time/calendarDate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DayEventRow } from '../../components/agenda/DayEventRow';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -10,13 +11,12 @@ import { SyncFooter } from '../../components/feedback/SyncFooter';
 import { TimezoneBanner } from '../../components/feedback/TimezoneBanner';
 import { GroupedList } from '../../components/lists/GroupedList';
 import { Text } from '../../components/text/Text';
+import { useEventFormatters } from '../../formatting/useEventFormatters';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useNow } from '../../hooks/useNow';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
-import { DayEventRow } from '../today/DayEventRow';
-import { useEventFormatters } from './useEventFormatters';
 import { useListedEvents } from './useListedEvents';
 
 export function EventsScreen(): ReactElement {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { IdPhoto } from '../../components/display/IdPhoto';
 import { Text } from '../../components/text/Text';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
@@ -10,7 +11,6 @@ import { useCachedImage } from '../../hooks/useCachedImage';
 import { BarcodePanel } from './BarcodePanel';
 import { IdCardHeader } from './IdCardHeader';
 import { IdCardNotice } from './IdCardNotice';
-import { IdPhoto } from './IdPhoto';
 
 /** Below this window height, a smaller photo keeps the barcode visible without scrolling. */
 const COMPACT_WINDOW_HEIGHT = 700;

@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { TextField } from '../../components/forms/TextField';
+import { LONG_CODE_PLACEHOLDER } from '../../formatting/longCodes';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useUser } from '../../hooks/useUser';
 import { ApiError } from '../../services/api/errors';
-import { LONG_CODE_PLACEHOLDER } from './longCodes';
 
 /** The fields of a roster claim. The enclosing FormProvider's form must have the fields of ClaimInput. */
 export function ClaimFields(): ReactElement {

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { FormIntroduction } from '../../components/forms/FormIntroduction';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useZodForm } from '../../components/forms/useZodForm';
+import { formatPrefilledCode } from '../../formatting/longCodes';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import type { AppScreenProps } from '../../routes/navigation';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
 import { ClaimFields } from './ClaimFields';
-import { formatPrefilledCode } from './longCodes';
 
 export function ClaimRosterEntryScreen({ route }: AppScreenProps<'ClaimRosterEntry'>): ReactElement {
   const { t } = useTranslation('onboarding');

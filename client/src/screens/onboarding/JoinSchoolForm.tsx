@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DeleteAccountRow } from '../../components/account/DeleteAccountRow';
+import { SignOutRow } from '../../components/account/SignOutRow';
 import { CodeField } from '../../components/forms/CodeField';
 import { FormIntroduction } from '../../components/forms/FormIntroduction';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -13,8 +15,6 @@ import { ListSection } from '../../components/lists/ListSection';
 import { Text } from '../../components/text/Text';
 import { useAppStage } from '../../hooks/useAppStage';
 import { useUser } from '../../hooks/useUser';
-import { DeleteAccountRow } from '../settings/DeleteAccountRow';
-import { SignOutRow } from '../settings/SignOutRow';
 import { JoinRoleField } from './JoinRoleField';
 import { useJoinSchool } from './useJoinSchool';
 

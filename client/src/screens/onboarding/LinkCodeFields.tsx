@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/buttons/Button';
 import { TextField } from '../../components/forms/TextField';
-import { LONG_CODE_PLACEHOLDER } from './longCodes';
+import { LONG_CODE_PLACEHOLDER } from '../../formatting/longCodes';
 
 /** One field for each item of `linkCodes` in the enclosing FormProvider's form. */
 export function LinkCodeFields(): ReactElement {

@@ -6,6 +6,9 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LeaveSchoolRow } from '../../components/account/LeaveSchoolRow';
+import { SchoolSwitcherRow } from '../../components/account/SchoolSwitcherRow';
+import { SignOutRow } from '../../components/account/SignOutRow';
 import { Button } from '../../components/buttons/Button';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/SelectField';
@@ -14,17 +17,14 @@ import { useZodForm } from '../../components/forms/useZodForm';
 import { buildOptions } from '../../components/inputs/option';
 import { ListSection } from '../../components/lists/ListSection';
 import { Text } from '../../components/text/Text';
+import { formatPrefilledCode } from '../../formatting/longCodes';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useAccount } from '../../hooks/useAccount';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
 import { useUser } from '../../hooks/useUser';
 import { useServices } from '../../providers/ServicesProvider';
-import { LeaveSchoolRow } from '../settings/LeaveSchoolRow';
-import { SchoolSwitcherRow } from '../settings/SchoolSwitcherRow';
-import { SignOutRow } from '../settings/SignOutRow';
 import { ClaimFields } from './ClaimFields';
 import { LinkCodeFields } from './LinkCodeFields';
-import { formatPrefilledCode } from './longCodes';
 
 interface ProfileSetupFormProps {
   onSubmit: (input: ProfileInput) => Promise<void>;

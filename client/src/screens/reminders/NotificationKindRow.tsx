@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '../../components/icons/Icon';
+import { ReminderSwitchRow } from '../../components/lists/ReminderSwitchRow';
 import { useAccountMutation } from '../../hooks/useAccountMutation';
 import { useUser } from '../../hooks/useUser';
-import { ReminderSwitchRow } from './ReminderSwitchRow';
 
 const KIND_ICONS: Record<NotificationKind, IconName> = {
   class_start: 'clock-start',

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../providers/ServicesProvider';
 import { PermissionBanner } from './PermissionBanner';
 import { useExactAlarmSettings } from './useExactAlarmSettings';
-import { useNotificationPermission } from './useNotificationPermission';
 
 /** Prompts for the notification permission, then for exact alarms. A dismissal is stored on the device. */
 export function NotificationPrompt(): ReactElement | null {

@@ -6,10 +6,10 @@ import { SyncFooter } from '../../components/feedback/SyncFooter';
 import { TimezoneBanner } from '../../components/feedback/TimezoneBanner';
 import { Screen } from '../../components/layout/Screen';
 import { ListSection } from '../../components/lists/ListSection';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { NotificationKindRow } from './NotificationKindRow';
 import { PermissionBanner } from './PermissionBanner';
 import { ReminderStatusSection } from './ReminderStatusSection';
-import { useNotificationPermission } from './useNotificationPermission';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation('reminders');

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../providers/ServicesProvider';
-import { useNotificationPermission } from './useNotificationPermission';
 
 /** Explains a missing notification permission and has the button that requests it. */
 export function PermissionBanner({ onDismiss }: { onDismiss?: () => unknown }): ReactElement | null {

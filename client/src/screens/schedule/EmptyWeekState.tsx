@@ -2,11 +2,11 @@ import { needsRosterClaim } from '@bellpack/domain/today/memberViews';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SetupPrompts } from '../../components/agenda/SetupPrompts';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useEffectiveEntries } from '../../hooks/useEffectiveEntries';
 import { useAppNavigation } from '../../routes/navigation';
-import { SetupPrompts } from '../today/SetupPrompts';
 
 export function EmptyWeekState({ studentId }: { studentId?: string }): ReactElement {
   const { t } = useTranslation(['schedule', 'entries']);

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AgendaRow } from '../../components/agenda/AgendaRow';
+import { ClubMeetingRow } from '../../components/agenda/ClubMeetingRow';
 import { DayHeading } from '../../components/calendar/DayHeading';
 import { ListSection } from '../../components/lists/ListSection';
 import { Text } from '../../components/text/Text';
-import { AgendaRow } from '../today/AgendaRow';
-import { ClubMeetingRow } from '../today/ClubMeetingRow';
 
 interface WeekListDayProps {
   day: SchoolDay;

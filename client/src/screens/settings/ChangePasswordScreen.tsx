@@ -7,12 +7,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '../../components/forms/FormScreen';
+import { NewPasswordField } from '../../components/forms/NewPasswordField';
 import { TextField } from '../../components/forms/TextField';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { Text } from '../../components/text/Text';
 import { useServices } from '../../providers/ServicesProvider';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
-import { NewPasswordField } from '../auth/NewPasswordField';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);

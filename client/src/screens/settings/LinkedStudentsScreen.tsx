@@ -16,11 +16,11 @@ import { useZodForm } from '../../components/forms/useZodForm';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { Text } from '../../components/text/Text';
+import { formatPrefilledCode, LONG_CODE_PLACEHOLDER } from '../../formatting/longCodes';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import type { AppScreenProps } from '../../routes/navigation';
-import { formatPrefilledCode, LONG_CODE_PLACEHOLDER } from '../onboarding/longCodes';
 
 export function LinkedStudentsScreen({ route }: AppScreenProps<'LinkedStudents'>): ReactElement {
   const { t } = useTranslation(['settings', 'onboarding']);

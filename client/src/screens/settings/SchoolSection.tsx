@@ -2,12 +2,12 @@ import { getRosterRole } from '@bellpack/domain/models/membership';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LeaveSchoolRow } from '../../components/account/LeaveSchoolRow';
+import { SchoolSwitcherRow } from '../../components/account/SchoolSwitcherRow';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
 import { useAppNavigation } from '../../routes/navigation';
-import { LeaveSchoolRow } from './LeaveSchoolRow';
-import { SchoolSwitcherRow } from './SchoolSwitcherRow';
 
 export function SchoolSection(): ReactElement {
   const { t } = useTranslation(['settings', 'onboarding']);

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteAccountRow } from '../../components/account/DeleteAccountRow';
+import { SignOutRow } from '../../components/account/SignOutRow';
 import { SyncFooter } from '../../components/feedback/SyncFooter';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { useUser } from '../../hooks/useUser';
 import type { AppScreenProps } from '../../routes/navigation';
-import { DeleteAccountRow } from './DeleteAccountRow';
 import { PreferencesSection } from './PreferencesSection';
 import { SchoolSection } from './SchoolSection';
-import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen({ navigation }: AppScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation('settings');

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyScreen } from '../../components/feedback/EmptyScreen';
+import { EmailCodeField } from '../../components/forms/EmailCodeField';
 import { FormIntroduction } from '../../components/forms/FormIntroduction';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useZodForm } from '../../components/forms/useZodForm';
@@ -14,7 +15,6 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useUser } from '../../hooks/useUser';
 import { useServices } from '../../providers/ServicesProvider';
 import { useCloseWithToast } from '../../routes/useCloseWithToast';
-import { EmailCodeField } from '../auth/EmailCodeField';
 
 export function VerifyEmailScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);

@@ -5,10 +5,10 @@ import type { SchoolDay } from '@bellpack/domain/schedule/resolveSchoolDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClubMeetingRow } from '../../components/agenda/ClubMeetingRow';
+import { DayEventRow } from '../../components/agenda/DayEventRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
-import { ClubMeetingRow } from './ClubMeetingRow';
-import { DayEventRow } from './DayEventRow';
 
 interface ActivitiesSectionProps {
   schoolData: SchoolData;

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { useFormatters } from '../../formatting/useFormatters';
+import { useMeetingFormatter } from '../../formatting/useMeetingFormatter';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
-import { useMeetingFormatter } from '../entries/useMeetingFormatter';
 import { ClassRemindersRow } from './ClassRemindersRow';
 
 interface ClassFactsSectionProps {

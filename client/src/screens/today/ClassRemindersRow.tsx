@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/lists/ListRow';
 import { joinDetails } from '../../formatting/joinDetails';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useUser } from '../../hooks/useUser';
-import { useNotificationPermission } from '../reminders/useNotificationPermission';
 
 export function ClassRemindersRow({ entry }: { entry: EffectiveEntry }): ReactElement {
   const { t } = useTranslation(['today', 'reminders']);

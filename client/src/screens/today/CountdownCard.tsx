@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useItemPressHandler } from '../../components/agenda/useItemPressHandler';
+import { useItemTexts } from '../../components/agenda/useItemTexts';
 import { Text } from '../../components/text/Text';
 import { joinDetails } from '../../formatting/joinDetails';
 import { joinSpokenParts } from '../../formatting/joinSpokenParts';
@@ -10,8 +12,6 @@ import { useFormatters } from '../../formatting/useFormatters';
 import { useSchoolToday } from '../../hooks/useSchoolToday';
 import { ENTRY_COLORS } from '../../theme/colors';
 import { CountdownTimer } from './CountdownTimer';
-import { useItemPressHandler } from './useItemPressHandler';
-import { useItemTexts } from './useItemTexts';
 import { useSpokenCountdown } from './useSpokenCountdown';
 
 interface CountdownCardProps {

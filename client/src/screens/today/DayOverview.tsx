@@ -5,6 +5,7 @@ import { hasOwnSchedule } from '@bellpack/domain/today/memberViews';
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SetupPrompts } from '../../components/agenda/SetupPrompts';
 import { DayHeading } from '../../components/calendar/DayHeading';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { NotificationPrompt } from '../reminders/NotificationPrompt';
@@ -12,7 +13,6 @@ import { ActivitiesSection } from './ActivitiesSection';
 import { CurrentStatusSection } from './CurrentStatusSection';
 import { NextSchoolDaySection } from './NextSchoolDaySection';
 import type { PersonDayProps } from './personDayProps';
-import { SetupPrompts } from './SetupPrompts';
 import { UpNextSection } from './UpNextSection';
 
 interface DayOverviewProps {

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AgendaRow } from '../../components/agenda/AgendaRow';
 import { DayHeading } from '../../components/calendar/DayHeading';
 import { ListSection } from '../../components/lists/ListSection';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
-import { AgendaRow } from './AgendaRow';
 import type { PersonDayProps } from './personDayProps';
 import { useDayState } from './useDayState';
 

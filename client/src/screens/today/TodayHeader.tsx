@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { SchoolSwitcherSheet } from '../../components/account/SchoolSwitcherSheet';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Icon } from '../../components/icons/Icon';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -11,7 +12,6 @@ import { useAppNavigation } from '../../routes/navigation';
 import { useUnreadCounts } from '../../routes/useUnreadCounts';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/fonts';
 import { useAnnouncementsLabel } from '../more/useAnnouncementsLabel';
-import { SchoolSwitcherSheet } from '../settings/SchoolSwitcherSheet';
 
 export function TodayHeader(): ReactElement {
   const { t } = useTranslation('today');

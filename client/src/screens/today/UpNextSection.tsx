@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AgendaRow } from '../../components/agenda/AgendaRow';
 import { ListSection } from '../../components/lists/ListSection';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useSchoolNow } from '../../hooks/useSchoolNow';
-import { AgendaRow } from './AgendaRow';
 import type { PersonDayProps } from './personDayProps';
 import { useDayState } from './useDayState';
 

@@ -2,12 +2,12 @@ import type { NotificationKind } from '@bellpack/domain/models/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../components/feedback/useConfirm';
-import type { IconName } from '../../components/icons/Icon';
-import { SwitchRow } from '../../components/lists/SwitchRow';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useUser } from '../../hooks/useUser';
 import { useServices } from '../../providers/ServicesProvider';
-import { useNotificationPermission } from './useNotificationPermission';
+import { useConfirm } from '../feedback/useConfirm';
+import type { IconName } from '../icons/Icon';
+import { SwitchRow } from './SwitchRow';
 
 interface ReminderSwitchRowProps {
   kind: NotificationKind;

@@ -4,10 +4,10 @@ import { type CalendarDate, countDaysBetween, getWeekday } from '@bellpack/domai
 import { convertToLocalDateTime, type LocalDateTime } from '@bellpack/domain/time/timezone';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../formatting/joinDetails';
-import { useFormatters } from '../../formatting/useFormatters';
-import { useActiveSchool } from '../../hooks/useActiveSchool';
-import { useSchoolToday } from '../../hooks/useSchoolToday';
+import { useActiveSchool } from '../hooks/useActiveSchool';
+import { useSchoolToday } from '../hooks/useSchoolToday';
+import { joinDetails } from './joinDetails';
+import { useFormatters } from './useFormatters';
 
 /** A date outside the current year includes its year. */
 interface EventFormatters {

@@ -1,6 +1,6 @@
 import type { BellSchedule } from '@bellpack/domain/models/bellSchedule';
 
-import { useFormatters } from '../../formatting/useFormatters';
+import { useFormatters } from './useFormatters';
 
 /** Returns the function that formats a schedule's first and last bell, such as "8:25 AM – 3:25 PM". */
 export function useBellScheduleDescription(): (bellSchedule: Pick<BellSchedule, 'periods'>) => string {

@@ -2,12 +2,12 @@ import type { SchoolDay } from '@bellpack/domain/schedule/resolveSchoolDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/feedback/Banner';
-import { ListRow } from '../../components/lists/ListRow';
-import { ListSection } from '../../components/lists/ListSection';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useSchoolNow } from '../../hooks/useSchoolNow';
+import { Banner } from '../feedback/Banner';
+import { ListRow } from '../lists/ListRow';
+import { ListSection } from '../lists/ListSection';
 import { getPeriodIcon } from './getPeriodIcon';
 
 /** The name and periods of the bell schedule of `day`, with the running periods marked. */

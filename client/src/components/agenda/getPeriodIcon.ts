@@ -1,6 +1,6 @@
 import { isLunchLabel } from '@bellpack/domain/today/periodLabels';
 
-import type { IconName } from '../../components/icons/Icon';
+import type { IconName } from '../icons/Icon';
 
 export function getPeriodIcon(periodLabel: string): IconName {
   return isLunchLabel(periodLabel) ? 'food-apple-outline' : 'clock-outline';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../components/lists/ListRow';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
+import { ListRow } from '../lists/ListRow';
 import { SchoolSwitcherSheet } from './SchoolSwitcherSheet';
 
 export function SchoolSwitcherRow(): ReactElement {

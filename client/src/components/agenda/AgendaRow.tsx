@@ -2,11 +2,11 @@ import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
 import type { AgendaItem } from '@bellpack/domain/today/dayAgenda';
 import type { ReactElement } from 'react';
 
-import { ColorBar } from '../../components/display/ColorBar';
-import { ListRow } from '../../components/lists/ListRow';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
-import { getPeriodIcon } from '../bells/getPeriodIcon';
+import { ColorBar } from '../display/ColorBar';
+import { ListRow } from '../lists/ListRow';
+import { getPeriodIcon } from './getPeriodIcon';
 import { useItemPressHandler } from './useItemPressHandler';
 import { useItemTexts } from './useItemTexts';
 

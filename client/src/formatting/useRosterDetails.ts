@@ -1,8 +1,8 @@
 import type { RosterEntrySummary } from '@bellpack/domain/api/roster';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../formatting/joinDetails';
-import { useFormatters } from '../../formatting/useFormatters';
+import { joinDetails } from './joinDetails';
+import { useFormatters } from './useFormatters';
 
 type RosterDetails = Pick<RosterEntrySummary, 'grade' | 'studentNumber' | 'active'>;
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../../components/display/Card';
-import { Text } from '../../components/text/Text';
+import { Text } from '../text/Text';
+import { Card } from './Card';
 import { QrCode } from './QrCode';
 
 const QR_CODE_SIZE = 232;

@@ -2,11 +2,11 @@ import type { SchoolEvent } from '@bellpack/domain/models/event';
 import type { CalendarDate } from '@bellpack/domain/time/calendarDate';
 import type { ReactElement } from 'react';
 
-import { ListRow } from '../../components/lists/ListRow';
 import { joinDetails } from '../../formatting/joinDetails';
+import { useEventFormatters } from '../../formatting/useEventFormatters';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useAppNavigation } from '../../routes/navigation';
-import { useEventFormatters } from '../events/useEventFormatters';
+import { ListRow } from '../lists/ListRow';
 
 export function DayEventRow({ event, date }: { event: SchoolEvent; date: CalendarDate }): ReactElement {
   const navigation = useAppNavigation();

@@ -4,10 +4,10 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/buttons/Button';
-import { showToast } from '../../components/feedback/showToast';
-import { CodeField } from '../../components/forms/CodeField';
-import type { FieldBinding } from '../../components/forms/useField';
+import { Button } from '../buttons/Button';
+import { showToast } from '../feedback/showToast';
+import { CodeField } from './CodeField';
+import type { FieldBinding } from './useField';
 
 interface EmailCodeFieldProps<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
   onResend: () => Promise<unknown>;

@@ -1,9 +1,9 @@
 import type { EntryDays, EntryFields } from '@bellpack/domain/models/scheduleEntry';
 import { useTranslation } from 'react-i18next';
 
-import { listWeekdays } from '../../components/calendar/monthDates';
-import { joinDetails } from '../../formatting/joinDetails';
-import { useFirstWeekday, useFormatters } from '../../formatting/useFormatters';
+import { listWeekdays } from '../components/calendar/monthDates';
+import { joinDetails } from './joinDetails';
+import { useFirstWeekday, useFormatters } from './useFormatters';
 
 /** Returns the function that says when an entry meets, such as "A day · Period 2". */
 export function useMeetingFormatter(): (entry: EntryFields) => string {

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../../components/display/Card';
-import { showToast } from '../../components/feedback/showToast';
-import { Text } from '../../components/text/Text';
 import { useAdapters } from '../../providers/AdaptersProvider';
+import { showToast } from '../feedback/showToast';
+import { Text } from '../text/Text';
+import { Card } from './Card';
 
 interface AnnouncementContentProps {
   title: string;

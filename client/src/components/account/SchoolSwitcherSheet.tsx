@@ -2,16 +2,16 @@ import { selectColor } from '@bellpack/domain/schedule/courseColors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/buttons/Button';
-import { Avatar } from '../../components/display/Avatar';
-import { CheckRow } from '../../components/lists/CheckRow';
-import { ListSection } from '../../components/lists/ListSection';
-import { Sheet, type SheetProps } from '../../components/sheets/Sheet';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useAccount } from '../../hooks/useAccount';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
 import { useServices } from '../../providers/ServicesProvider';
 import { useAppNavigation } from '../../routes/navigation';
+import { Button } from '../buttons/Button';
+import { Avatar } from '../display/Avatar';
+import { CheckRow } from '../lists/CheckRow';
+import { ListSection } from '../lists/ListSection';
+import { Sheet, type SheetProps } from '../sheets/Sheet';
 
 export function SchoolSwitcherSheet({
   isOpen,

@@ -1,10 +1,10 @@
 import type { ClubOccurrence } from '@bellpack/domain/schedule/clubOccurrences';
 import type { ReactElement } from 'react';
 
-import { ListRow } from '../../components/lists/ListRow';
 import { joinDetails } from '../../formatting/joinDetails';
 import { useFormatters } from '../../formatting/useFormatters';
 import { useAppNavigation } from '../../routes/navigation';
+import { ListRow } from '../lists/ListRow';
 
 export function ClubMeetingRow({ occurrence }: { occurrence: ClubOccurrence }): ReactElement {
   const navigation = useAppNavigation();

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '../../components/forms/TextField';
-import type { FieldProps } from '../../components/forms/useField';
+import { TextField } from './TextField';
+import type { FieldProps } from './useField';
 
 export function NewPasswordField<Values extends FieldValues, Output>(
   props: Omit<FieldProps<Values, Output>, 'hint'>,

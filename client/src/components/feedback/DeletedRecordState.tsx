@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyScreen } from '../../components/feedback/EmptyScreen';
 import { useAdminNavigation } from '../../routes/navigation';
+import { EmptyScreen } from './EmptyScreen';
 
 /** Replaces an edit form whose record another admin deleted. */
 export function DeletedRecordState(): ReactElement {

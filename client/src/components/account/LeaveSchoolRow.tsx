@@ -2,10 +2,10 @@ import { membershipEndpoints } from '@bellpack/domain/api/memberships';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/feedback/showToast';
-import { ListRow } from '../../components/lists/ListRow';
 import { useActiveMembership } from '../../hooks/useActiveMembership';
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
+import { showToast } from '../feedback/showToast';
+import { ListRow } from '../lists/ListRow';
 
 export function LeaveSchoolRow(): ReactElement {
   const { t } = useTranslation('settings');

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../components/lists/ListRow';
 import { useSignOut } from '../../hooks/useSignOut';
+import { ListRow } from '../lists/ListRow';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();

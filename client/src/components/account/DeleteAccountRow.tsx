@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../components/lists/ListRow';
 import { useAppNavigation } from '../../routes/navigation';
+import { ListRow } from '../lists/ListRow';
 
 export function DeleteAccountRow(): ReactElement {
   const { t } = useTranslation('settings');

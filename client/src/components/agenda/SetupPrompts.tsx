@@ -2,9 +2,9 @@ import { needsLinkedStudent, needsRosterClaim, needsSchoolSetup } from '@bellpac
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/feedback/Banner';
 import { useActiveSchool } from '../../hooks/useActiveSchool';
 import { useAppNavigation } from '../../routes/navigation';
+import { Banner } from '../feedback/Banner';
 
 /** The steps that the user must take before a schedule can be generated. */
 export function SetupPrompts(): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/icons/Icon';
+import { Icon } from '../icons/Icon';
 
 interface IdPhotoProps {
   /** Null shows a silhouette. */

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { useServices } from '../../providers/ServicesProvider';
-import type { NotificationPromptKind } from '../../storage/notificationPromptStorage';
+import { useServices } from '../providers/ServicesProvider';
+import type { NotificationPromptKind } from '../storage/notificationPromptStorage';
 
 interface NotificationPermissionStatus {
   isGranted: boolean;

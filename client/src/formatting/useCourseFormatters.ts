@@ -3,8 +3,8 @@ import type { EnrollmentDates } from '@bellpack/domain/api/enrollments';
 import type { CourseProblem, MeetingSlot } from '@bellpack/domain/schedule/courseProblems';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../formatting/joinDetails';
-import { useFormatters } from '../../formatting/useFormatters';
+import { joinDetails } from './joinDetails';
+import { useFormatters } from './useFormatters';
 
 interface CourseFormatters {
   /** "Biology (02)", or "Biology" without a section. */
