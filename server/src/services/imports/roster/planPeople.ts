@@ -15,6 +15,7 @@ import { deactivateRosterEntries } from '../../roster/deactivateRosterEntries';
 import { type ImportPlan, summarizeChanges, summarizePerson } from '../importPlan';
 import { RecordMatcher } from '../recordMatcher';
 import { hasChangedFields, planInserts, planUpdates } from '../writeSteps';
+import { reportDuplicateBarcodes } from './reportDuplicateBarcodes';
 import { reportDuplicateNumbers } from './reportDuplicateNumbers';
 
 export type PersonRow = Omit<typeof rosterEntries.$inferSelect, 'schoolId' | 'role' | 'version'>;
@@ -103,11 +104,12 @@ function buildUpdatedRow(person: ImportedPerson, existing: PersonRow, problems: 
 }
 
 export async function planPeople(
-  { db, schoolId }: SchoolContext,
+  context: SchoolContext,
   role: RosterRole,
   { students, teachers, delta }: ImportedRoster,
   { problems, options }: ImportContext,
 ): Promise<PeoplePlan> {
+  const { db, schoolId } = context;
   const people = role === 'student' ? students : teachers;
   const existingRows = await db
     .select()
@@ -120,6 +122,7 @@ export async function planPeople(
   const rowsByPerson = new Map<ImportedPerson, PersonRow>();
   const created: PersonRow[] = [];
   const updated: PersonRow[] = [];
+  const renumberedPeopleById = new Map<string, ImportedPerson>();
   for (const person of people) {
     const { name, studentNumber, grade, email, externalId } = person;
     const existing = matcher.matches.get(person);
@@ -129,10 +132,10 @@ export async function planPeople(
     rowsByPerson.set(person, row);
     if (!existing) created.push(row);
     else if (hasChangedFields(existing, row)) updated.push(row);
+    if (existing && existing.studentNumber !== row.studentNumber) renumberedPeopleById.set(row.id, person);
   }
 
   const unlistedRows = [...matcher.unmatchedExisting];
-  reportDuplicateNumbers(rowsByPerson, unlistedRows, problems);
   const externalIds = new Set(people.map(({ externalId }) => externalId));
   const reassignedIdResets = unlistedRows
     .filter(({ externalId }) => externalId !== null && externalIds.has(externalId))
@@ -143,6 +146,9 @@ export async function planPeople(
   );
   const removed = role === 'student' && options.shouldDeactivateMissing ? missingRows : [];
   const removedIds = removed.map(({ id }) => id);
+
+  reportDuplicateNumbers(rowsByPerson, unlistedRows, problems);
+  await reportDuplicateBarcodes(context, renumberedPeopleById, removedIds, problems);
   return {
     rowsByPerson,
     namesById: new Map(
