@@ -67,12 +67,8 @@ export function expandDayRanges(
     for (const date of dates) {
       const effectiveRange = rangesByDate.get(date) ?? range;
       rangesByDate.set(date, effectiveRange);
-      if (
-        effectiveRange.precedence !== range.precedence ||
-        !areContradictory(effectiveRange.day, range.day)
-      ) {
-        continue;
-      }
+      const hasSamePrecedence = effectiveRange.precedence === range.precedence;
+      if (!hasSamePrecedence || !areContradictory(effectiveRange.day, range.day)) continue;
       problems.addError(range.location, {
         en: `${date} is also in row ${effectiveRange.location.row}, as a different kind of day. Keep one of them.`,
         es: `${date} también está en la fila ${effectiveRange.location.row} como otro tipo de día. Deja solo una.`,

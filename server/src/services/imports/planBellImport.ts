@@ -27,6 +27,10 @@ function buildPeriodKey({ label, periodGroup, start, end }: Period): string {
   return [label, periodGroup, start, end].join('\n');
 }
 
+function hasSamePeriods(schedule: BellSchedule, periods: readonly Period[]): boolean {
+  return hasSameMembers(schedule.periods.map(buildPeriodKey), periods.map(buildPeriodKey));
+}
+
 /** Courses and entries refer to periods and groups by label, so a label that the school has keeps its spelling. */
 function createPeriodNormalizer(
   existingSchedules: readonly BellSchedule[],
@@ -144,9 +148,7 @@ export async function planBellImport(
     const existing = existingByName.get(buildTextKey(schedule.name));
     const periods = normalizePeriods(schedule.periods);
     if (!existing) created.push({ id: randomUUID(), name: schedule.name, periods });
-    else if (!hasSameMembers(existing.periods.map(buildPeriodKey), periods.map(buildPeriodKey))) {
-      updated.push({ ...existing, periods });
-    }
+    else if (!hasSamePeriods(existing, periods)) updated.push({ ...existing, periods });
   }
 
   const steps = [...created, ...updated].map(planScheduleWrite);
