@@ -7,6 +7,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PickedDocument } from '../../adapters/documentPicker';
 import { showToast } from '../../components/feedback/showToast';
 import { useAdapters } from '../../providers/AdaptersProvider';
 
@@ -21,13 +22,21 @@ export function useFileSelection(): { selection: FileSelection | null; chooseFil
   const { documentPicker, ids } = useAdapters();
   const [selection, setSelection] = useState<FileSelection | null>(null);
 
+  function findLimitMessage(documents: PickedDocument[]): string | null {
+    const byteCount = documents.reduce((total, document) => total + document.sizeBytes, 0);
+    if (byteCount > MAX_IMPORT_BYTES) return t('selectionTooLarge', { megabytes: MAX_IMPORT_MEGABYTES });
+    if (documents.length > MAX_IMPORT_FILE_COUNT) {
+      return t('tooManyFiles', { fileCount: MAX_IMPORT_FILE_COUNT });
+    }
+    return null;
+  }
+
   async function chooseFiles(): Promise<void> {
     const documents = await documentPicker.pickDocuments({ allowsMultiple: true });
-    const byteCount = documents.reduce((total, document) => total + document.sizeBytes, 0);
-    if (byteCount > MAX_IMPORT_BYTES) {
-      showToast(t('selectionTooLarge', { megabytes: MAX_IMPORT_MEGABYTES }), 'error');
-    } else if (documents.length > MAX_IMPORT_FILE_COUNT) {
-      showToast(t('tooManyFiles', { fileCount: MAX_IMPORT_FILE_COUNT }), 'error');
+    const limitMessage = findLimitMessage(documents);
+    if (limitMessage) {
+      showToast(limitMessage, 'error');
+      documents.forEach((document) => document.deleteCopy());
     } else if (documents.length > 0) {
       const files = await Promise.all(
         documents.map(async (document) => ({ name: document.name, bytes: await document.readBytes() })),
