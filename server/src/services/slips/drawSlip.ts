@@ -28,8 +28,6 @@ export interface SlipLayout {
 interface CodeRow {
   label: LocalizedText;
   value: string;
-  /** The default has only Latin characters. */
-  font?: string;
 }
 
 function drawSectionHeading(
@@ -44,7 +42,9 @@ function drawSectionHeading(
 }
 
 function drawCodes({ document, language }: SlipLayout, x: number, codes: CodeRow[]): void {
-  codes.forEach(({ label, value, font = 'Courier-Bold' }, index) => {
+  codes.forEach(({ label, value }, index) => {
+    // Courier has only Latin characters. An embedded font is slower, and caches the layout of every word.
+    const font = /^[ -~]*$/.test(value) ? 'Courier-Bold' : 'bold';
     const y = CODES_Y + index * CODE_ROW_HEIGHT;
     document.font('regular', 8.5).text(label[language], x, y, { lineBreak: false });
     // A student number can be as long as a UUID.
@@ -69,7 +69,7 @@ function drawStudentSection(layout: SlipLayout, { claimCode, studentNumber }: Sl
   drawQrCode(layout.document, joinLink, { x: 0, y: CODES_Y, size: QR_CODE_SIZE });
   drawCodes(layout, STUDENT_CODES_X, [
     { label: slipMessages.joinCode, value: code },
-    ...(studentNumber ? [{ label: slipMessages.studentNumber, value: studentNumber, font: 'bold' }] : []),
+    ...(studentNumber ? [{ label: slipMessages.studentNumber, value: studentNumber }] : []),
     { label: slipMessages.claimCode, value: formatLongCode(claimCode) },
   ]);
 }
