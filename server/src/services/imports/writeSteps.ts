@@ -7,7 +7,8 @@ import { buildBulkDelete, buildBulkInsert, buildBulkUpdate, type BulkRow } from 
 import { enqueueSyncPush } from '../../jobs/enqueueSyncPush';
 import type { WriteStep } from './importPlan';
 
-const BATCH_SIZE = 10_000;
+// A larger batch is no faster, and its parameter strings raise the server's peak memory.
+const BATCH_SIZE = 2000;
 
 type PartialRow<Table extends PgTable> = Partial<Table['$inferSelect']>;
 
