@@ -1,4 +1,4 @@
-// For the sync routes, where building, planning and sending a query take longer than running it.
+// For sync, sign-up and join, where building, planning and sending a query take longer than running it.
 import { type SQL, sql } from 'drizzle-orm';
 import type { TypedQueryBuilder } from 'drizzle-orm/query-builders/query-builder';
 

@@ -3,14 +3,39 @@ import { eq, sql } from 'drizzle-orm';
 
 import { runInTransaction, type ServiceContext, type UserContext } from '../../context';
 import { isConstraintViolation } from '../../db/postgresErrors';
+import { definePreparedQuery } from '../../db/preparedQueries';
 import { type JoinCodeRow, joinCodes } from '../../db/schema/memberships';
 import { ApiError } from '../../http/apiError';
 import { membershipMessages } from '../../messages/memberships';
-import { limitFailures, limitRequests } from '../rateLimits/rateLimits';
+import { limitRequests } from '../rateLimits/rateLimits';
 import { grantRole } from './grantRole';
 
+const getJoinCodeQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(joinCodes)
+    .where(eq(joinCodes.code, sql.placeholder('code')))
+    .prepare('find_join_code'),
+);
+
+// A whole school contends for the code's row, and a single statement holds its lock for no round trip.
+const getFirstJoinQuery = definePreparedQuery((db) => {
+  const newMembership = db.$with('new_membership', {}).as(sql`
+    insert into memberships (user_id, school_id, roles, joined_at)
+    values (${sql.placeholder('userId')}, ${sql.placeholder('schoolId')}, ${sql.placeholder('roles')}, ${sql.placeholder('now')})
+    on conflict do nothing
+    returning id`);
+  return db
+    .with(newMembership)
+    .update(joinCodes)
+    .set({ uses: sql`${joinCodes.uses} + 1` })
+    .from(sql`new_membership`)
+    .where(eq(joinCodes.id, sql.placeholder('joinCodeId')))
+    .prepare('join_as_new_member');
+});
+
 async function matchJoinCode({ db, clock }: ServiceContext, { code, role }: JoinInput): Promise<JoinCodeRow> {
-  const [joinCode] = await db.select().from(joinCodes).where(eq(joinCodes.code, code));
+  const [joinCode] = await getJoinCodeQuery(db).execute({ code });
   if (!joinCode) throw new ApiError('invalid_code', membershipMessages.unknownJoinCode, 'code');
   if (joinCode.revokedAt) throw new ApiError('expired_code', membershipMessages.revokedJoinCode, 'code');
   if (joinCode.expiresAt <= clock.getNow()) {
@@ -20,19 +45,18 @@ async function matchJoinCode({ db, clock }: ServiceContext, { code, role }: Join
   return joinCode;
 }
 
-/**
- * Inserts a first membership and counts the use. Returns false if the user already has a row in the school.
- * A whole school contends for the code's row, and a single statement holds its lock for no round trip.
- */
-async function joinAsNewMember({ db, clock, userId }: UserContext, joinCode: JoinCodeRow): Promise<boolean> {
-  const { rowCount } = await db.execute(sql`
-    with new_membership as (
-      insert into memberships (user_id, school_id, roles, joined_at)
-      values (${userId}, ${joinCode.schoolId}, ${sql.param([joinCode.role])}, ${clock.getNow()})
-      on conflict do nothing
-      returning id
-    )
-    update join_codes set uses = uses + 1 from new_membership where join_codes.id = ${joinCode.id}`);
+/** Inserts a first membership and counts the use. Returns false if the user already has a row in the school. */
+async function joinAsNewMember(
+  { db, clock, userId }: UserContext,
+  { id, schoolId, role }: JoinCodeRow,
+): Promise<boolean> {
+  const { rowCount } = await getFirstJoinQuery(db).execute({
+    joinCodeId: id,
+    userId,
+    schoolId,
+    roles: [role],
+    now: clock.getNow(),
+  });
   return rowCount === 1;
 }
 
@@ -58,11 +82,13 @@ async function redeemJoinCode(context: UserContext, joinCode: JoinCodeRow): Prom
   }
 }
 
-export function joinSchool(context: UserContext, input: JoinInput): Promise<{ schoolId: string }> {
-  return limitFailures(context, [{ rule: 'codeFailuresByAccount', key: context.userId }], async () => {
-    await limitRequests(context, [{ rule: 'joinsByIpAddress', key: context.ipAddress }]);
-    const joinCode = await matchJoinCode(context, input);
-    await redeemJoinCode(context, joinCode);
-    return { schoolId: joinCode.schoolId };
-  });
+export async function joinSchool(context: UserContext, input: JoinInput): Promise<{ schoolId: string }> {
+  // A user joins few schools, so a success stays counted, which saves a write.
+  await limitRequests(context, [
+    { rule: 'joinsByAccount', key: context.userId },
+    { rule: 'joinsByIpAddress', key: context.ipAddress },
+  ]);
+  const joinCode = await matchJoinCode(context, input);
+  await redeemJoinCode(context, joinCode);
+  return { schoolId: joinCode.schoolId };
 }

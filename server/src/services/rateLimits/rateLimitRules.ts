@@ -14,6 +14,7 @@ export const RATE_LIMIT_RULES = {
   passwordFailuresByAccount: { maxCount: 10, windowMinutes: 15 },
   resetFailuresByIpAddress: { maxCount: 5_000, windowMinutes: 60 },
   codeFailuresByAccount: { maxCount: 10, windowMinutes: 15 },
+  joinsByAccount: { maxCount: 10, windowMinutes: 15 },
   joinsByIpAddress: { maxCount: 10_000, windowMinutes: 60 },
   claimFailuresByTarget: { maxCount: 30, windowMinutes: 15 },
   resetMailByTarget: { maxCount: 5, windowMinutes: 60 },
