@@ -1,6 +1,6 @@
 import { useServices } from '../providers/ServicesProvider';
 
 /** Returns the pull-to-refresh handler of a screen that reads the cache. */
-export function useRefresh(): { handleRefresh(): Promise<unknown> } {
-  return { handleRefresh: useServices().sync.runSync };
+export function useRefresh(): () => Promise<unknown> {
+  return useServices().sync.runSync;
 }

@@ -42,7 +42,7 @@ export function AnnouncementsScreen({ navigation }: AppScreenProps<'Announcement
   const inbox = useInbox();
   const unreadIds = useUnreadAnnouncementIds();
   const saveSchoolMutation = useSchoolMutation();
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
 
   function formatSectionTitle(date: CalendarDate): string {
     const isRecent = countDaysBetween(date, today) <= MAX_AGE_WITHOUT_YEAR_DAYS;

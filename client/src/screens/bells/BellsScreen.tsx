@@ -16,7 +16,7 @@ import type { AppScreenProps } from '../../routes/navigation';
 
 export function BellsScreen({ route, navigation }: AppScreenProps<'Bells'>): ReactElement {
   const { formatFullDate } = useFormatters();
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
   const today = useSchoolToday();
   const date = route.params?.date ?? today;
   const { schoolData, missingDatesQuery } = useCalendarRange({ startsOn: date, endsOn: date });

@@ -20,7 +20,7 @@ import { SelectedDayDetails } from './SelectedDayDetails';
 
 export function CalendarScreen(): ReactElement {
   const { t } = useTranslation('calendar');
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
   const today = useSchoolToday();
   const [selectedDate, setSelectedDate] = useState(today);
   const { schoolData, missingDatesQuery } = useCalendarRange(getMonthRange(selectedDate), {

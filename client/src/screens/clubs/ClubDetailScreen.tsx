@@ -23,7 +23,7 @@ import { MissingClubState } from './MissingClubState';
 export function ClubDetailScreen({ route }: AppScreenProps<'ClubDetail'>): ReactElement {
   const { t } = useTranslation('clubs');
   const { membership, schoolData, personalData } = useActiveSchool();
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
   const saveSchoolMutation = useSchoolMutation();
   const confirmAction = useConfirm();
 

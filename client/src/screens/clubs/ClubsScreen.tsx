@@ -28,7 +28,7 @@ export function ClubsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const school = useActiveSchool();
   const { unreadThreadCount } = useUnreadCounts();
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
   const summarizeMeetings = useMeetingSummary();
   const [search, setSearch] = useState('');
   const [selectedCategory, setSelectedCategory] = useState<string | null>(null);

@@ -17,7 +17,7 @@ import { ResetScheduleButton } from './ResetScheduleButton';
 
 export function EditScheduleScreen({ navigation }: AppScreenProps<'EditSchedule'>): ReactElement {
   const { t } = useTranslation('entries');
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
   const today = useSchoolToday();
   const { personalData, schoolData } = useActiveSchool();
   const hasRemainingDates = ({ dateRanges }: EffectiveEntry): boolean =>

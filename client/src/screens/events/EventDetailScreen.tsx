@@ -12,7 +12,7 @@ import { EventDetails } from './EventDetails';
 export function EventDetailScreen({ route }: AppScreenProps<'EventDetail'>): ReactElement {
   const { eventId, date } = route.params;
   const { schoolData } = useActiveSchool();
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
   const isCached = schoolData.events.some(({ id }) => id === eventId);
   const isOutsideCache = !isCached && date !== undefined && !isDateInRange(date, schoolData.eventWindow);
   const query = useApiQuery(

@@ -16,7 +16,7 @@ import { useIdCard } from './useIdCard';
 export function IdCardScreen(): ReactElement {
   const { t } = useTranslation('idCard');
   const navigation = useAppNavigation();
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
   const { membership, schoolData } = useActiveSchool();
   const { helplines } = schoolData.school;
   const { card, isValid } = useIdCard();

@@ -13,7 +13,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 export function LoadingSchoolScreen(): ReactElement {
   const { t } = useTranslation();
   const { syncError } = useSyncStatus();
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
   const handleSignOut = useSignOut();
 
   return (

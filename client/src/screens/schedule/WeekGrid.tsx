@@ -20,7 +20,7 @@ export function WeekGrid({ columns, studentId, notices }: WeekViewProps): ReactE
   const { clock } = useAdapters();
   const { width, fontScale } = useWindowDimensions();
   const { timezone } = useActiveSchool().schoolData.school;
-  const refreshControl = useRefreshControl(useRefresh().handleRefresh);
+  const refreshControl = useRefreshControl(useRefresh());
   const scrollViewRef = useRef<ScrollView>(null);
   const hasLaidOutRef = useRef(false);
   const metrics = calculateGridMetrics(columns, width, fontScale);

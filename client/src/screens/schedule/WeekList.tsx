@@ -8,7 +8,7 @@ import type { WeekViewProps } from './weekViewProps';
 
 /** Replaces WeekGrid at text sizes that do not fit its columns. */
 export function WeekList({ columns, studentId, notices }: WeekViewProps): ReactElement {
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
 
   return (
     <Screen onRefresh={handleRefresh}>

@@ -13,7 +13,7 @@ import { useRefresh } from '../../hooks/useRefresh';
 
 export function LinkedParentsScreen(): ReactElement {
   const { t } = useTranslation('settings');
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
   const { linkedParents } = useActiveSchool().personalData;
 
   return (

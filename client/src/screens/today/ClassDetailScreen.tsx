@@ -19,7 +19,7 @@ import { ClassSummary } from './ClassSummary';
 export function ClassDetailScreen({ route, navigation }: AppScreenProps<'ClassDetail'>): ReactElement {
   const { entryId, date, studentId } = route.params;
   const { t } = useTranslation(['today', 'common']);
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
   const { schoolData, personalData } = useActiveSchool();
   const student = personalData.linkedStudents.find(({ rosterEntryId }) => rosterEntryId === studentId);
   const entry = useEffectiveEntries(studentId).find(({ id }) => id === entryId);

@@ -15,7 +15,7 @@ import { TodayHeader } from './TodayHeader';
 const LOOKAHEAD_DAY_COUNT = 120;
 
 export function TodayScreen(): ReactElement {
-  const { handleRefresh } = useRefresh();
+  const handleRefresh = useRefresh();
   const today = useSchoolToday();
   const { schoolData, missingDatesQuery } = useCalendarRange({
     startsOn: today,
