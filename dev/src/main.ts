@@ -14,6 +14,7 @@ import { startExpo } from './launcher/expoProcess';
 import { getLanAddress } from './launcher/getLanAddress';
 import { isPortInUse } from './launcher/isPortInUse';
 import { describeDatabaseFailure, prepareDevDatabase } from './launcher/prepareDevDatabase';
+import { waitForParentExit } from './launcher/waitForParentExit';
 import { SAMPLE_PASSWORD } from './seed/sampleSchool';
 import { SCHOOL_DEFINITIONS, seedSchool } from './seed/seedSchool';
 
@@ -59,7 +60,7 @@ await migrateDatabase(server.context.pool);
 if ((await server.context.db.$count(schools)) === 0) {
   for (const definition of definitions) await seedSchool(server.context, definition);
 }
-const shutdownSignal = waitForShutdownSignal();
+const shutdownSignal = Promise.race([waitForShutdownSignal(), waitForParentExit()]);
 const worker = startWorker(server.context);
 await server.app.listen({ host: '0.0.0.0', port: API_PORT });
 
