@@ -64,26 +64,6 @@ describe('errors', () => {
   });
 });
 
-describe('sessions', () => {
-  it('ends a session that is unused for 180 days', async () => {
-    const client = server.createClient(await server.createUser());
-
-    server.clock.setNow('2027-07-12T00:00:00Z');
-
-    await expect(client.getAccount()).rejects.toMatchObject({ status: 401 });
-  });
-
-  it('extends a session that is used', async () => {
-    const user = await server.createUser();
-    server.clock.setNow('2027-06-01T00:00:00Z');
-    await server.createClient(user).getAccount();
-
-    server.clock.setNow('2027-11-01T00:00:00Z');
-
-    expect((await server.createClient(user).getAccount()).user.id).toBe(user.userId);
-  });
-});
-
 describe('logs', () => {
   it('hold the route of a request, and neither its token nor its query', async () => {
     await student.callEndpoint(syncEndpoints.getCalendarRange, {

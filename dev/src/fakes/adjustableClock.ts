@@ -1,6 +1,6 @@
 import type { Clock } from '@bellpack/domain/time/clock';
 
-export interface AdjustableClock extends Clock {
+interface AdjustableClock extends Clock {
   setNow(instant: string | Date): void;
 }
 

@@ -7,7 +7,8 @@ import type { Clock } from '@bellpack/domain/time/clock';
 import type { ApnsConfig } from '@bellpack/server/push/pushConfig';
 import { jwtVerify } from 'jose';
 
-import { listenOnLoopback, type MockErrorName, type MockFault, type MockPushServer } from './mockPushServer';
+import { listenOnLoopback } from './listenOnLoopback';
+import type { MockErrorName, MockFault, MockPushServer } from './mockPushServer';
 
 export interface ApnsMessage {
   token: string;

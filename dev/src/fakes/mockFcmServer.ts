@@ -8,7 +8,8 @@ import type { FcmConfig } from '@bellpack/server/push/pushConfig';
 import { jwtVerify } from 'jose';
 import { z } from 'zod';
 
-import { listenOnLoopback, type MockErrorName, type MockFault, type MockPushServer } from './mockPushServer';
+import { listenOnLoopback } from './listenOnLoopback';
+import type { MockErrorName, MockFault, MockPushServer } from './mockPushServer';
 
 const messageSchema = z.strictObject({
   token: z.string(),

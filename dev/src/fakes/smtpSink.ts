@@ -1,9 +1,9 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
+
+import { listenOnLoopback } from './listenOnLoopback';
 
 export interface ReceivedMail {
   to: string;
@@ -45,11 +45,10 @@ export async function startSmtpSink(onMail?: (mail: ReceivedMail) => void): Prom
   });
   // A client that is killed resets its connection, which the server reports as an error event.
   server.on('error', () => undefined);
-  const listener = server.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
+  const { port } = await listenOnLoopback(server.server);
 
   return {
-    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    url: `smtp://127.0.0.1:${port}`,
     listMail: (address) => receivedMail.filter((mail) => mail.to === address),
     setIsAvailable(value) {
       isAvailable = value;

@@ -6,7 +6,7 @@ import { setTimeout } from 'node:timers/promises';
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const POLL_INTERVAL_MILLISECONDS = 250;
 
-export interface ExpoProcess {
+interface ExpoProcess {
   /** Resolves when the process has exited, for any reason. */
   exitPromise: Promise<unknown>;
   stopProcess(): Promise<unknown>;

@@ -6,7 +6,7 @@ import type { TimeRange } from '@bellpack/domain/time/wallClockTime';
 
 import type { LoginName } from './sampleSchool';
 
-export interface CourseDefinition {
+interface CourseDefinition {
   title: string;
   room: string;
   teacher: string;

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { ServiceContext } from '@bellpack/server/context';
 import { createSchool } from '@bellpack/server/services/schools/createSchool';
 
@@ -15,6 +13,6 @@ export const NEW_SCHOOL = {
 
 /** Creates a school as the `create-school` command does, and returns its admin. */
 export async function seedEmptySchool(context: ServiceContext): Promise<SampleUser & { schoolId: string }> {
-  const admin = await seedUser(context, `${randomUUID()}@users.example`, 'Pat Morgan');
+  const admin = await seedUser(context, 'Pat Morgan');
   return { ...admin, ...(await createSchool(context, NEW_SCHOOL, admin.email)) };
 }

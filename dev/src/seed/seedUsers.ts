@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Role } from '@bellpack/domain/models/membership';
 import type { ServiceContext } from '@bellpack/server/context';
 import { requireRow } from '@bellpack/server/db/queries';
@@ -14,8 +16,8 @@ const samplePasswordHash = await hashPassword(SAMPLE_PASSWORD);
 /** Creates a signed-in user with a verified address, SAMPLE_PASSWORD and no membership. */
 export async function seedUser(
   context: ServiceContext,
-  email: string,
-  displayName: string,
+  displayName = '',
+  email = `${randomUUID()}@users.example`,
 ): Promise<SampleUser> {
   const { id } = requireRow(
     await context.db
@@ -31,10 +33,16 @@ export async function seedUser(
   return { userId: id, email, token: await createSession(context, id) };
 }
 
+export interface MembershipValues {
+  schoolId: string;
+  roles: Role[];
+  rosterEntryId?: string;
+}
+
 export async function seedMembership(
   { db }: ServiceContext,
   user: SampleUser,
-  membership: { schoolId: string; roles: Role[]; rosterEntryId?: string },
+  membership: MembershipValues,
 ): Promise<SampleMember> {
   const { id, schoolId, rosterEntryId } = requireRow(
     await db
@@ -45,12 +53,20 @@ export async function seedMembership(
   return { ...user, schoolId, membershipId: id, rosterEntryId };
 }
 
+/** Creates a signed-in user whose only membership is `membership`. */
+export async function seedMember(
+  context: ServiceContext,
+  membership: MembershipValues,
+): Promise<SampleMember> {
+  return seedMembership(context, await seedUser(context, 'Sam Reyes'), membership);
+}
+
 export async function seedLogins(context: SeedContext): Promise<Record<LoginName, SampleMember>> {
   const { db, schoolId, definition, getId } = context;
 
   async function seedLogin(loginName: LoginName, role: Role): Promise<SampleMember> {
     const displayName = definition.loginDisplayNames[loginName];
-    const user = await seedUser(context, `${loginName}@${definition.emailDomain}`, displayName);
+    const user = await seedUser(context, displayName, `${loginName}@${definition.emailDomain}`);
     const rosterEntryId = role === 'student' || role === 'teacher' ? getId(displayName) : undefined;
     return seedMembership(context, user, { schoolId, roles: [role], rosterEntryId });
   }

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { roleSchema } from '@bellpack/domain/models/membership';
 import { createSchool } from '@bellpack/server/services/schools/createSchool';
 import { z } from 'zod';
@@ -33,7 +31,7 @@ export function registerControlRoutes({ app, context, smtpSink }: DevServer): vo
 
   app.post('/dev/users', (request) => {
     const { displayName } = z.object({ displayName: z.string().default('') }).parse(request.body);
-    return seedUser(context, `${randomUUID()}@users.example`, displayName);
+    return seedUser(context, displayName);
   });
 
   app.post('/dev/memberships', (request) => {

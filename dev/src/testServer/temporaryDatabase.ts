@@ -8,7 +8,7 @@ import type pg from 'pg';
 
 import { buildDatabaseUrl, createEmptyDatabase, hasDatabase, runOnMaintenanceDatabase } from '../databases';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   dropDatabase(): Promise<void>;
 }

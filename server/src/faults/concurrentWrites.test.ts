@@ -1,5 +1,4 @@
 // A test's own transaction stands for the other party's request, so that it can pause between statements.
-import { deviceEndpoints } from '@bellpack/domain/api/devices';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { beginTransaction } from '../testing/databaseFaults';
@@ -68,10 +67,8 @@ describe('a record that is deleted after the request has read it', () => {
   });
 
   it("ends the account's session", async () => {
-    const body = { pushToken: 'ab12', platform: 'ios', language: 'en' };
-
     const outcome = await raceWithStatement('delete from users', school.student.userId, () =>
-      student.callEndpoint(deviceEndpoints.registerDevice, { body }),
+      student.registerDevice(),
     );
 
     expect(outcome).toMatchObject({ code: 'unauthenticated' });

@@ -21,10 +21,7 @@ it('refuses an unauthorized upload without waiting for its body', async () => {
 });
 
 it('refuses an admin who is removed before the body arrives', async () => {
-  const admin = await server.addMembership(await server.createUser(), {
-    schoolId: school.schoolId,
-    roles: ['admin'],
-  });
+  const admin = await server.createMember({ schoolId: school.schoolId, roles: ['admin'] });
   async function* generateDelayedBody() {
     await server.createClient(school.admin).callEndpoint(memberEndpoints.removeMember, { params: admin });
     yield JSON.stringify({ name: 'C day', isDefault: false });

@@ -199,10 +199,7 @@ describe('a sent announcement', () => {
 describe('the audience summary', () => {
   it('counts a member with two selected roles once', async () => {
     const { school, admin } = await createAnnouncementFixture(server);
-    await server.addMembership(await server.createUser(), {
-      schoolId: school.schoolId,
-      roles: ['parent', 'teacher'],
-    });
+    await server.createMember({ schoolId: school.schoolId, roles: ['parent', 'teacher'] });
 
     const summary = await admin.callEndpoint(announcementEndpoints.getAudienceSummary);
 

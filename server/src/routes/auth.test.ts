@@ -126,20 +126,20 @@ describe('sign-in rate limit', () => {
     await expect(signIn(email)).rejects.toMatchObject({ status: 429 });
   });
 
-  it('admits the same account from another IP address', async () => {
+  it('accepts the same account from another IP address', async () => {
     const { email } = await createLimitedUser();
 
     await expect(signIn(email, SAMPLE_PASSWORD, '192.0.2.7')).resolves.toHaveProperty('token');
   });
 
-  it('admits another account from the same IP address', async () => {
+  it('accepts another account from the same IP address', async () => {
     await createLimitedUser();
     const { email } = await server.createUser();
 
     await expect(signIn(email)).resolves.toHaveProperty('token');
   });
 
-  it('admits the account after the window ends', async () => {
+  it('accepts the account after the window ends', async () => {
     const { email } = await createLimitedUser();
 
     await server.db.update(rateLimits).set({ expire: 1 });
@@ -171,6 +171,16 @@ describe('session', () => {
     server.clock.setNow(addDays(TEST_NOW, 181));
 
     await expect(client.getAccount()).rejects.toMatchObject({ status: 401 });
+  });
+
+  it('is extended when it is used', async () => {
+    const client = server.createClient(await signUp());
+    server.clock.setNow(addDays(TEST_NOW, 140));
+    await client.getAccount();
+
+    server.clock.setNow(addDays(TEST_NOW, 290));
+
+    await expect(client.getAccount()).resolves.toHaveProperty('user');
   });
 });
 

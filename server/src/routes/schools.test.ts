@@ -9,11 +9,11 @@ import { syncEndpoints } from '@bellpack/domain/api/sync';
 import { buildBellSchedule } from '@bellpack/domain/testing/builders';
 import { MAX_CALENDAR_DATE } from '@bellpack/domain/time/calendarDate';
 import { convertToLocalDateTime } from '@bellpack/domain/time/timezone';
-import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
 import { auditLogs } from '../db/schema/auditLogs';
 import { createCalendarFixture } from '../testing/calendarFixture';
+import { createTestImage } from '../testing/createTestImage';
 import { setUpTestServer } from '../testing/testServer';
 
 const server = await setUpTestServer();
@@ -131,9 +131,7 @@ describe('school settings', () => {
 });
 
 describe('the logo', async () => {
-  const body = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
-    .jpeg()
-    .toBuffer();
+  const body = await createTestImage(8, 8).jpeg().toBuffer();
 
   it('is served to a student after an upload', async () => {
     const { admin, student } = await createCalendarFixture(server);

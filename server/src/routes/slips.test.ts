@@ -5,8 +5,8 @@ import { extractText } from 'unpdf';
 import { expect, it } from 'vitest';
 
 import { claimCodes, joinCodes, parentLinkCodes } from '../db/schema/memberships';
-import { rosterEntries } from '../db/schema/roster';
 import { hashSecret } from '../services/codes/secrets';
+import { updateRosterRow } from '../testing/rosterFixture';
 import { setUpTestServer } from '../testing/testServer';
 
 const server = await setUpTestServer();
@@ -25,13 +25,9 @@ async function listCodeOwners(text, label, table) {
   );
 }
 
-function updateRosterEntry(rosterEntryId, values) {
-  return server.db.update(rosterEntries).set(values).where(eq(rosterEntries.id, rosterEntryId));
-}
-
 it('prints one slip for each active student, by grade and name', async () => {
   const school = await server.createSchool();
-  await updateRosterEntry(school.ids['Jordan Lee'], { active: false });
+  await updateRosterRow(server, school.ids['Jordan Lee'], { active: false });
 
   const text = await createSlipsText(school);
 
@@ -80,7 +76,7 @@ it('creates join codes if the school has none', async () => {
 it('prints a name with diacritics and PDF syntax as typed', async () => {
   const school = await server.createSchool();
   const name = 'Zoë Nguyễn) Tj \\ <b>';
-  await updateRosterEntry(school.ids['Diego Torres'], { name });
+  await updateRosterRow(server, school.ids['Diego Torres'], { name });
 
   expect(await createSlipsText(school, { grade: 9 })).toContain(name);
 });

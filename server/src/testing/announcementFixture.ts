@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { announcementEndpoints } from '@bellpack/domain/api/announcements';
-import { deviceEndpoints } from '@bellpack/domain/api/devices';
 import { syncEndpoints } from '@bellpack/domain/api/sync';
 import { addMinutes } from 'date-fns/addMinutes';
 
@@ -31,12 +30,8 @@ export async function createAnnouncementFixture(server: TestServer) {
     school,
     admin,
 
-    /** Returns the push token. */
-    async registerDevice(actor: Actor, overrides: object = {}) {
-      const body = { pushToken: randomUUID(), platform: 'ios', language: 'en', ...overrides };
-      await server.createClient(actor).callEndpoint(deviceEndpoints.registerDevice, { body });
-      return body.pushToken;
-    },
+    registerDevice: (actor: Actor, overrides?: object) =>
+      server.createClient(actor).registerDevice(overrides),
 
     disableNotifications: (actor: Actor, kind: string) =>
       server.createClient(actor).callEndpoint(syncEndpoints.applyAccountMutation, {

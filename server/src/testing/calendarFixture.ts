@@ -9,7 +9,7 @@ import { scheduleEntries } from '../db/schema/scheduleEntries';
 import { convertEntryToRow } from '../services/mutations/scheduleEntryRows';
 import type { TestServer } from './testServer';
 
-/** Creates a sample school, with clients and shortcuts for its admin's calendar work. */
+/** Creates a sample school, and returns it with the actions that calendar tests share. */
 export async function createCalendarFixture(server: TestServer, sampleName?: SampleName) {
   const school = await server.createSchool(sampleName);
   const admin = server.createClient(school.admin);

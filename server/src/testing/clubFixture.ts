@@ -32,20 +32,17 @@ export async function createClubFixture(server: TestServer) {
     unadvisedClubId: school.ids['Chess Club']!,
     getClub,
 
-    addMember: async (roles: Role[]) =>
-      server.addMembership(await server.createUser('Sam Lee'), { schoolId: school.schoolId, roles }),
+    addMember: async (roles: Role[]) => server.createMember({ schoolId: school.schoolId, roles }),
 
     createClub: (overrides: object = {}) =>
       admin.callEndpoint(clubEndpoints.createClub, { body: { ...CLUB_INPUT, ...overrides } }),
 
     /** Sends the club's current values and version, with `overrides`. */
     updateClub: async (actor: Actor, overrides: object, clubId = advisedClubId) =>
-      server
-        .createClient(actor)
-        .callEndpoint(clubEndpoints.updateClub, {
-          params: { clubId },
-          body: { ...(await getClub(clubId)), ...overrides },
-        }),
+      server.createClient(actor).callEndpoint(clubEndpoints.updateClub, {
+        params: { clubId },
+        body: { ...(await getClub(clubId)), ...overrides },
+      }),
 
     /** Returns the thread's id. */
     async contactClub(
@@ -58,12 +55,10 @@ export async function createClubFixture(server: TestServer) {
     },
 
     sendReply: (actor: Actor, threadId: string, body = 'Answer') =>
-      server
-        .createClient(actor)
-        .callEndpoint(clubMessageEndpoints.replyToClubThread, {
-          params: { threadId },
-          body: { body, mutationId: randomUUID() },
-        }),
+      server.createClient(actor).callEndpoint(clubMessageEndpoints.replyToClubThread, {
+        params: { threadId },
+        body: { body, mutationId: randomUUID() },
+      }),
 
     getThread: (actor: Actor, threadId: string) =>
       server.createClient(actor).callEndpoint(clubMessageEndpoints.getClubThread, { params: { threadId } }),

@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 
 import { auditLogs } from '../db/schema/auditLogs';
 import { courseMeetings, courses } from '../db/schema/courses';
+import { rosterEntries } from '../db/schema/roster';
 import type { Actor } from './testClient';
 import type { TestServer } from './testServer';
 
@@ -20,6 +21,15 @@ export function buildCourseInput(overrides: Partial<CourseInput> = {}): CourseIn
     teacherIds: [],
     ...overrides,
   };
+}
+
+/** Updates a roster entry without the API's validation and side effects. */
+export async function updateRosterRow(
+  { db }: TestServer,
+  rosterEntryId: string,
+  values: Partial<typeof rosterEntries.$inferInsert>,
+) {
+  await db.update(rosterEntries).set(values).where(eq(rosterEntries.id, rosterEntryId));
 }
 
 /** Creates a copy of Riverside High with a client for each login. */
@@ -37,7 +47,7 @@ export async function createRosterFixture(server: TestServer) {
     getId: (name: string) => school.ids[name]!,
     getCourse: (courseId: string) => admin.callEndpoint(courseEndpoints.getCourse, { params: { courseId } }),
     addMember: async (roles: Role[], rosterEntryId?: string) =>
-      server.addMembership(await server.createUser('Sam Reyes'), { schoolId, roles, rosterEntryId }),
+      server.createMember({ schoolId, roles, rosterEntryId }),
     joinSchool: (actor: Actor, code: string, role: Role) =>
       server.createClient(actor).callEndpoint(membershipEndpoints.joinSchool, { body: { code, role } }),
 

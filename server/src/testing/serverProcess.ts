@@ -8,7 +8,7 @@ import { type Actor, createTestClient, type RequestTarget } from './testClient';
 
 const SOURCE_ARGUMENTS = ['--import', 'tsx', fileURLToPath(new URL('../main.ts', import.meta.url))];
 
-export interface ServerProcessOptions {
+interface ServerProcessOptions {
   /** Holds at least DATABASE_URL and SMTP_URL. */
   environment: Record<string, string>;
   /** The default runs `main.ts` from source. */

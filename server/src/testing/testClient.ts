@@ -1,3 +1,4 @@
+import { deviceEndpoints } from '@bellpack/domain/api/devices';
 import {
   buildEndpointPath,
   bytesSchema,
@@ -67,5 +68,11 @@ export function createTestClient(target: RequestTarget, { token, schoolId }: Act
     getPersonalData: () => callEndpoint(syncEndpoints.getPersonalData),
     sendMutation: (mutation: object, mutationId: string = crypto.randomUUID()) =>
       callEndpoint(syncEndpoints.applySchoolMutation, { body: { mutationId, mutation } }),
+    /** Returns the push token. */
+    async registerDevice(overrides: object = {}) {
+      const body = { pushToken: crypto.randomUUID(), platform: 'ios', language: 'en', ...overrides };
+      await callEndpoint(deviceEndpoints.registerDevice, { body });
+      return body.pushToken;
+    },
   };
 }

@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { createDevServer } from '@bellpack/dev/createDevServer';
 import { createAdjustableClock } from '@bellpack/dev/fakes/adjustableClock';
-import { type SampleName, type SampleUser, TEST_NOW } from '@bellpack/dev/seed/sampleSchool';
+import { type SampleName, TEST_NOW } from '@bellpack/dev/seed/sampleSchool';
 import { seedSchoolCopy } from '@bellpack/dev/seed/seedSchool';
-import { seedMembership, seedUser } from '@bellpack/dev/seed/seedUsers';
+import { type MembershipValues, seedMember, seedUser } from '@bellpack/dev/seed/seedUsers';
 import { createTemporaryDatabase } from '@bellpack/dev/testServer/temporaryDatabase';
 import { afterAll, beforeEach, onTestFailed } from 'vitest';
 
@@ -43,9 +41,8 @@ export async function setUpTestServer() {
     /** Returns a client that calls the API as `actor`, or signed out if it is omitted. */
     createClient: (actor?: Actor) => createTestClient(app, actor),
     createSchool: (sampleName: SampleName = 'riverside') => seedSchoolCopy(context, sampleName),
-    createUser: (displayName = '') => seedUser(context, `${randomUUID()}@users.example`, displayName),
-    addMembership: (user: SampleUser, membership: Parameters<typeof seedMembership>[2]) =>
-      seedMembership(context, user, membership),
+    createUser: (displayName?: string) => seedUser(context, displayName),
+    createMember: (membership: MembershipValues) => seedMember(context, membership),
     runJobs: () => runDueJobs(context),
     /** Also runs the jobs that are delayed or waiting for a retry. */
     async runDelayedJobs() {

@@ -1,11 +1,10 @@
-import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
+import { createServer } from 'node:net';
+
+import { listenOnLoopback } from '@bellpack/dev/fakes/listenOnLoopback';
 
 /** Returns a PostgreSQL URL whose loopback port was just opened and closed again, so nothing listens on it. */
 export async function buildUnreachableDatabaseUrl() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
+  const { port, close } = await listenOnLoopback(createServer());
+  await close();
   return `postgres://127.0.0.1:${port}/bellpack`;
 }

@@ -44,11 +44,7 @@ it('releases the roster entry with its card', async () => {
 
   await deleteAccount(school.student);
 
-  const member = await server.addMembership(await server.createUser(), {
-    schoolId,
-    rosterEntryId,
-    roles: ['student'],
-  });
+  const member = await server.createMember({ schoolId, rosterEntryId, roles: ['student'] });
   expect((await server.createClient(member).getPersonalData()).idCard).not.toBeNull();
 });
 
@@ -70,7 +66,7 @@ it('warns the last admin', async () => {
 });
 
 it('does not warn one of two admins', async () => {
-  await server.addMembership(await server.createUser(), { schoolId: school.schoolId, roles: ['admin'] });
+  await server.createMember({ schoolId: school.schoolId, roles: ['admin'] });
 
   await expect(deleteAccount(school.admin)).resolves.toEqual({ success: true });
 });

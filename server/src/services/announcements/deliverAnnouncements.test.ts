@@ -26,7 +26,7 @@ async function createSchoolWithParentDevice() {
   return { ...fixture, parentToken: await fixture.registerDevice(fixture.school.parent) };
 }
 
-/** Sends to a parent whose device always fails and a student whose device works, and uses up the retries. */
+/** Sends to a parent whose device always fails and a student whose device works, and exhausts the retries. */
 async function createFailedAnnouncement() {
   const fixture = await createSchoolWithParentDevice();
   const studentToken = await fixture.registerDevice(fixture.school.student);

@@ -61,7 +61,7 @@ describe('after an instance is killed mid-send', async () => {
   let announcementId: string;
 
   beforeAll(async () => {
-    // One request never completes, so its batch is still leased and unrecorded when the process dies.
+    // One request never completes, so its batch is still leased and unrecorded at the SIGKILL.
     apns.faultByToken.set(pushTokens[0]!, 'timeout');
     announcementId = await createAnnouncement();
     const workerProcess = spawnWorkerProcess(apns.config);

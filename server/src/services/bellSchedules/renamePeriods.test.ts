@@ -42,23 +42,23 @@ describe.each([
   const otherPersonalData = await otherSchool.student.getPersonalData();
   await renameInDefaultSchedule(admin, rename);
 
-  it('reaches the other bell schedules', async () => {
+  it('updates the other bell schedules', async () => {
     const { bellSchedule } = await resolveDay('2027-01-13');
 
     expect(bellSchedule.periods.map((period) => period[rename.field])).toContain(rename.newName);
   });
 
-  it('reaches the courses', async () => {
+  it('updates the courses', async () => {
     const personalData = await student.getPersonalData();
 
     expect(personalData.courses.find(({ title }) => title === 'English')).toMatchObject(expectedCourse);
   });
 
-  it("reaches a student's own entries", async () => {
+  it("updates a student's own entries", async () => {
     expect((await student.getPersonalData()).entries[0].fields.timing).toMatchObject(expectedTiming);
   });
 
-  it('reaches an entry that was queued offline before it', async () => {
+  it('updates an entry that was queued offline before it', async () => {
     const entryId = randomUUID();
 
     await student.sendMutation({ type: 'createEntry', entryId, fields: buildEntryFields({ timing }) });

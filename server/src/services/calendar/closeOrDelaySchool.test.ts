@@ -1,5 +1,4 @@
 import { calendarEndpoints } from '@bellpack/domain/api/calendar';
-import { deviceEndpoints } from '@bellpack/domain/api/devices';
 import { describe, expect, it } from 'vitest';
 
 import { createCalendarFixture } from '../../testing/calendarFixture';
@@ -56,11 +55,8 @@ describe('closing school', () => {
 
   it("pushes the announcement and a silent sync request to a student's phone", async () => {
     const fixture = await createCalendarFixture(server);
-    const pushToken = 'ab'.repeat(32);
     await server.runDelayedJobs();
-    await fixture.student.callEndpoint(deviceEndpoints.registerDevice, {
-      body: { pushToken, platform: 'ios', language: 'en' },
-    });
+    const pushToken = await fixture.student.registerDevice();
 
     await sendClosure(fixture, TUESDAY, SHIFT);
     await server.runDelayedJobs();

@@ -36,24 +36,24 @@ describe('renaming a day type', async () => {
   await insertStudentEntry(buildPersonalEntry({ days: { kind: 'dayTypes', dayTypes: ['A day', 'B day'] } }));
   await admin.callEndpoint(updateDayType, request);
 
-  it("reaches the school's default", async () => {
+  it("updates the school's default", async () => {
     expect((await student.getSchoolData()).school).toMatchObject({
       dayTypes: ['Red', 'B day'],
       defaultDayType: 'Red',
     });
   });
 
-  it('reaches the calendar days', async () => {
+  it('updates the calendar days', async () => {
     expect((await resolveDay('2027-01-11')).dayType).toBe('Red');
   });
 
-  it('reaches the courses', async () => {
+  it('updates the courses', async () => {
     const { courses } = await student.getPersonalData();
 
     expect(courses.find(({ title }) => title === 'Biology').meetings).toMatchObject([{ dayType: 'Red' }]);
   });
 
-  it("reaches a student's own entries", async () => {
+  it("updates a student's own entries", async () => {
     expect((await student.getPersonalData()).entries[0].fields.days.dayTypes).toEqual(['Red', 'B day']);
   });
 
@@ -61,7 +61,7 @@ describe('renaming a day type', async () => {
     expect((await otherSchool.resolveDay('2027-01-11')).dayType).toBe('A day');
   });
 
-  it('tells a second admin who edits the old name', async () => {
+  it('refuses a second edit of the old name', async () => {
     await expect(admin.callEndpoint(updateDayType, request)).rejects.toThrow(
       '“A day” was renamed or deleted',
     );
@@ -69,7 +69,7 @@ describe('renaming a day type', async () => {
 });
 
 describe('deleting a day type', () => {
-  it('says which days and courses use it', async () => {
+  it('names the days and courses that use it', async () => {
     const { admin } = await createCalendarFixture(server);
 
     await expect(admin.callEndpoint(deleteDayType, { query: { dayType: 'B day' } })).rejects.toMatchObject({

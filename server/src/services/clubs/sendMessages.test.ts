@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { deviceEndpoints } from '@bellpack/domain/api/devices';
 import { membershipEndpoints } from '@bellpack/domain/api/memberships';
 import { syncEndpoints } from '@bellpack/domain/api/sync';
 import { describe, expect, it } from 'vitest';
@@ -55,14 +54,13 @@ describe('contactClub', () => {
 
   it("pushes to the advisor's device", async () => {
     const { school, contactClub } = await createClubFixture(server);
-    const device = { pushToken: randomUUID(), platform: 'ios', language: 'en' };
     await server.runDelayedJobs();
-    await server.createClient(school.teacher).callEndpoint(deviceEndpoints.registerDevice, { body: device });
+    const pushToken = await server.createClient(school.teacher).registerDevice();
 
     await contactClub(school.student);
     await server.runJobs();
 
-    expect(server.pushGateway.listPushes(device.pushToken)).toHaveLength(1);
+    expect(server.pushGateway.listPushes(pushToken)).toHaveLength(1);
   });
 
   it('stores a repeated mutationId once', async () => {

@@ -1,9 +1,9 @@
 import { idCardEndpoints } from '@bellpack/domain/api/idCards';
-import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 
 import { rosterEntries } from '../../db/schema/roster';
 import { createIdCardFixture, type IdCardFixture } from '../../testing/idCardFixture';
+import { updateRosterRow } from '../../testing/rosterFixture';
 import { setUpTestServer } from '../../testing/testServer';
 
 const BULK_INPUT = { roles: ['student', 'teacher'], validThrough: '2027-12-17', shouldRenewExpired: true };
@@ -19,13 +19,6 @@ function issueAllCards(overrides = {}, admin = fixture.admin) {
   return admin.callEndpoint(idCardEndpoints.issueAllIdCards, { body: { ...BULK_INPUT, ...overrides } });
 }
 
-async function updateTeacherWithoutCard(changes: Partial<typeof rosterEntries.$inferInsert>) {
-  await server.db
-    .update(rosterEntries)
-    .set(changes)
-    .where(eq(rosterEntries.id, fixture.teacherWithoutCardId));
-}
-
 it('issues a card to each entry without one', async () => {
   await fixture.callCardEndpoint('deleteIdCard');
 
@@ -38,7 +31,7 @@ it('issues a card to each entry without one', async () => {
   });
 });
 
-it('does what its preview counted', async () => {
+it('returns the counts of its preview', async () => {
   const preview = await fixture.admin.callEndpoint(idCardEndpoints.previewBulkIssue, { body: BULK_INPUT });
 
   expect(await issueAllCards()).toEqual(preview);
@@ -57,13 +50,13 @@ it('issues no card in another school', async () => {
 });
 
 it('skips an inactive entry', async () => {
-  await updateTeacherWithoutCard({ active: false });
+  await updateRosterRow(server, fixture.teacherWithoutCardId, { active: false });
 
   expect(await issueAllCards()).toMatchObject({ issuedCount: 6 });
 });
 
 it("skips a teacher whose staff number is on a student's card", async () => {
-  await updateTeacherWithoutCard({ studentNumber: '0048213' });
+  await updateRosterRow(server, fixture.teacherWithoutCardId, { studentNumber: '0048213' });
 
   expect(await issueAllCards()).toMatchObject({ issuedCount: 6, duplicateCount: 1 });
 });

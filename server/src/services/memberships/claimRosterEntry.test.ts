@@ -3,11 +3,10 @@ import { TEST_NOW } from '@bellpack/dev/seed/sampleSchool';
 import { membershipEndpoints } from '@bellpack/domain/api/memberships';
 import { syncEndpoints } from '@bellpack/domain/api/sync';
 import { addDays } from 'date-fns/addDays';
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { rosterEntries } from '../../db/schema/roster';
 import { countOutcomes, createIdentityFixtures, UNKNOWN_LONG_CODE } from '../../testing/identityFixtures';
+import { updateRosterRow } from '../../testing/rosterFixture';
 import { setUpTestServer } from '../../testing/testServer';
 
 const server = await setUpTestServer();
@@ -24,10 +23,6 @@ function claimEntry(member, overrides = {}) {
   return member.callEndpoint(membershipEndpoints.claimRosterEntry, {
     body: { ...school.unclaimedStudent, ...overrides },
   });
-}
-
-function updateEntry({ rosterEntryId }, values) {
-  return server.db.update(rosterEntries).set(values).where(eq(rosterEntries.id, rosterEntryId));
 }
 
 describe('claim', () => {
@@ -87,7 +82,7 @@ describe('claim', () => {
   });
 
   it('refuses an inactive entry', async () => {
-    await updateEntry(school.unclaimedStudent, { active: false });
+    await updateRosterRow(server, school.unclaimedStudent.rosterEntryId, { active: false });
 
     await expect(claimEntry(student)).rejects.toThrow('no longer active');
   });
@@ -148,7 +143,7 @@ describe('claim code request', () => {
 
   beforeEach(async () => {
     rosterEmail = `${crypto.randomUUID()}@roster.example`;
-    await updateEntry(school.unclaimedStudent, { email: rosterEmail });
+    await updateRosterRow(server, school.unclaimedStudent.rosterEntryId, { email: rosterEmail });
   });
 
   function requestCode(member, studentNumber = school.unclaimedStudent.studentNumber) {
@@ -165,7 +160,7 @@ describe('claim code request', () => {
 
   it("finds a teacher's entry by their account's address", async () => {
     const teacher = await joinAsNewUser(school, 'teacher');
-    await updateEntry(school.unclaimedTeacher, { email: teacher.email });
+    await updateRosterRow(server, school.unclaimedTeacher.rosterEntryId, { email: teacher.email });
 
     await requestCode(teacher, null);
 
@@ -188,7 +183,7 @@ describe('claim code request', () => {
   });
 
   it('sends nothing for an inactive entry', async () => {
-    await updateEntry(school.unclaimedStudent, { active: false });
+    await updateRosterRow(server, school.unclaimedStudent.rosterEntryId, { active: false });
 
     await requestCode(student);
     await server.runJobs();

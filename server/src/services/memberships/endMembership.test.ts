@@ -87,10 +87,7 @@ it('refuses the last admin', async () => {
 });
 
 it('keeps one of two admins who leave concurrently', async () => {
-  const admins = [
-    school.admin,
-    await server.addMembership(await server.createUser(), { schoolId: school.schoolId, roles: ['admin'] }),
-  ];
+  const admins = [school.admin, await server.createMember({ schoolId: school.schoolId, roles: ['admin'] })];
 
   expect(await countOutcomes(2, (index) => leaveSchool(admins[index]))).toEqual({
     success: 1,

@@ -1,21 +1,10 @@
+import { buildEntryFields } from '@bellpack/domain/testing/builders';
 import { beforeEach, expect, it } from 'vitest';
 
 import { setUpTestServer } from '../../testing/testServer';
 
 const server = await setUpTestServer();
 const otherSchool = await server.createSchool('lakeview');
-
-const PIANO_FIELDS = {
-  title: 'Piano',
-  room: '',
-  teacherName: '',
-  color: 'teal',
-  days: { kind: 'weekdays', weekdays: [3, 7] },
-  timing: { kind: 'custom', start: '17:00', end: '17:45' },
-  remindStart: true,
-  remindEnd: false,
-  leadMinutes: 0,
-};
 
 let school;
 let student;
@@ -34,12 +23,13 @@ async function getFirstMeetingId(client) {
 }
 
 it.each([
-  {},
+  { days: { kind: 'weekdays', weekdays: [3, 7] } },
+  { leadMinutes: 0 },
   { days: { kind: 'everySchoolDay' } },
   { days: { kind: 'dayTypes', dayTypes: ['A day', 'Say "when", {ok}\\'] } },
   { timing: { kind: 'period', periodLabel: 'Lunch', periodGroup: 'Lunch A', savedTimes: [] } },
 ])('returns a personal entry as it was sent: %j', async (overrides) => {
-  const fields = { ...PIANO_FIELDS, ...overrides };
+  const fields = buildEntryFields(overrides);
 
   await student.sendMutation({ type: 'createEntry', entryId: crypto.randomUUID(), fields });
 

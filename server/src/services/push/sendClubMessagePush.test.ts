@@ -114,10 +114,7 @@ describe('sendClubMessagePush', () => {
   it('retries only the failing device, three times', async () => {
     const { school, pushTokens, registerDevice, sendMessage } =
       await createThreadFixture(CLUB_WITHOUT_ADVISOR);
-    const secondAdmin = await server.addMembership(await server.createUser(), {
-      schoolId: school.schoolId,
-      roles: ['admin'],
-    });
+    const secondAdmin = await server.createMember({ schoolId: school.schoolId, roles: ['admin'] });
     const failingToken = await registerDevice(secondAdmin);
     pushGateway.setStatus('failed', failingToken);
 

@@ -20,7 +20,7 @@ describe('sendSyncPush', () => {
     ]);
   });
 
-  it('reaches a user who switched announcements off', async () => {
+  it('sends to a user who switched announcements off', async () => {
     const pushToken = await registerDevice(school.parent);
     await disableNotifications(school.parent, 'announcement');
 

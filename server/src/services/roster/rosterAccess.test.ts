@@ -4,8 +4,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { joinCodes } from '../../db/schema/memberships';
-import { rosterEntries } from '../../db/schema/roster';
-import { createRosterFixture, type RosterFixture } from '../../testing/rosterFixture';
+import { createRosterFixture, type RosterFixture, updateRosterRow } from '../../testing/rosterFixture';
 import { setUpTestServer } from '../../testing/testServer';
 
 const AVA_NUMBER = '0048590';
@@ -53,7 +52,7 @@ function redeemLinkCode(linkCode: string) {
 }
 
 describe('issueRosterCode', () => {
-  it('issues a claim code that unlocks the entry', async () => {
+  it('issues a claim code that a student can redeem', async () => {
     const { code } = await issueCode('Ava Nguyen', 'claim');
 
     expect((await redeemClaimCode(AVA_NUMBER, code)).idCard?.holderName).toBe('Ava Nguyen');
@@ -93,10 +92,7 @@ describe('issueRosterCode', () => {
   });
 
   it('refuses a claim code for a student without a number', async () => {
-    await server.db
-      .update(rosterEntries)
-      .set({ studentNumber: null })
-      .where(eq(rosterEntries.id, fixture.getId('Ava Nguyen')));
+    await updateRosterRow(server, fixture.getId('Ava Nguyen'), { studentNumber: null });
 
     await expect(issueCode('Ava Nguyen', 'claim')).rejects.toMatchObject({ code: 'invalid_state' });
   });

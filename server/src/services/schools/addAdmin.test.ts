@@ -17,7 +17,7 @@ beforeEach(async () => {
   context = await loadOperatorContext(server.context, school.schoolId);
 });
 
-it('admits a new address through a reset, and then needs Profile Setup', async () => {
+it('gives a new address access after a reset, with an incomplete profile', async () => {
   const email = 'principal@users.example';
   const client = server.createClient();
 

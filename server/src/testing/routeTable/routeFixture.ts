@@ -5,17 +5,15 @@ import { clubMessageEndpoints } from '@bellpack/domain/api/clubMessages';
 import { memberEndpoints } from '@bellpack/domain/api/members';
 import type { Role } from '@bellpack/domain/models/membership';
 import { eq } from 'drizzle-orm';
-import sharp from 'sharp';
 
 import { clubs } from '../../db/schema/clubs';
 import { images } from '../../db/schema/images';
 import { joinCodes } from '../../db/schema/memberships';
 import { loadOperatorContext } from '../../services/schools/loadOperatorContext';
+import { createTestImage } from '../createTestImage';
 import type { TestServer } from '../testServer';
 
-export const PNG_BYTES = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-  .png()
-  .toBuffer();
+export const PNG_BYTES = await createTestImage(8, 8).png().toBuffer();
 
 /** Creates the records that the sample lacks. Returns a record's id for each name of a path parameter. */
 async function createDefaultParams(server: TestServer, { schoolId, ids, student, teacher }: SampleSchool) {
@@ -56,7 +54,7 @@ export async function createRouteFixture(server: TestServer, otherSchoolId: stri
   const { schoolId, ids, student, parent, teacher, admin } = school;
   const context = await loadOperatorContext(server.context, schoolId);
   const addMember = async (roles: Role[], memberSchoolId = schoolId) =>
-    server.addMembership(await server.createUser('Sam Reyes'), { schoolId: memberSchoolId, roles });
+    server.createMember({ schoolId: memberSchoolId, roles });
 
   const secondAdmin = await addMember(['teacher', 'admin']);
   await context.db

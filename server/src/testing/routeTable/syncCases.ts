@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { syncEndpoints } from '@bellpack/domain/api/sync';
+import { buildEntryFields } from '@bellpack/domain/testing/builders';
 import { eq } from 'drizzle-orm';
 
 import { courseMeetings } from '../../db/schema/courses';
@@ -8,17 +9,7 @@ import { images } from '../../db/schema/images';
 import { defineCase, MEMBERS, type StatusByCaller, USERS } from './routeCase';
 import { PNG_BYTES, type RouteFixture } from './routeFixture';
 
-const ENTRY_FIELDS = {
-  title: 'Piano',
-  room: '',
-  teacherName: '',
-  color: 'teal',
-  days: { kind: 'weekdays', weekdays: [3, 7] },
-  timing: { kind: 'custom', start: '17:00', end: '17:45' },
-  remindStart: true,
-  remindEnd: false,
-  leadMinutes: 0,
-};
+const ENTRY_FIELDS = buildEntryFields();
 
 /** The student attends this course, and the teacher teaches it. */
 const COURSE_TITLE = 'World History';
