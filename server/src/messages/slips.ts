@@ -22,6 +22,10 @@ export const slipMessages = {
     es: 'Instala Bellpack y escanea esto con la cámara, o escribe los códigos.',
   },
   alreadyClaimed: { en: 'This student has already signed up.', es: 'Este estudiante ya se registró.' },
+  noStudentNumber: {
+    en: 'Ask the school office for a student number and a new slip.',
+    es: 'Pide en la oficina de la escuela un número de estudiante y una ficha nueva.',
+  },
   parentHeading: { en: 'For parents and guardians', es: 'Para padres y tutores' },
   parentInstructions: {
     en: 'Install Bellpack and join as a parent. Each adult uses one linked-student code.',

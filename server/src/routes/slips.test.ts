@@ -42,6 +42,15 @@ it('prints a claim code only for a student who has not signed up', async () => {
   expect(await listCodeOwners(text, 'Claim code', claimCodes)).toEqual([school.ids['Ava Nguyen']]);
 });
 
+it('prints no claim code for a student without a number', async () => {
+  const school = await server.createSchool();
+  await updateRosterRow(server, school.ids['Diego Torres'], { studentNumber: null });
+
+  const text = await createSlipsText(school, { grade: 9 });
+
+  expect(await listCodeOwners(text, 'Claim code', claimCodes)).toEqual([]);
+});
+
 it('prints two linked-student codes for a student', async () => {
   const school = await server.createSchool();
 

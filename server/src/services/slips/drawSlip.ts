@@ -54,22 +54,28 @@ function drawCodes({ document, language }: SlipLayout, x: number, codes: CodeRow
   });
 }
 
-function drawStudentSection(layout: SlipLayout, { claimCode, studentNumber }: Slip): void {
-  const instructions = claimCode ? slipMessages.studentInstructions : slipMessages.alreadyClaimed;
-  drawSectionHeading(layout, 0, STUDENT_SECTION_WIDTH, slipMessages.studentHeading, instructions);
-  if (!claimCode) return;
+function getStudentInstructions({ isClaimed, studentNumber }: Slip): LocalizedText {
+  if (isClaimed) return slipMessages.alreadyClaimed;
+  return studentNumber ? slipMessages.studentInstructions : slipMessages.noStudentNumber;
+}
+
+function drawStudentSection(layout: SlipLayout, slip: Slip): void {
+  const { claimCode, studentNumber } = slip;
+  drawSectionHeading(
+    layout,
+    0,
+    STUDENT_SECTION_WIDTH,
+    slipMessages.studentHeading,
+    getStudentInstructions(slip),
+  );
+  if (!claimCode || !studentNumber) return;
 
   const code = layout.batch.studentJoinCode;
-  const joinLink = buildJoinLink({
-    code,
-    role: 'student',
-    studentNumber: studentNumber ?? undefined,
-    claimCode,
-  });
+  const joinLink = buildJoinLink({ code, role: 'student', studentNumber, claimCode });
   drawQrCode(layout.document, joinLink, { x: 0, y: CODES_Y, size: QR_CODE_SIZE });
   drawCodes(layout, STUDENT_CODES_X, [
     { label: slipMessages.joinCode, value: code },
-    ...(studentNumber ? [{ label: slipMessages.studentNumber, value: studentNumber }] : []),
+    { label: slipMessages.studentNumber, value: studentNumber },
     { label: slipMessages.claimCode, value: formatLongCode(claimCode) },
   ]);
 }

@@ -29,7 +29,7 @@ interface SlipStudent {
 }
 
 export interface Slip extends SlipStudent {
-  /** Undefined if the student has already claimed the roster entry. */
+  /** Undefined if the roster entry is already claimed, or lacks the student number that a claim needs. */
   claimCode: string | undefined;
   parentLinkCodes: string[];
 }
@@ -103,8 +103,10 @@ export function issueSlips(context: SchoolContext, options: SlipOptions): Promis
     const students = await listStudents(transaction, options);
     if (students.length === 0) throw new ApiError('invalid_state', slipMessages.noStudents);
 
-    const unclaimedIds = students.filter((student) => !student.isClaimed).map((student) => student.id);
-    const claimCodes = await issueRosterCodes(transaction, 'claim', unclaimedIds);
+    const claimableIds = students
+      .filter((student) => !student.isClaimed && student.studentNumber)
+      .map((student) => student.id);
+    const claimCodes = await issueRosterCodes(transaction, 'claim', claimableIds);
     const claimCodesById = new Map(claimCodes.map(({ rosterEntryId, code }) => [rosterEntryId, code]));
     const parentCodes = await issueRosterCodes(
       transaction,
