@@ -5,7 +5,6 @@ import {
   boolean,
   check,
   date,
-  index,
   pgEnum,
   pgTable,
   primaryKey,
