@@ -13,16 +13,14 @@ import { eq } from 'drizzle-orm';
 import type { SeedContext } from './seedContext';
 
 export async function seedBellSchedules({ db, schoolId, definition, getId }: SeedContext): Promise<void> {
-  await db
-    .insert(bellSchedules)
-    .values(
-      Object.entries(definition.bellSchedules).map(([name, periods]) => ({
-        id: getId(name),
-        schoolId,
-        name,
-        periods,
-      })),
-    );
+  await db.insert(bellSchedules).values(
+    Object.entries(definition.bellSchedules).map(([name, periods]) => ({
+      id: getId(name),
+      schoolId,
+      name,
+      periods,
+    })),
+  );
   await db
     .update(schools)
     .set({ defaultBellScheduleId: getId('Regular') })

@@ -31,11 +31,9 @@ beforeEach(async () => {
 });
 
 function createFeedback(overrides = {}) {
-  return server
-    .createClient(user)
-    .callEndpoint(feedbackEndpoints.createFeedback, {
-      body: { ...FEEDBACK_FIELDS, screenshotBase64: null, ...overrides },
-    });
+  return server.createClient(user).callEndpoint(feedbackEndpoints.createFeedback, {
+    body: { ...FEEDBACK_FIELDS, screenshotBase64: null, ...overrides },
+  });
 }
 
 function listOperatorMail() {
