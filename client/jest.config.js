@@ -32,4 +32,6 @@ module.exports = {
   globalSetup: '<rootDir>/src/testing/globalSetup.ts',
   globalTeardown: '<rootDir>/src/testing/globalTeardown.ts',
   testTimeout: 120_000,
+  // A worker retains memory from each test file that renders the app.
+  workerIdleMemoryLimit: '1GB',
 };

@@ -14,7 +14,8 @@ export function buildReadAnnouncementIdsSubquery(
     .select({ id: announcements.id })
     .from(announcementReads)
     .innerJoin(announcements, eq(announcements.id, announcementReads.announcementId))
-    .where(and(eq(announcementReads.userId, userId), eq(announcements.schoolId, schoolId)));
+    .where(and(eq(announcementReads.userId, userId), eq(announcements.schoolId, schoolId)))
+    .orderBy(announcements.id);
   return sql`to_json(array${readIds})`;
 }
 
@@ -37,6 +38,7 @@ export function buildUnreadAnnouncementIdsSubquery(db: Database, member: MemberC
         gte(announcements.publishedAt, memberships.joinedAt),
         isNull(announcementReads.userId),
       ),
-    );
+    )
+    .orderBy(announcements.id);
   return sql`to_json(array${unreadIds})`;
 }

@@ -46,5 +46,5 @@ export function buildUnreadClubThreadsSubquery(db: Database, member: MemberColum
         lt(clubThreads.staffReadCount, clubThreads.messageCount),
       ),
     );
-  return aggregateRows(ownThreads.unionAll(staffThreads));
+  return aggregateRows(ownThreads.unionAll(staffThreads).orderBy(clubThreads.id));
 }

@@ -38,11 +38,19 @@ const getPersonalDataQuery = definePreparedQuery((db) =>
           .orderBy(scheduleEntries.id),
       ),
       clubMemberships: aggregateRows(
-        db.select().from(clubMembers).where(eq(clubMembers.membershipId, membershipId)),
+        db
+          .select()
+          .from(clubMembers)
+          .where(eq(clubMembers.membershipId, membershipId))
+          .orderBy(clubMembers.clubId),
       ),
       unreadClubThreads: buildUnreadClubThreadsSubquery(db, member),
       reminderRows: aggregateRows(
-        db.select().from(eventReminders).where(eq(eventReminders.membershipId, membershipId)),
+        db
+          .select()
+          .from(eventReminders)
+          .where(eq(eventReminders.membershipId, membershipId))
+          .orderBy(eventReminders.eventId),
       ),
       readAnnouncementIds: buildReadAnnouncementIdsSubquery(db, member),
       unreadAnnouncementIds: buildUnreadAnnouncementIdsSubquery(db, member),

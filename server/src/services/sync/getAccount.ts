@@ -18,7 +18,8 @@ function buildDisabledKindsSubquery(db: Database): SQL<NotificationKind[]> {
   const disabledKinds = db
     .select({ kind: notificationPreferences.kind })
     .from(notificationPreferences)
-    .where(and(eq(notificationPreferences.userId, users.id), not(notificationPreferences.isEnabled)));
+    .where(and(eq(notificationPreferences.userId, users.id), not(notificationPreferences.isEnabled)))
+    .orderBy(notificationPreferences.kind);
   return sql`array${disabledKinds}::text[]`;
 }
 
