@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
+import { HAS_HERMES_COMPILER } from '../../client/scripts/hermesCompiler.mjs';
 import {
   findTestLoginTexts,
   isNonProductionSource,
@@ -15,14 +16,15 @@ import { runProgram } from './testing/installedServer';
 import { REPOSITORY_DIRECTORY } from './testing/replayDockerfile';
 
 const API_URL = 'https://api.bellpack.example';
-const MAX_BYTECODE_BYTES = 8_000_000;
+const MAX_BUNDLE_BYTES = 8_000_000;
+const BUNDLE_EXTENSION = HAS_HERMES_COMPILER ? '.hbc' : '.js';
 const EXPORT_TIMEOUT_MILLISECONDS = 20 * 60_000;
 
 const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'bellpack-client-'));
 const outputDirectory = path.join(temporaryDirectory, 'dist');
 
 beforeAll(async () => {
-  await runProgram('npm', ['run', 'build', '--', '--source-maps', '--output-dir', outputDirectory], {
+  await runProgram('npm', ['run', 'build', '--', '--output-dir', outputDirectory], {
     cwd: path.join(REPOSITORY_DIRECTORY, 'client'),
     env: {
       ...process.env,
@@ -53,15 +55,15 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   });
 
   it('holds the configured API address', async () => {
-    const [bytecode] = await readBundleFiles(getBundleDirectory(), '.hbc');
+    const [bundle] = await readBundleFiles(getBundleDirectory(), BUNDLE_EXTENSION);
 
-    expect(bytecode.includes(API_URL)).toBe(true);
+    expect(bundle.includes(API_URL)).toBe(true);
   });
 
-  it(`has at most ${MAX_BYTECODE_BYTES} bytes of Hermes bytecode`, async () => {
-    const bytecodeFiles = await readBundleFiles(getBundleDirectory(), '.hbc');
+  it(`has at most ${MAX_BUNDLE_BYTES} bytes`, async () => {
+    const bundles = await readBundleFiles(getBundleDirectory(), BUNDLE_EXTENSION);
 
-    expect(bytecodeFiles.length).toBe(1);
-    expect(bytecodeFiles[0].length).toBeLessThanOrEqual(MAX_BYTECODE_BYTES);
+    expect(bundles.length).toBe(1);
+    expect(bundles[0].length).toBeLessThanOrEqual(MAX_BUNDLE_BYTES);
   });
 });
