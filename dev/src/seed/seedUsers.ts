@@ -7,9 +7,12 @@ import { users } from '@bellpack/server/db/schema/accounts';
 import { memberships, parentLinks } from '@bellpack/server/db/schema/memberships';
 import { hashPassword } from '@bellpack/server/services/accounts/passwords';
 import { createSession } from '@bellpack/server/services/accounts/sessions';
+import { subDays } from 'date-fns/subDays';
 
 import { type LoginName, SAMPLE_PASSWORD, type SampleMember, type SampleUser } from './sampleSchool';
 import type { SeedContext } from './seedContext';
+
+const MEMBERSHIP_AGE_DAYS = 90;
 
 const samplePasswordHash = await hashPassword(SAMPLE_PASSWORD);
 
@@ -40,14 +43,19 @@ export interface MembershipValues {
 }
 
 export async function seedMembership(
-  { db }: ServiceContext,
+  { db, clock }: ServiceContext,
   user: SampleUser,
   membership: MembershipValues,
 ): Promise<SampleMember> {
   const { id, schoolId, rosterEntryId } = requireRow(
     await db
       .insert(memberships)
-      .values({ ...membership, userId: user.userId, isProfileComplete: true })
+      .values({
+        ...membership,
+        userId: user.userId,
+        isProfileComplete: true,
+        joinedAt: subDays(clock.getNow(), MEMBERSHIP_AGE_DAYS),
+      })
       .returning(),
   );
   return { ...user, schoolId, membershipId: id, rosterEntryId };
