@@ -10,12 +10,14 @@ import { ClockProvider } from './ClockProvider';
 function renderNow(precision: 'second' | 'minute') {
   const adapters = { ...createTestPhone(), clock: systemClock };
   const renderedTimes: string[] = [];
-  const wrapper = ({ children }: { children: ReactNode }) => (
+  const TestProviders = ({ children }: { children: ReactNode }) => (
     <AdaptersProvider adapters={adapters}>
       <ClockProvider>{children}</ClockProvider>
     </AdaptersProvider>
   );
-  renderHook(() => renderedTimes.push(useNow(precision).toISOString().slice(11, 19)), { wrapper });
+  renderHook(() => renderedTimes.push(useNow(precision).toISOString().slice(11, 19)), {
+    wrapper: TestProviders,
+  });
   return { appState: adapters.appState, renderedTimes };
 }
 

@@ -21,7 +21,7 @@ export interface DataServices {
   /** Resolves once the store holds the device's saved state. It does not wait for the network. */
   waitUntilLoaded(): Promise<void>;
   /** Aborts the running sync, cancels timers and subscriptions, and closes the databases. */
-  dispose(): Promise<void>;
+  disposeServices(): Promise<void>;
 }
 
 /** Starts loading the saved state. A sync follows if the app is in the foreground. */
@@ -72,12 +72,21 @@ export function createDataServices(adapters: Adapters): DataServices {
   );
   updateForegroundState();
 
-  async function dispose(): Promise<void> {
+  async function disposeServices(): Promise<void> {
     unsubscribeFromAppState();
     unsubscribeFromConnectivity();
-    await sync.dispose();
+    await sync.disposeService();
     await Promise.all([cacheDatabase.close(), queueDatabase.close()]);
   }
 
-  return { adapters, api, preferences, session, store, sync, waitUntilLoaded: () => loading, dispose };
+  return {
+    adapters,
+    api,
+    preferences,
+    session,
+    store,
+    sync,
+    waitUntilLoaded: () => loading,
+    disposeServices,
+  };
 }

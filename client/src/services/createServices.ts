@@ -20,10 +20,10 @@ export function createServices(adapters: Adapters): Services {
     ...reminderServices,
     profilePrefills: createProfilePrefills(dataServices.store),
     pushRegistration,
-    async dispose() {
-      pushRegistration.dispose();
-      await reminderServices.dispose();
-      await dataServices.dispose();
+    async disposeServices() {
+      pushRegistration.disposeService();
+      await reminderServices.disposeServices();
+      await dataServices.disposeServices();
     },
   };
 }

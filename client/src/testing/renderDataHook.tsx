@@ -14,10 +14,10 @@ export function renderDataHook<Result, Props>(
   initialProps?: Props,
 ) {
   const services = phone.getServices();
-  const wrapper = ({ children }: { children: ReactNode }) => (
+  const TestProviders = ({ children }: { children: ReactNode }) => (
     <DataProviders services={services}>
       <LanguageProvider language="en">{children}</LanguageProvider>
     </DataProviders>
   );
-  return renderHook(useTestedHook, { wrapper, initialProps });
+  return renderHook(useTestedHook, { wrapper: TestProviders, initialProps });
 }

@@ -41,7 +41,7 @@ export type TestPhone = ReturnType<typeof createTestPhone>;
 const runningServices = new Set<Services>();
 
 afterEach(async () => {
-  await Promise.all([...runningServices].map((services) => services.dispose()));
+  await Promise.all([...runningServices].map((services) => services.disposeServices()));
   runningServices.clear();
 });
 
@@ -104,7 +104,7 @@ export function createTestPhone({
 
   async function stopServices(): Promise<void> {
     runningServices.delete(getServices());
-    await getServices().dispose();
+    await getServices().disposeServices();
     services = null;
   }
 

@@ -13,7 +13,7 @@ declare module 'vitest' {
 }
 
 /** Vitest's global setup. Installs the server outside the checkout, where no other node_modules is in reach. */
-export async function setup(project: TestProject) {
+export default async function installServer(project: TestProject) {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'bellpack-server-'));
   const removeInstallation = () => rm(outputDirectory, { recursive: true });
   try {

@@ -16,7 +16,7 @@ const IS_REGISTERED_KEY = 'bellpack.isPushRegistered';
 
 export interface PushRegistration {
   waitUntilIdle(): Promise<void>;
-  dispose(): void;
+  disposeService(): void;
 }
 
 /** Keeps the native push token registered with the API while the user is signed in and permits notifications. */
@@ -97,7 +97,7 @@ export function createPushRegistration(
 
   return {
     waitUntilIdle: () => waitUntilUnlocked(mutex),
-    dispose() {
+    disposeService() {
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       abortController.abort();
     },

@@ -10,7 +10,7 @@ import { createReminderScheduler, type ReminderScheduler } from './reminderSched
 export interface ReminderServices {
   notificationPermission: NotificationPermissionService;
   reminders: ReminderScheduler;
-  dispose(): Promise<void>;
+  disposeServices(): Promise<void>;
 }
 
 function isRefillNeeded(state: AppState, previousState: AppState): boolean {
@@ -55,7 +55,7 @@ export function createReminderServices(dataServices: DataServices): ReminderServ
   return {
     notificationPermission,
     reminders,
-    dispose() {
+    disposeServices() {
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       return reminders.waitUntilIdle();
     },

@@ -25,7 +25,7 @@ export interface SyncService {
   /** Aborts the running sync or flush, and runs `task` before the next one starts. */
   interruptSync(task: () => Promise<void>): Promise<void>;
   waitUntilIdle(): Promise<void>;
-  dispose(): Promise<void>;
+  disposeService(): Promise<void>;
 }
 
 export function createSyncService(context: SyncContext): SyncService {
@@ -100,7 +100,7 @@ export function createSyncService(context: SyncContext): SyncService {
     dismissRefusal: queue.removeMutation,
     interruptSync,
     waitUntilIdle: () => waitUntilUnlocked(mutex),
-    dispose() {
+    disposeService() {
       isDisposed = true;
       return interruptSync(async () => retryTimer.cancelRetry());
     },
